@@ -1,0 +1,49 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const ES_MODULE_PACKAGES = 'uuid|jose|p-limit|yocto-queue|env-paths|is-safe-filename';
+const [untransformed, ...otherUntransformed] = expoPreset.transformIgnorePatterns;
+const transformIgnorePatterns = [
+  untransformed.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
+  ...otherUntransformed
+];
+
+/** `*.native.test.js` files run once as each phone, on fakes of the native modules. */
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/__tests__/**/*.native.test.js'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: {
+    // Only the Node build of axios reaches a real server from Jest.
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable'
+  },
+  setupFiles: ['<rootDir>/__tests__/support/nativeSetup.js'],
+  transformIgnorePatterns
+});
+
+const node = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.m?js$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'metro', platform: 'web', isServer: true } }
+    ]
+  },
+  transformIgnorePatterns
+};
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      ...node,
+      displayName: 'node',
+      testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+      testPathIgnorePatterns: ['\\.native\\.test\\.js$', '/__tests__/acceptance/']
+    },
+    phone('ios'),
+    phone('android')
+  ]
+};
