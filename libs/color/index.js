@@ -1,0 +1,7 @@
+export { labToXyz, xyzToLab } from './cielab.js';
+export { ILLUMINANTS, LIBRARY_CONDITIONS, OBSERVERS, sameConditions } from './conditions.js';
+export { deltaE, deltaETerms, FORMULAS } from './deltaE.js';
+export { labDifferences } from './differences.js';
+export { labToLch } from './lch.js';
+export { spectrumToLab, spectrumToXyz, tristimulusWeights } from './spectrum.js';
+export { labToSwatch, spectrumToSwatch } from './srgb.js';

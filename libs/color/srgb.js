@@ -1,0 +1,50 @@
+import tinycolor from 'tinycolor2';
+import { labToXyz } from './cielab.js';
+import { spectrumToLab, tristimulusWeights } from './spectrum.js';
+
+const SRGB_CONDITIONS = { illuminant: 'D65', observer: 2 };
+const SRGB_WHITE = [0.3127 / 0.329, 1, (1 - 0.3127 - 0.329) / 0.329];
+
+const XYZ_TO_LINEAR_SRGB = [
+  [3.2409699419, -1.5373831776, -0.4986107603],
+  [-0.9692436363, 1.8759675015, 0.0415550574],
+  [0.0556300797, -0.2039769589, 1.0569715142]
+];
+const BRADFORD = [
+  [0.8951, 0.2664, -0.1614],
+  [-0.7502, 1.7135, 0.0367],
+  [0.0389, -0.0685, 1.0296]
+];
+const BRADFORD_INVERSE = [
+  [0.9869929055, -0.1470542564, 0.1599626517],
+  [0.4323052697, 0.5183602715, 0.0492912282],
+  [-0.0085286646, 0.0400428217, 0.9684866958]
+];
+
+const multiply = (matrix, [x, y, z]) => matrix.map((row) => row[0] * x + row[1] * y + row[2] * z);
+
+const encode = (linear) =>
+  linear <= 0.0031308 ? 12.92 * linear : 1.055 * linear ** (1 / 2.4) - 0.055;
+
+function xyzToSwatch(xyz) {
+  const levels = multiply(XYZ_TO_LINEAR_SRGB, xyz).map((value) => Math.round(255 * encode(value)));
+  const [r, g, b] = levels.map((level) => Math.min(255, Math.max(0, level)));
+  return {
+    hex: tinycolor({ r, g, b }).toHexString().toUpperCase(),
+    clipped: levels.some((level) => level < 0 || level > 255)
+  };
+}
+
+/** A spectrum's sRGB color under D65/2°: `{ hex, clipped }`. */
+export const spectrumToSwatch = (reflectance) =>
+  xyzToSwatch(labToXyz(spectrumToLab(reflectance, SRGB_CONDITIONS), SRGB_WHITE));
+
+/** The sRGB color `{ hex, clipped }` of a Lab stated under `conditions`, adapted by Bradford. */
+export function labToSwatch(lab, conditions) {
+  const { white } = tristimulusWeights(conditions);
+  const from = multiply(BRADFORD, white);
+  const to = multiply(BRADFORD, SRGB_WHITE);
+  const cones = multiply(BRADFORD, labToXyz(lab, white));
+  const adapted = cones.map((response, cone) => (response * to[cone]) / from[cone]);
+  return xyzToSwatch(multiply(BRADFORD_INVERSE, adapted));
+}
