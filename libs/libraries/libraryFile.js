@@ -1,0 +1,103 @@
+import { WAVELENGTHS } from '../../constants/cie.js';
+
+export const LIBRARY_LIMITS = { characters: 32 * 1024 * 1024, colors: 100000, textLength: 120 };
+export const LIBRARY_KINDS = ['house', 'hobby', 'reference'];
+export const LIBRARY_ORIGINS = ['measured', 'srgb', 'computed'];
+
+const BANDS = WAVELENGTHS.length;
+// A fluorescent sample reflects more than the white tile. A flat 1.2 has L = 107.3.
+const MAX_REFLECTANCE = 1.2;
+const MAX_LIGHTNESS = 108;
+const MAX_AB = 200;
+
+const isText = (value) => typeof value === 'string' && value.length <= LIBRARY_LIMITS.textLength;
+const isTitle = (value) => isText(value) && value.trim() !== '';
+const isWithin = (value, low, high) => typeof value === 'number' && value >= low && value <= high;
+const matches = (pattern) => (value) => typeof value === 'string' && pattern.test(value);
+const oneOf = (values) => [(value) => values.includes(value), `one of ${values.join(', ')}`];
+
+const TITLE_RULE = [isTitle, `text of 1 to ${LIBRARY_LIMITS.textLength} characters`];
+const FIELD_RULES = {
+  id: [matches(/^[a-z0-9][a-z0-9-]{0,63}$/), 'up to 64 lowercase letters, digits and hyphens'],
+  brand: TITLE_RULE,
+  name: TITLE_RULE,
+  version: [matches(/^\d{1,9}(\.\d{1,9}){0,3}$/), 'dotted numbers, such as 1.0.0'],
+  premium: [(value) => typeof value === 'boolean', 'true or false'],
+  kind: oneOf(LIBRARY_KINDS),
+  origin: oneOf(LIBRARY_ORIGINS)
+};
+
+const isLab = (lab) =>
+  Array.isArray(lab) &&
+  lab.length === 3 &&
+  isWithin(lab[0], 0, MAX_LIGHTNESS) &&
+  isWithin(lab[1], -MAX_AB, MAX_AB) &&
+  isWithin(lab[2], -MAX_AB, MAX_AB);
+
+// A plain loop and no schema library: a phone's interpreter checks 600,000 values here.
+function isSpectrum(reflectance) {
+  if (!Array.isArray(reflectance) || reflectance.length !== BANDS) return false;
+  for (let band = 0; band < BANDS; band++) {
+    const value = reflectance[band];
+    if (typeof value !== 'number' || value < 0 || value > MAX_REFLECTANCE) return false;
+  }
+  return true;
+}
+
+/** What is wrong with a library's color, in words that follow its name, or null. */
+export function findColorFault(color, hasSpectra) {
+  if (!isText(color?.code) || !isTitle(color.name)) {
+    return `needs a name, and its code and name must be text of up to ${LIBRARY_LIMITS.textLength} characters`;
+  }
+  if (hasSpectra && !isSpectrum(color.reflectance)) {
+    return `needs ${BANDS} reflectances from 0 to ${MAX_REFLECTANCE} (fractions, not percent)`;
+  }
+  if (!hasSpectra && color.reflectance !== null) {
+    return 'must have a null reflectance, as the first color has';
+  }
+  if (!isLab(color.lab)) {
+    return `needs an L from 0 to ${MAX_LIGHTNESS}, and an a and a b within ±${MAX_AB}`;
+  }
+  return null;
+}
+
+const holdsSpectra = (colors) => colors[0]?.reflectance !== null;
+
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new Error('The library file is cut off or is not JSON');
+  }
+}
+
+/**
+ * Reads `{ id, brand, name, version, premium, kind, origin, colors }`, where a color is
+ * `{ code, name, lab, reflectance }`: Lab at D50/2°, and 31 reflectances in every color or null in
+ * every color. Throws an Error that names the first fault.
+ */
+export function parseLibraryFile(text) {
+  if (text.length > LIBRARY_LIMITS.characters) {
+    throw new Error(`The library file is larger than ${LIBRARY_LIMITS.characters / 2 ** 20} MB`);
+  }
+  const library = parseJson(text);
+  for (const [field, [isValid, expected]] of Object.entries(FIELD_RULES)) {
+    if (!isValid(library?.[field])) throw new Error(`The library's ${field} must be ${expected}`);
+  }
+  const { colors } = library;
+  if (!Array.isArray(colors) || !isWithin(colors.length, 1, LIBRARY_LIMITS.colors)) {
+    throw new Error(`A library must have 1 to ${LIBRARY_LIMITS.colors} colors`);
+  }
+  const hasSpectra = holdsSpectra(colors);
+  for (let index = 0; index < colors.length; index++) {
+    const fault = findColorFault(colors[index], hasSpectra);
+    if (fault) throw new Error(`Color ${index + 1} of the library ${fault}`);
+  }
+  return library;
+}
+
+/** A library's own fields, with `colorCount` and `hasSpectra` in place of its colors. */
+export function describeLibrary({ id, brand, name, version, premium, kind, origin, colors }) {
+  const contents = { colorCount: colors.length, hasSpectra: holdsSpectra(colors) };
+  return { id, brand, name, version, premium, kind, origin, ...contents };
+}

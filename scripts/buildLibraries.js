@@ -1,0 +1,32 @@
+// Rewrites constants/libraries from the CSV files and licences in data/libraries.
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { format, resolveConfig } from 'prettier';
+import { describeLibrary } from '../libs/libraries/libraryFile.js';
+import { ROOT } from '../server/root.js';
+import { readBundledLibraries } from './libraries/bundledLibraries.js';
+import { readNotices } from './libraries/notices.js';
+
+const SOURCE = join(ROOT, 'data/libraries');
+const TARGET = join(ROOT, 'constants/libraries');
+
+/** Returns the file's size in bytes. */
+function writeJson(name, value) {
+  const text = JSON.stringify(value);
+  writeFileSync(join(TARGET, `${name}.json`), text);
+  return Buffer.byteLength(text);
+}
+
+const { catalog, samples } = readBundledLibraries(SOURCE);
+writeJson(samples.id, samples);
+writeJson('notices', readNotices(SOURCE));
+
+const entries = catalog.map((library) => {
+  const fields = { ...describeLibrary(library), sizeBytes: writeJson(library.id, library) };
+  return `{${JSON.stringify(fields).slice(1, -1)}, load: () => import('./${library.id}.json')}`;
+});
+const index = `// Written by \`npm run libraries:build\` from data/libraries. Do not edit.
+export const BUNDLED_LIBRARIES = [${entries.join(',')}];`;
+const filepath = join(TARGET, 'index.js');
+writeFileSync(filepath, await format(index, { ...(await resolveConfig(filepath)), filepath }));
+console.log(`Wrote ${catalog.length} libraries to ${TARGET}`);
