@@ -1,0 +1,110 @@
+import pLimit from 'p-limit';
+import { InstrumentProblem } from '../problem.js';
+import { createWaits } from '../waits.js';
+import { createFrameReader } from './frameReader.js';
+import { encodeCommand, GATT, WAKE_BYTE } from './protocol.js';
+
+const CONNECT_MS = 15000;
+const WAKE_MS = 50;
+export const SHORT_REPLY_MS = 3000;
+const LONG_REPLY_MS = 5000;
+/** After this much silence, no more of a frame is coming. */
+const SETTLE_MS = 500;
+
+/**
+ * Commands and replies over a transport's link, one command at a time. `onUnasked(command, frame)`
+ * gets intact frames that answer nothing. Once the link is closed or lost, every call rejects with
+ * the problem 'disconnected'.
+ */
+export function openChannel(transport, id, { onUnasked, onLost }) {
+  const { within, pause, abort } = createWaits();
+  const oneAtATime = pLimit(1);
+  const reader = createFrameReader();
+  let pending = null;
+  let lastHeardAt = 0;
+  let closed = false;
+  const link = transport.open(id, { gatt: GATT, onBytes: receive, onLost: lose });
+
+  function close() {
+    if (closed) return;
+    closed = true;
+    abort(new InstrumentProblem('disconnected'));
+    link.close();
+  }
+
+  function lose() {
+    if (closed) return;
+    close();
+    onLost();
+  }
+
+  function receive(bytes) {
+    if (closed) return;
+    // The start of a frame that never ended would swallow the button's next one.
+    if (!pending && Date.now() - lastHeardAt > SETTLE_MS) reader.reset();
+    lastHeardAt = Date.now();
+    if (pending) pending.heard = true;
+    for (const { command, frame } of reader.push(bytes)) {
+      if (command === pending?.command) settle(frame);
+      else if (frame) onUnasked(command, frame);
+    }
+  }
+
+  function settle(frame) {
+    const { resolve } = pending;
+    if (frame) {
+      pending = null;
+      resolve(frame);
+    } else {
+      // The damage may be noise ahead of the real reply, so give that time to arrive.
+      pause(SETTLE_MS).then(resolve, () => {});
+    }
+  }
+
+  /** A link that fails or stalls in one of its own steps is lost. */
+  async function requireOfLink(ms, step) {
+    const succeeded = step.then(
+      () => true,
+      () => false
+    );
+    if (await within(ms, succeeded, false)) return;
+    lose();
+    throw new InstrumentProblem('disconnected');
+  }
+
+  async function write(bytes) {
+    if (closed) throw new InstrumentProblem('disconnected');
+    await requireOfLink(SHORT_REPLY_MS, link.write(bytes));
+  }
+
+  async function exchange(command, counter) {
+    await write(Uint8Array.of(WAKE_BYTE));
+    await pause(WAKE_MS);
+    // Nothing that began before the command can be its reply.
+    reader.reset();
+    const request = { command, heard: false };
+    const reply = new Promise((resolve) => (request.resolve = resolve));
+    pending = request;
+    try {
+      await write(encodeCommand(command, counter));
+      const frame = await within(command.replyLength > 20 ? LONG_REPLY_MS : SHORT_REPLY_MS, reply);
+      return { frame: frame ?? null, heard: request.heard };
+    } finally {
+      pending = null;
+    }
+  }
+
+  return {
+    connect: () => requireOfLink(CONNECT_MS, link.ready),
+    /** Resolves to the intact reply's `frame` or null, and whether any bytes were `heard`. */
+    request: (command, counter) => oneAtATime(exchange, command, counter),
+    readBattery: () =>
+      within(
+        SHORT_REPLY_MS,
+        link.readBattery().catch(() => null),
+        null
+      ),
+    pause,
+    close
+  };
+}
