@@ -1,4 +1,7 @@
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-/** The package's folder, whether it is a checkout or installed. Only entry points import this. */
+/** The package's folder, whether it is a checkout or installed. */
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+
+export const WEB_FOLDER = join(ROOT, 'dist/web');

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Papa from 'papaparse';
-import { readColorsCsv } from './colorsCsv.js';
+import { readColorsCsv } from '../../server/libraries/colorsCsv.js';
 
 // Raise this when a CSV file changes, so that phones offer the update.
 const VERSION = '1.0.0';

@@ -1,0 +1,44 @@
+import { execFileSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { ensureBuilt } from '../server/ensureBuilt.js';
+import { ROOT, WEB_FOLDER } from '../server/root.js';
+
+const APP_FOLDERS = [
+  'assets',
+  'components',
+  'constants',
+  'hooks',
+  'libs',
+  'locales',
+  'network',
+  'public',
+  'screens'
+];
+const ROOT_FILES = /\.(c?js|json)$|^\.env/;
+
+function exportWebApp(folder) {
+  console.log('Building the web app. This takes about a minute');
+  const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
+  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], {
+    cwd: ROOT,
+    // Under Jest, NODE_ENV would select Babel's settings for tests.
+    env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: ['ignore', 'ignore', 'inherit']
+  });
+}
+
+/** Builds the web app into dist/web if that is missing, or its sources or settings have changed. */
+export function ensureWebBuild() {
+  const sources = readdirSync(ROOT).filter(
+    (name) => APP_FOLDERS.includes(name) || ROOT_FILES.test(name)
+  );
+  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  return ensureBuilt({
+    target: WEB_FOLDER,
+    root: ROOT,
+    sources: sources.sort(),
+    settings: JSON.stringify(settings.sort()),
+    build: exportWebApp
+  });
+}

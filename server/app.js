@@ -1,0 +1,71 @@
+import { join } from 'node:path';
+import cors from '@fastify/cors';
+import staticFiles from '@fastify/static';
+import Fastify from 'fastify';
+import { createSessions } from './auth/sessions.js';
+import { openDatabase } from './database.js';
+import { Refusal, replyWithError } from './errors.js';
+import { openCatalog } from './libraries/catalog.js';
+import { createPhotoStore } from './photos/photoStore.js';
+import { accountRoutes } from './routes/account.js';
+import { authRoutes } from './routes/auth.js';
+import { libraryRoutes } from './routes/libraries.js';
+import { photoRoutes } from './routes/photos.js';
+import { createUserStore } from './users.js';
+
+const MAX_JSON_BYTES = 16 * 1024;
+// Long enough for the largest photo on a slow mobile link.
+const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
+
+async function openServices(app, settings) {
+  const { dataDir, tokenTtlSeconds } = settings;
+  const database = openDatabase(dataDir);
+  app.addHook('onClose', async () => database.close());
+  const users = createUserStore(database);
+  return {
+    settings,
+    users,
+    sessions: createSessions({ database, users, tokenTtlSeconds }),
+    photos: createPhotoStore(database, join(dataDir, 'photos')),
+    catalog: await openCatalog(dataDir, (message) => app.log.warn(message))
+  };
+}
+
+async function api(app, services) {
+  // HTTP clients name a content type even for a call with no body, such as a refresh.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null) : parseJson(request, text, done)
+  );
+  app.addContentTypeParser('*', (request, payload, done) => done(null));
+
+  app.addHook('onRequest', async (request, reply) => {
+    reply.headers({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
+  });
+  app.get('/health', (request, reply) => reply.code(204).send());
+  for (const routes of [authRoutes, accountRoutes, photoRoutes, libraryRoutes]) {
+    await app.register(routes, services);
+  }
+}
+
+/** The API as a Fastify app, which also serves the files in `webFolder` if there is one. */
+export async function createApp(settings, webFolder) {
+  const app = Fastify({
+    logger: { level: 'warn', stream: process.stderr },
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    frameworkErrors: replyWithError,
+    // Clients retry, so stopping waits for none of them.
+    forceCloseConnections: true
+  });
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(async () => {
+    throw new Refusal(404, 'There is nothing at this address');
+  });
+  // Any origin may call: no cookie is used, so a page can act only with a token that it holds.
+  await app.register(cors, { methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'], maxAge: 7200 });
+  await app.register(api, await openServices(app, settings));
+  if (webFolder) await app.register(staticFiles, { root: webFolder });
+  return app;
+}

@@ -1,0 +1,38 @@
+/** A request that the server turns down, with a message fit to show a user. */
+export class Refusal extends Error {
+  constructor(statusCode, message, options) {
+    super(message, options);
+    this.statusCode = statusCode;
+  }
+}
+
+export const signInRequired = () => new Refusal(401, 'Sign in to continue');
+
+/** `input` as the zod schema reads it, or a 400 with the first fault's message. */
+export function validate(schema, input) {
+  const { data, error } = schema.safeParse(input);
+  if (error) throw new Refusal(400, error.issues[0].message);
+  return data;
+}
+
+/** The request's JSON object as the zod schema reads it, or a 400. */
+export function validateBody(schema, { body }) {
+  if (body?.constructor !== Object) throw new Refusal(400, 'The request must be a JSON object');
+  return validate(schema, body);
+}
+
+// The messages of Fastify and of the system are for the log, not for users.
+function asRefusal(error) {
+  if (error instanceof Refusal) return error;
+  const { statusCode } = error;
+  if (statusCode === 413) return new Refusal(413, 'The request is too large');
+  if (statusCode < 500) return new Refusal(statusCode, 'The server could not read the request');
+  return new Refusal(500, 'Something went wrong on the server. Try again later');
+}
+
+/** Fastify's error handler: every failure is answered as `{ message }`. */
+export function replyWithError(error, request, reply) {
+  const { statusCode, message } = asRefusal(error);
+  if (statusCode >= 500) request.log.error(error);
+  return reply.code(statusCode).type('application/json').send({ message });
+}

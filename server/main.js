@@ -1,0 +1,4 @@
+import { runCommand } from './runCommand.js';
+import { serveApi } from './serve.js';
+
+await runCommand(serveApi);

@@ -1,0 +1,42 @@
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import { Refusal } from '../errors.js';
+
+// Above the 200 megapixels of the largest phone cameras.
+const MAX_MEGAPIXELS = 210;
+const LOADERS = ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Tiff', 'Heif'];
+
+// No other decoder, such as SVG's, gets to see an upload.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({ operation: LOADERS.map((loader) => `VipsForeignLoad${loader}File`) });
+// Each file is read once, and the cache would hold it open.
+sharp.cache(false);
+
+// Bounds the memory that decoding takes.
+const whenDecoderIsFree = pLimit(2);
+
+async function decode(path) {
+  // Phones write JPEG files that decode with warnings.
+  const image = sharp(path, { failOn: 'error', limitInputPixels: false });
+  const { format, compression, width, height } = await image.metadata();
+  if (width * height > MAX_MEGAPIXELS * 1e6) {
+    throw new Refusal(413, `A photo can have at most ${MAX_MEGAPIXELS} megapixels`);
+  }
+  // sharp comes without an HEVC decoder, so only the structure of an iPhone's HEIC is checked.
+  if (compression === 'hevc') return 'image/heic';
+  await image.resize(64, 64, { fit: 'fill' }).raw().toBuffer();
+  return format === 'heif' ? 'image/avif' : `image/${format}`;
+}
+
+/** The media type of the image in a file, found by decoding it, or a refusal. */
+export async function identifyImage(path) {
+  try {
+    return await whenDecoderIsFree(decode, path);
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    throw new Refusal(
+      415,
+      'The photo is damaged, or is not a JPEG, PNG, HEIC, WebP, AVIF, GIF or TIFF image'
+    );
+  }
+}

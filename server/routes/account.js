@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { Refusal, validateBody } from '../errors.js';
+
+const ANY_AGE = Number.MAX_SAFE_INTEGER;
+
+const entitlementSchema = z
+  .object({
+    premium: z.boolean('The entitlement must say whether it is premium'),
+    expiresAt: z.iso
+      .datetime({ offset: true, error: 'The expiry must be an ISO 8601 date and time, or null' })
+      .transform((text) => new Date(text).toISOString())
+      .nullable()
+  })
+  .refine(({ premium, expiresAt }) => !premium || expiresAt, 'A subscription needs an expiry');
+
+export async function accountRoutes(app, { settings, users, sessions, photos }) {
+  app.delete('/account', async (request, reply) => {
+    // A phone that missed the first reply must still learn that the account is gone.
+    if (users.findById(await sessions.readUserId(request, ANY_AGE))) {
+      const id = await sessions.readUserId(request);
+      const files = photos.filesOf(id);
+      users.remove(id);
+      await photos.removeFiles(files);
+    }
+    return reply.code(204).send();
+  });
+
+  app.put('/account/entitlement', async (request, reply) => {
+    const { id } = await sessions.requireUser(request);
+    if (!settings.sandboxBilling) {
+      throw new Refusal(403, 'This server does not accept sandbox purchases');
+    }
+    users.setEntitlement(id, validateBody(entitlementSchema, request));
+    return reply.code(204).send();
+  });
+}

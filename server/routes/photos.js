@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import multipart from '@fastify/multipart';
+import { z } from 'zod';
+import { Refusal, validate } from '../errors.js';
+
+const MAX_PHOTO_MB = 15;
+const MAX_PHOTO_BYTES = MAX_PHOTO_MB * 2 ** 20;
+const FORM_OVERHEAD_BYTES = 64 * 1024;
+
+const keySchema = z.guid('The Idempotency-Key must be a UUID').default(randomUUID);
+
+const tooLarge = () => new Refusal(413, `A photo can be at most ${MAX_PHOTO_MB} MB`);
+const notFound = () => new Refusal(404, 'There is no such photo');
+
+/** The bytes of the form's photo. Ends only once the whole form has arrived. */
+async function* readPhoto(request) {
+  let part;
+  try {
+    for await (part of request.files()) {
+      if (part.fieldname !== 'photo') throw new Error(`Unexpected file in ${part.fieldname}`);
+      yield* part.file;
+    }
+    if (!part) throw new Error('No file');
+  } catch (cause) {
+    if (part?.file.truncated) throw tooLarge();
+    throw new Refusal(400, 'Send one whole file, in the form field "photo"', { cause });
+  }
+  if (part.file.truncated) throw tooLarge();
+}
+
+export async function photoRoutes(app, { sessions, photos }) {
+  await app.register(multipart, {
+    limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 8, fieldSize: 1024 }
+  });
+
+  app.post('/photos', async (request) => {
+    const user = await sessions.requireUser(request);
+    const id = validate(keySchema, request.headers['idempotency-key']);
+    if (request.headers['content-length'] > MAX_PHOTO_BYTES + FORM_OVERHEAD_BYTES) throw tooLarge();
+    await photos.save(user.id, id, readPhoto(request));
+    return { photoUrl: `${request.protocol}://${request.host}/photos/${id}` };
+  });
+
+  app.get('/photos/:id', async (request, reply) => {
+    const user = await sessions.requireUser(request);
+    const photo = await photos.read(user.id, request.params.id);
+    if (!photo) throw notFound();
+    return reply.type(photo.contentType).send(photo.stream);
+  });
+
+  app.delete('/photos/:id', async (request, reply) => {
+    const user = await sessions.requireUser(request);
+    if (!(await photos.remove(user.id, request.params.id))) throw notFound();
+    return reply.code(204).send();
+  });
+}

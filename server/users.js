@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+
+/** Whether the stored user's subscription is running now. */
+export const isEntitled = (user) =>
+  user.premium === 1 && Date.parse(user.premiumExpiresAt) > Date.now();
+
+/** A stored user as the API shows it. */
+export const describeUser = (user) => ({
+  id: user.id,
+  email: user.email,
+  createdAt: user.createdAt,
+  entitlementPremium: isEntitled(user),
+  entitlementExpiresAt: user.premiumExpiresAt
+});
+
+/**
+ * The accounts. Each has one identity `{ provider, subject }`: 'apple' or 'google' with that
+ * provider's id for the person, or 'password' with the e-mail address.
+ */
+export function createUserStore(database) {
+  const selectById = database.prepare('SELECT * FROM users WHERE id = ?');
+  const selectByIdentity = database.prepare(
+    'SELECT * FROM users WHERE provider = ? AND subject = ?'
+  );
+  const insert = database.prepare(
+    `INSERT INTO users (id, provider, subject, email, passwordHash, createdAt)
+     VALUES (?, ?, ?, ?, ?, ?) ON CONFLICT DO NOTHING`
+  );
+  const updateEntitlement = database.prepare(
+    'UPDATE users SET premium = ?, premiumExpiresAt = ? WHERE id = ?'
+  );
+  const deleteById = database.prepare('DELETE FROM users WHERE id = ?');
+
+  return {
+    findById: (id) => selectById.get(id),
+    findByIdentity: ({ provider, subject }) => selectByIdentity.get(provider, subject),
+
+    /** The new user, or undefined if the identity has an account already. */
+    create({ provider, subject, email, passwordHash = null }) {
+      const id = randomUUID();
+      insert.run(id, provider, subject, email, passwordHash, new Date().toISOString());
+      return selectById.get(id);
+    },
+
+    setEntitlement(id, { premium, expiresAt }) {
+      updateEntitlement.run(Number(premium), expiresAt, id);
+    },
+
+    remove(id) {
+      deleteById.run(id);
+      // Until it is emptied, the write-ahead log still holds the deleted rows.
+      database.pragma('wal_checkpoint(TRUNCATE)');
+    }
+  };
+}
