@@ -1,6 +1,9 @@
 import { recognize } from './drivers.js';
 
-/** Keeps the store's `discovering` and `nearby`. `run(transport)` listens; `run(null)` stops. */
+/**
+ * Keeps the store's `discovering` and `nearby`. `run(transport)` listens, and `run(null)` stops.
+ * The problem 'discovery-failed' lasts until the next call.
+ */
 export function createDiscovery(store) {
   let stopListening = null;
 
@@ -13,15 +16,15 @@ export function createDiscovery(store) {
 
   function onError() {
     run(null);
-    if (store.getState().adapter === 'on') store.setState({ problem: 'discovery-failed' });
+    store.setState({ problem: 'discovery-failed' });
   }
 
   function run(transport) {
+    if (store.getState().problem === 'discovery-failed') store.setState({ problem: null });
     if (Boolean(transport) === Boolean(stopListening)) return;
     stopListening?.();
     stopListening = transport && transport.discover({ onFound, onError });
-    const recovered = transport && store.getState().problem === 'discovery-failed';
-    store.setState({ discovering: Boolean(transport), ...(recovered && { problem: null }) });
+    store.setState({ discovering: Boolean(transport) });
   }
 
   return { run };

@@ -1,0 +1,247 @@
+import { openChannel } from '../../../libs/instrument/colorMeter/channel.js';
+import { INFORMATION, READ_SPECTRUM } from '../../../libs/instrument/colorMeter/protocol.js';
+import { createDemoTransport } from '../../../libs/instrument/demo/transport.js';
+import {
+  BLUE,
+  CODE,
+  createDemoRig,
+  finish,
+  NOW,
+  ORANGE,
+  pass,
+  READY_FRAME,
+  resealed,
+  silence,
+  spectrumFrame,
+  STANDARD,
+  toHex
+} from './rig.js';
+
+beforeEach(() => jest.useFakeTimers({ now: NOW }));
+afterEach(() => jest.clearAllTimers());
+
+async function readyRig() {
+  const rig = createDemoRig();
+  await rig.getReady();
+  return rig;
+}
+
+const withBytes = (frame, changes) => resealed(Object.assign(frame, changes));
+const withBand = (percent) =>
+  spectrumFrame(ORANGE.map((value, band) => (band === 9 ? percent : 100 * value)));
+
+describe('commands', () => {
+  test('go out as documented, each 50 ms after a wake byte, and never measure as a probe', async () => {
+    const { wire, scan } = await readyRig();
+    await scan();
+    const wakes = wire.written.filter((_, index) => index % 2 === 0);
+    const commands = wire.written.filter((_, index) => index % 2 === 1);
+    expect(commands.map(({ bytes }) => toHex(bytes))).toEqual([
+      'bb12010000000000ffcd',
+      'bb1e000000000000ffd8',
+      'bb11010000000000ffcc',
+      'bb1e000000000000ffd8',
+      'bb1e000000000000ffd8',
+      'bb01000100000000ffbc',
+      'bb02100000000000ffcc'
+    ]);
+    expect(wakes.map(({ bytes, at }) => [toHex(bytes), at + 50])).toEqual(
+      commands.map(({ at }) => ['f0', at])
+    );
+  });
+
+  test('wait for each other, since the instrument would corrupt a reply', async () => {
+    const demo = createDemoTransport();
+    const channel = openChannel(demo, STANDARD, { onUnasked: silence });
+    await finish(channel.connect());
+    const commands = [INFORMATION, READ_SPECTRUM, INFORMATION];
+    const replies = await finish(Promise.all(commands.map((command) => channel.request(command))));
+    expect(replies.map(({ frame }) => frame[1])).toEqual([CODE.info, CODE.read, CODE.info]);
+  });
+
+  test('for information and state may go unanswered', async () => {
+    const { state, wire, pair } = createDemoRig();
+    wire.on[CODE.info] = wire.on[CODE.state] = silence;
+    await pair('demo-pro');
+    expect(state().device).toMatchObject({
+      serial: 'CM-Pro-DEMO-2077',
+      model: 'pro',
+      firmware: null
+    });
+  });
+
+  test('for information give the serial, the firmware and a Pro model', async () => {
+    const { state, wire, pair } = createDemoRig();
+    const frame = Buffer.alloc(200);
+    frame.set([0xbb, CODE.info]);
+    frame.write('ColorMeter Pro', 37);
+    frame.write('SN77', 67);
+    frame.write('V2.1', 97);
+    wire.answer(CODE.info, resealed(frame));
+    await pair();
+    expect(state().device).toMatchObject({ serial: 'SN77', model: 'pro', firmware: 'V2.1' });
+  });
+
+  test.each([
+    ['measure', 2900, 1],
+    ['measure', 3100, 0],
+    ['read', 4900, 1]
+  ])('a reply to %s after %i ms gives %i scans', async (command, delay, scans) => {
+    const { wire, readings, scan } = await readyRig();
+    const reply = command === 'measure' ? READY_FRAME : withBand(50);
+    wire.answer(CODE.read, withBand(50));
+    wire.on[CODE[command]] = () => setTimeout(wire.notify, delay, reply);
+    await scan();
+    await pass(10000);
+    expect(readings).toHaveLength(scans);
+    expect(wire.count(CODE.read)).toBe(scans);
+  });
+
+  test.each(['measure', 'read'])('an unanswered %s is reported, and survived', async (command) => {
+    const { state, wire, readings, scan } = await readyRig();
+    wire.on[CODE[command]] = silence;
+    await scan();
+    expect(state()).toMatchObject({ connection: 'connected', problem: 'no-answer' });
+    delete wire.on[CODE[command]];
+    await scan();
+    expect(readings).toMatchObject([{ reflectance: ORANGE }]);
+  });
+});
+
+describe('a spectrum', () => {
+  test.each([
+    ['a wrong checksum', Object.assign(withBand(50), { 20: 0x55 })],
+    ['no FF before a right checksum', withBytes(withBand(50), { 198: 0 })],
+    ['its end missing', withBand(50).slice(0, 180)],
+    ['the "no spectrum" flag', withBytes(withBand(50), { 3: 1 })],
+    ['a start at 380 nm', withBytes(withBand(50), { 5: 0x7c })],
+    ['a step of 20 nm', withBytes(withBand(50), { 6: 20 })],
+    ['30 bands', withBytes(withBand(50), { 7: 30 })],
+    ['a NaN', withBand(NaN)],
+    ['an infinity', withBand(Infinity)],
+    ['a value that would round up to 0', withBand(-0.00001)],
+    ['a value that would round down to 1.2', withBand(120.00002)]
+  ])('with %s is read three times, then refused', async (_, frame) => {
+    const { state, wire, readings, scan } = await readyRig();
+    wire.answer(CODE.read, frame);
+    await scan();
+    expect(state().problem).toBe('invalid-reading');
+    expect(wire.count(CODE.read)).toBe(3);
+    expect(readings).toEqual([]);
+  });
+
+  test.each([
+    [0, 0],
+    [-0, 0],
+    [12.3456, 0.123456],
+    [120, 1.2]
+  ])('with a band at %d%% is read as %d', async (percent, fraction) => {
+    const { wire, readings, scan } = await readyRig();
+    wire.answer(CODE.read, withBand(percent));
+    await scan();
+    expect(readings[0].reflectance[9]).toBe(fraction);
+  });
+
+  test('that was damaged once is read again without measuring again', async () => {
+    const { wire, readings, scan } = await readyRig();
+    wire.on[CODE.read] = () => {
+      delete wire.on[CODE.read];
+      wire.notify(withBand(50).fill(0, 110));
+    };
+    await scan();
+    expect(readings).toMatchObject([{ reflectance: ORANGE }]);
+    expect(wire.count(CODE.measure)).toBe(1);
+  });
+});
+
+describe('an earlier sample is not taken for the new one', () => {
+  async function rigMovedToBlue() {
+    const rig = await readyRig();
+    await rig.scan();
+    rig.readings.length = 0;
+    rig.panel.set({ sampleCode: 'CC13' });
+    return rig;
+  }
+
+  test('when its spectrum arrives again during the measurement', async () => {
+    const { session, wire, readings } = await rigMovedToBlue();
+    const scanning = session.scan();
+    await pass(200);
+    wire.notify(withBand(50));
+    await finish(scanning);
+    expect(readings).toMatchObject([{ reflectance: BLUE }]);
+  });
+
+  test('when a measure reply begins before the command and ends after it', async () => {
+    const { session, wire, readings } = await rigMovedToBlue();
+    const scanning = session.scan();
+    await pass(100);
+    expect(wire.count(CODE.measure)).toBe(1);
+    wire.notify(READY_FRAME.slice(0, 5));
+    await pass(30);
+    expect(wire.count(CODE.measure)).toBe(2);
+    wire.notify(READY_FRAME.slice(5));
+    await finish(scanning);
+    expect(readings).toMatchObject([{ reflectance: BLUE }]);
+  });
+
+  test('when the reply to a scan that timed out arrives during the next', async () => {
+    const { wire, readings, scan } = await rigMovedToBlue();
+    wire.on[CODE.measure] = silence;
+    await scan();
+    wire.on[CODE.measure] = (forward) => {
+      delete wire.on[CODE.measure];
+      wire.notify(READY_FRAME);
+      setTimeout(forward, 1000);
+    };
+    await scan();
+    await pass(10000);
+    expect(readings).toMatchObject([{ reflectance: BLUE }]);
+  });
+
+  test('when the instrument announces it on connecting', async () => {
+    const { session, state, wire, panel, readings } = await rigMovedToBlue();
+    panel.disconnect();
+    await finish(session.connect(STANDARD));
+    await pass(10000);
+    expect(state()).toMatchObject({ calibrated: true, problem: null });
+    expect(wire.count(CODE.read)).toBe(1);
+    expect(readings).toEqual([]);
+  });
+});
+
+describe("the instrument's button", () => {
+  test('scans once, without measuring again', async () => {
+    const { wire, panel, readings } = await readyRig();
+    panel.pressButton();
+    wire.notify(READY_FRAME);
+    await pass(5000);
+    expect(readings).toMatchObject([{ reflectance: ORANGE }]);
+    expect(wire.count(CODE.measure)).toBe(0);
+  });
+
+  test('is gated like a tap on Scan', async () => {
+    const { state, panel, readings, pair } = createDemoRig();
+    await pair();
+    panel.pressButton();
+    await pass(5000);
+    expect(state().problem).toBe('needs-calibration');
+    expect(readings).toEqual([]);
+  });
+
+  test('is heard after the start of a frame that never ended', async () => {
+    const { wire, panel, readings } = await readyRig();
+    wire.notify(withBand(50).slice(0, 20));
+    await pass(1000);
+    panel.pressButton();
+    await pass(1000);
+    expect(readings).toHaveLength(1);
+  });
+
+  test('is not mistaken in a damaged frame', async () => {
+    const { wire } = await readyRig();
+    wire.notify(READY_FRAME.slice().fill(0, 9));
+    await pass(5000);
+    expect(wire.count(CODE.read)).toBe(0);
+  });
+});

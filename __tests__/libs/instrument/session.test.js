@@ -1,0 +1,170 @@
+import {
+  CODE,
+  createDemoRig,
+  createMemory,
+  finish,
+  NOW,
+  ORANGE,
+  pass,
+  PRO,
+  silence,
+  STANDARD
+} from './rig.js';
+
+beforeEach(() => jest.useFakeTimers({ now: NOW }));
+afterEach(() => jest.clearAllTimers());
+
+test('finds both models, and scans once paired and calibrated', async () => {
+  const { session, state, readings, pair, scan } = createDemoRig();
+  await pair(PRO);
+  expect(state().nearby).toEqual([
+    { id: STANDARD, serial: 'CM-DEMO-1042', model: 'standard' },
+    { id: PRO, serial: 'CM-Pro-DEMO-2077', model: 'pro' }
+  ]);
+  expect(state()).toMatchObject({ source: 'demo', connection: 'connected', calibrated: false });
+  expect(state().device).toEqual({
+    id: PRO,
+    model: 'pro',
+    serial: 'CM-Pro-DEMO-2077',
+    firmware: '1.0.0',
+    lastCalibratedAt: null,
+    batteryPct: 64,
+    source: 'demo'
+  });
+
+  await finish(session.calibrate());
+  const takenAt = new Date().toISOString();
+  await scan();
+  expect(readings).toEqual([{ reflectance: ORANGE, deviceId: PRO, takenAt, origin: 'demo' }]);
+  expect(state()).toMatchObject({ calibrated: true, activity: 'idle', problem: null });
+});
+
+test('refuses to scan, calibrate or connect with nothing to talk to', async () => {
+  const { session, state, readings, discover } = createDemoRig();
+  await discover();
+  await session.scan();
+  await session.calibrate();
+  expect(state()).toMatchObject({ activity: 'idle', problem: 'disconnected' });
+  await session.connect('unheard-of');
+  expect(state()).toMatchObject({ connection: 'failed', problem: 'connect-failed' });
+  expect(readings).toEqual([]);
+});
+
+test('a double tap on an instrument, on Calibrate or on Scan acts once', async () => {
+  const { session, wire, readings, discover } = createDemoRig();
+  const twice = (action) => finish(Promise.all([action(), action()]));
+  await discover();
+  await twice(() => session.connect(STANDARD));
+  await twice(session.calibrate);
+  await twice(session.scan);
+  expect([CODE.info, CODE.calibrate, CODE.measure].map(wire.count)).toEqual([1, 1, 1]);
+  expect(readings).toHaveLength(1);
+});
+
+test('a tap on another instrument replaces the attempt under way', async () => {
+  const { session, state, discover } = createDemoRig();
+  await discover();
+  session.connect(STANDARD);
+  await pass(300);
+  expect(state()).toMatchObject({ connection: 'connecting', discovering: false });
+  await finish(session.connect(PRO));
+  await pass(20000);
+  expect(state()).toMatchObject({ connection: 'connected', device: { id: PRO }, problem: null });
+});
+
+test('stays scanning until the reading is handled, even if that fails', async () => {
+  const onReading = () => new Promise((_, reject) => setTimeout(reject, 5000, new Error('Full')));
+  const { session, state, getReady } = createDemoRig({ onReading });
+  await getReady();
+  const scanning = session.scan();
+  await pass(4000);
+  expect(state().activity).toBe('scanning');
+  await finish(scanning);
+  expect(state()).toMatchObject({ activity: 'idle', problem: null });
+});
+
+test('leaves no timer running once stopped', async () => {
+  const { session, state, wire, getReady } = createDemoRig();
+  wire.on[CODE.state] = silence;
+  await getReady();
+  await session.startDiscovery();
+  const scanning = session.scan();
+  await pass(100);
+  await session.stop();
+  await scanning;
+  expect(jest.getTimerCount()).toBe(0);
+  expect(state()).toMatchObject({ connection: 'disconnected', discovering: false, problem: null });
+});
+
+describe('memory', () => {
+  async function restartWith(memory) {
+    const rig = createDemoRig({ memory });
+    await finish(rig.session.start());
+    await pass(2000);
+    return rig.state();
+  }
+
+  test('brings the last instrument back, unless the user disconnected it', async () => {
+    const { session, state, memory, pair } = createDemoRig();
+    await pair(PRO);
+    expect(await restartWith(memory)).toMatchObject({ device: { id: PRO } });
+    await session.disconnect();
+    expect(state()).toMatchObject({ connection: 'disconnected', device: null, problem: null });
+    expect(await restartWith(memory)).toMatchObject({ connection: 'disconnected' });
+  });
+
+  test('of a Bluetooth instrument is passed over in a browser', async () => {
+    const memory = createMemory();
+    await memory.remember({ id: 'AA:BB', serial: 'CM1', model: 'standard', source: 'bluetooth' });
+    expect(await restartWith(memory)).toMatchObject({ source: 'demo', connection: 'disconnected' });
+  });
+
+  test.each([
+    ['rejects', () => Promise.reject(new Error('Locked'))],
+    ['never answers', () => new Promise(() => {})]
+  ])('that %s does not stop scanning', async (_, call) => {
+    const memory = { findBySerial: call, lastUsed: call, remember: call, forgetLastUsed: call };
+    const { session, readings, getReady, scan } = createDemoRig({ memory });
+    await getReady();
+    await scan();
+    await finish(session.disconnect());
+    expect(readings).toHaveLength(1);
+  });
+});
+
+describe.each([
+  ['a disconnect', (panel) => panel.disconnect()],
+  ['Bluetooth going off', (panel) => panel.set({ bluetoothOn: false })]
+])('%s', (_, interrupt) => {
+  const steps = [
+    ['connecting', 'discover', (session) => session.connect(STANDARD), 'connect-failed'],
+    ['calibrating', 'pair', (session) => session.calibrate(), 'disconnected'],
+    ['scanning', 'getReady', (session) => session.scan(), 'disconnected']
+  ];
+
+  test.each(steps)('at any moment of %s ends it cleanly', async (_, prepare, act, problem) => {
+    let interruptions = 0;
+    for (let moment = 0; ; moment += 10) {
+      const rig = createDemoRig();
+      await rig[prepare]();
+      let done = false;
+      const acting = act(rig.session).then(() => (done = true));
+      await pass(moment);
+      if (done) break;
+      interrupt(rig.panel);
+      interruptions += 1;
+      // The clock stands still here, so this would hang if anything waited for a timeout.
+      await acting;
+      await pass(1000);
+      expect(rig.state()).toMatchObject({ problem, activity: 'idle', device: null });
+      expect(rig.readings).toEqual([]);
+
+      rig.panel.set({ bluetoothOn: true });
+      await rig.getReady();
+      await rig.scan();
+      expect(rig.readings).toMatchObject([{ reflectance: ORANGE }]);
+      await rig.session.stop();
+    }
+    expect(interruptions).toBeGreaterThan(30);
+  });
+});
