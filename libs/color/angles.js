@@ -5,8 +5,12 @@ export const cosDegrees = (angle) => Math.cos(angle * RADIANS_PER_DEGREE);
 
 /** The hue of (a, b) in degrees, from 0 up to 360. A neutral's hue is 0. */
 export function hueAngle(a, b) {
+  // Without this, a = -0 would give 180°.
   if (a === 0 && b === 0) return 0;
-  return (Math.atan2(b, a) / RADIANS_PER_DEGREE + 360) % 360;
+  const degrees = Math.atan2(b, a) / RADIANS_PER_DEGREE;
+  if (degrees >= 0) return Math.abs(degrees);
+  // A hair below 0° rounds up to 360°.
+  return degrees + 360 < 360 ? degrees + 360 : 0;
 }
 
 // Rounding can put exactly opposite hues a hair past 180°, where the sign of Δh would flip.

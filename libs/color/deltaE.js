@@ -1,21 +1,22 @@
+import { assertFactors } from './checks.js';
 import { cmc } from './cmc.js';
 import { dE2000 } from './dE2000.js';
 import { dE76 } from './dE76.js';
 import { dE94 } from './dE94.js';
 
-const IMPLEMENTATIONS = new Map([
-  ['dE76', dE76],
-  ['dE94', dE94],
-  ['dE2000', dE2000],
-  ['CMC21', cmc]
+const DEFINITIONS = new Map([
+  ['dE76', { termsOf: dE76, factorNames: [] }],
+  ['dE94', { termsOf: dE94, factorNames: ['kL', 'kC', 'kH'] }],
+  ['dE2000', { termsOf: dE2000, factorNames: ['kL', 'kC', 'kH'] }],
+  ['CMC21', { termsOf: cmc, factorNames: ['l', 'c'] }]
 ]);
 
-export const FORMULAS = [...IMPLEMENTATIONS.keys()];
+export const FORMULAS = [...DEFINITIONS.keys()];
 
-function assertLab(lab, role) {
-  if (!Array.isArray(lab) || lab.length !== 3 || ![...lab].every(Number.isFinite)) {
-    throw new TypeError(`The ${role} must be [L, a, b], three finite numbers`);
-  }
+/** Throws unless `formula` is one of FORMULAS. */
+export function assertFormula(formula) {
+  if (DEFINITIONS.has(formula)) return;
+  throw new RangeError(`Unknown formula "${formula}": use ${FORMULAS.join(', ')}`);
 }
 
 /**
@@ -23,13 +24,10 @@ function assertLab(lab, role) {
  * minus reference, and `rotation` for dE2000. `factors` is `{ kL, kC, kH }`, or `{ l, c }` for CMC.
  */
 export function deltaETerms(formula, reference, sample, factors) {
-  const implementation = IMPLEMENTATIONS.get(formula);
-  if (!implementation) {
-    throw new RangeError(`Unknown formula "${formula}": use ${FORMULAS.join(', ')}`);
-  }
-  assertLab(reference, 'reference');
-  assertLab(sample, 'sample');
-  return implementation(reference, sample, factors);
+  assertFormula(formula);
+  const { termsOf, factorNames } = DEFINITIONS.get(formula);
+  if (factors !== undefined) assertFactors(factors, factorNames, formula);
+  return termsOf(reference, sample, factors);
 }
 
 /** The difference between two [L, a, b] colors by one of FORMULAS. */

@@ -1,6 +1,11 @@
 import { hueAngle } from './angles.js';
+import { assertLab } from './checks.js';
 
 export const chromaOf = (a, b) => Math.sqrt(a * a + b * b);
 
 /** [L, a, b] to [L, C, h], with h in degrees. */
-export const labToLch = ([L, a, b]) => [L, chromaOf(a, b), hueAngle(a, b)];
+export function labToLch(lab) {
+  assertLab(lab);
+  const [L, a, b] = lab;
+  return [L, chromaOf(a, b), hueAngle(a, b)];
+}

@@ -1,17 +1,20 @@
 import { ILLUMINANT_TABLES, OBSERVER_TABLES, WAVELENGTHS } from '../../constants/cie.js';
+import { assertSpectrum } from './checks.js';
 import { xyzToLab } from './cielab.js';
 import { ILLUMINANTS, OBSERVERS } from './conditions.js';
 
 const BANDS = WAVELENGTHS.length;
 
-function sumBands(reflectance, { x, y, z }) {
+/** Σ R(λ)·weight(λ) for each of three sets of weights, over the spectrum at `values[start]`. */
+export function sumBands(values, start, { x, y, z }) {
   let X = 0;
   let Y = 0;
   let Z = 0;
-  for (let band = 0; band < BANDS; band++) {
-    X += reflectance[band] * x[band];
-    Y += reflectance[band] * y[band];
-    Z += reflectance[band] * z[band];
+  for (let band = 0, bands = BANDS; band < bands; band++) {
+    const R = values[start + band];
+    X += R * x[band];
+    Y += R * y[band];
+    Z += R * z[band];
   }
   return [X, Y, Z];
 }
@@ -22,7 +25,7 @@ function buildWeights(illuminant, observer) {
   const k = 100 / y.reduce((sum, value, band) => sum + value * power[band], 0);
   const weigh = (matching) => matching.map((value, band) => k * power[band] * value);
   const weights = { x: weigh(x), y: weigh(y), z: weigh(z) };
-  return { ...weights, white: sumBands(new Array(BANDS).fill(1), weights) };
+  return { ...weights, white: sumBands(new Array(BANDS).fill(1), 0, weights) };
 }
 
 const WEIGHTS = new Map(
@@ -41,10 +44,8 @@ export function tristimulusWeights({ illuminant, observer }) {
 
 /** 31 reflectances (0–1, 400–700 nm) to [X, Y, Z]. */
 export function spectrumToXyz(reflectance, conditions) {
-  if (reflectance?.length !== BANDS || ![...reflectance].every(Number.isFinite)) {
-    throw new TypeError(`A spectrum must be ${BANDS} finite numbers`);
-  }
-  return sumBands(reflectance, tristimulusWeights(conditions));
+  assertSpectrum(reflectance);
+  return sumBands(reflectance, 0, tristimulusWeights(conditions));
 }
 
 /** 31 reflectances (0–1, 400–700 nm) to [L, a, b] under `{ illuminant, observer }`. */

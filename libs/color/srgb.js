@@ -1,15 +1,26 @@
 import tinycolor from 'tinycolor2';
+import { assertLab } from './checks.js';
 import { labToXyz } from './cielab.js';
+import { LIBRARY_CONDITIONS, sameConditions } from './conditions.js';
 import { spectrumToLab, tristimulusWeights } from './spectrum.js';
 
 const SRGB_CONDITIONS = { illuminant: 'D65', observer: 2 };
-const SRGB_WHITE = [0.3127 / 0.329, 1, (1 - 0.3127 - 0.329) / 0.329];
 
+const whiteAt = (x, y) => [x / y, 1, (1 - x - y) / y];
+// IEC 61966-2-1.
+const SRGB_WHITE = whiteAt(0.3127, 0.329);
+// A library's Lab was made elsewhere, against the D50 of CIE 15. Our 31-band white is 0.1% off
+// that, which is enough to move a saturated color's hex by two levels.
+const LIBRARY_WHITE = whiteAt(0.3457, 0.3585);
+
+// From sRGB's primaries and white at full precision, as in CSS Color 4. The standard's own four
+// decimals would not take white to exactly (1, 1, 1).
 const XYZ_TO_LINEAR_SRGB = [
   [3.2409699419, -1.5373831776, -0.4986107603],
   [-0.9692436363, 1.8759675015, 0.0415550574],
   [0.0556300797, -0.2039769589, 1.0569715142]
 ];
+// XYZ to cone responses in the linear Bradford transform (Lam 1985), which ICC profiles use.
 const BRADFORD = [
   [0.8951, 0.2664, -0.1614],
   [-0.7502, 1.7135, 0.0367],
@@ -35,16 +46,19 @@ function xyzToSwatch(xyz) {
   };
 }
 
-/** A spectrum's sRGB color under D65/2°: `{ hex, clipped }`. */
-export const spectrumToSwatch = (reflectance) =>
-  xyzToSwatch(labToXyz(spectrumToLab(reflectance, SRGB_CONDITIONS), SRGB_WHITE));
-
 /** The sRGB color `{ hex, clipped }` of a Lab stated under `conditions`, adapted by Bradford. */
 export function labToSwatch(lab, conditions) {
-  const { white } = tristimulusWeights(conditions);
+  assertLab(lab);
+  const white = sameConditions(conditions, LIBRARY_CONDITIONS)
+    ? LIBRARY_WHITE
+    : tristimulusWeights(conditions).white;
   const from = multiply(BRADFORD, white);
   const to = multiply(BRADFORD, SRGB_WHITE);
   const cones = multiply(BRADFORD, labToXyz(lab, white));
   const adapted = cones.map((response, cone) => (response * to[cone]) / from[cone]);
   return xyzToSwatch(multiply(BRADFORD_INVERSE, adapted));
 }
+
+/** A spectrum's sRGB color under D65/2°: `{ hex, clipped }`. */
+export const spectrumToSwatch = (reflectance) =>
+  labToSwatch(spectrumToLab(reflectance, SRGB_CONDITIONS), SRGB_CONDITIONS);

@@ -1,0 +1,77 @@
+import { WAVELENGTHS } from '../../constants/cie.js';
+import { assertLab, assertSpectrum } from '../color/checks.js';
+
+const BANDS = WAVELENGTHS.length;
+export const NO_SPECTRUM = -1;
+
+function assertColor(color, index, libraryId) {
+  try {
+    assertLab(color.lab, 'lab');
+    if (color.reflectance != null) assertSpectrum(color.reflectance);
+  } catch (error) {
+    throw new TypeError(`Color ${index} of library "${libraryId}": ${error.message}`);
+  }
+}
+
+/** Copies colors into flat arrays, which are small and quick to walk. */
+function pack(colors, libraryId) {
+  const size = colors.length;
+  const codes = new Array(size);
+  const names = new Array(size);
+  const labs = new Float64Array(3 * size);
+  const spectralIndexes = [];
+  const labOnlyIndexes = [];
+  for (let index = 0; index < size; index++) {
+    const color = colors[index];
+    assertColor(color, index, libraryId);
+    const { code, name, lab, reflectance } = color;
+    codes[index] = code;
+    names[index] = name;
+    labs[3 * index] = lab[0];
+    labs[3 * index + 1] = lab[1];
+    labs[3 * index + 2] = lab[2];
+    (reflectance ? spectralIndexes : labOnlyIndexes).push(index);
+  }
+
+  const spectra = new Float64Array(BANDS * spectralIndexes.length);
+  const spectrumStarts = new Int32Array(size).fill(NO_SPECTRUM);
+  spectralIndexes.forEach((index, place) => {
+    spectrumStarts[index] = BANDS * place;
+    spectra.set(colors[index].reflectance, BANDS * place);
+  });
+  return {
+    codes,
+    names,
+    labs,
+    spectra,
+    spectrumStarts,
+    spectralIndexes: new Uint32Array(spectralIndexes),
+    labOnlyIndexes: new Uint32Array(labOnlyIndexes)
+  };
+}
+
+/**
+ * A searchable copy of `colors`, each `{ code, name, lab, reflectance }` with Lab at D50/2° and 31
+ * reflectances or null. Gives `{ id, size, hasSpectra, colorAt(index) }`; `packed` is for the
+ * matcher alone. Keep the library between selections: work done on its spectra stays with it.
+ */
+export function libraryFromColors(id, colors) {
+  const packed = pack(colors, id);
+  const size = colors.length;
+
+  function colorAt(index) {
+    if (!Number.isInteger(index) || index < 0 || index >= size) {
+      throw new RangeError(`Library "${id}" has no color ${index}`);
+    }
+    const start = packed.spectrumStarts[index];
+    return {
+      code: packed.codes[index],
+      name: packed.names[index],
+      lab: Array.from(packed.labs.subarray(3 * index, 3 * index + 3)),
+      reflectance:
+        start === NO_SPECTRUM ? null : Array.from(packed.spectra.subarray(start, start + BANDS))
+    };
+  }
+
+  return { id, size, hasSpectra: packed.spectralIndexes.length > 0, colorAt, packed };
+}

@@ -1,0 +1,22 @@
+export const ROWS = 10;
+
+/** The best `{ id, score }` entries so far, lowest score first and then lowest id. */
+export function createRanking() {
+  const entries = [];
+
+  function offer(id, score) {
+    let place = entries.length;
+    while (place > 0) {
+      const ahead = entries[place - 1];
+      if (ahead.score < score || (ahead.score === score && ahead.id < id)) break;
+      if (place < ROWS) entries[place] = ahead;
+      place--;
+    }
+    if (place < ROWS) entries[place] = { id, score };
+  }
+
+  /** No color with a higher score can still get in. */
+  const cutoff = () => (entries.length < ROWS ? Infinity : entries[ROWS - 1].score);
+
+  return { entries, offer, cutoff };
+}
