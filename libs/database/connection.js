@@ -1,0 +1,31 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import pLimit from 'p-limit';
+import { migrate } from './migrations.js';
+
+/** The userId of rows that belong to the phone. */
+export const PHONE = '';
+
+// One connection serves everything, so a task that ran beside a transaction would join it.
+const inTurn = pLimit(1);
+let database;
+
+export const openDatabase = () =>
+  inTurn(async () => {
+    database = await openDatabaseAsync('companion.db');
+    // secure_delete overwrites deleted records instead of leaving them in free pages.
+    await database.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    await migrate(database);
+  });
+
+/** Runs `task(db)` alone. A task must not call read or write itself: it would wait for ever. */
+export const read = (task) => inTurn(() => task(database));
+
+/** Runs `task(db)` alone and in a transaction, and resolves to its result. */
+export const write = (task) =>
+  inTurn(async () => {
+    let result;
+    await database.withTransactionAsync(async () => {
+      result = await task(database);
+    });
+    return result;
+  });

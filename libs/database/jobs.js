@@ -1,0 +1,44 @@
+import { v4 as uuid } from 'uuid';
+import { write } from './connection.js';
+import { selectRecords } from './rows.js';
+
+export const JobType = Object.freeze({
+  downloadLibrary: 'downloadLibrary',
+  sendEntitlement: 'sendEntitlement',
+  uploadPhoto: 'uploadPhoto',
+  deletePhoto: 'deletePhoto',
+  deleteAccount: 'deleteAccount'
+});
+
+/**
+ * Queues work inside the caller's transaction. `subject` is the id of what it acts on, and a new
+ * job replaces that user's waiting one on the same subject.
+ */
+export const insertJob = (db, { userId, type, subject }) =>
+  db.runAsync('REPLACE INTO jobs (id, userId, type, subject) VALUES (?, ?, ?, ?)', [
+    uuid(),
+    userId,
+    type,
+    subject
+  ]);
+
+export const addJob = (job) => write((db) => insertJob(db, job));
+
+export const listJobs = () => selectRecords('SELECT * FROM jobs ORDER BY runAt, rowid');
+
+export const removeJob = (id) => write((db) => db.runAsync('DELETE FROM jobs WHERE id = ?', [id]));
+
+/** `runAt` is in ms since 1970. A refused job stays, to show its reason, and never runs again. */
+export const recordFailure = (id, { runAt, error, refused }) =>
+  write((db) =>
+    db.runAsync(
+      'UPDATE jobs SET attempts = attempts + 1, runAt = ?, error = ?, refused = ? WHERE id = ?',
+      [runAt, error, refused, id]
+    )
+  );
+
+export const makeJobsDue = () =>
+  write((db) => db.runAsync('UPDATE jobs SET runAt = 0 WHERE runAt > 0'));
+
+export const isBeingDeleted = (jobs, userId) =>
+  jobs.some((job) => job.type === JobType.deleteAccount && job.userId === userId);

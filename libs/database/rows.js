@@ -1,0 +1,67 @@
+import { ALL_DATES, rangeBounds } from '../text/dates.js';
+import { read } from './connection.js';
+
+const SPECTRUM_COLUMNS = ['reflectance', 'standardReflectance'];
+const BOOLEAN_COLUMNS = ['inspected', 'trashed', 'isStandard', 'pass', 'refused'];
+
+/** A row with its spectra as arrays and its flags as booleans; null stays null. */
+export function toRecord(row) {
+  if (!row) return null;
+  const record = { ...row };
+  for (const name of SPECTRUM_COLUMNS) if (name in row) record[name] = JSON.parse(row[name]);
+  for (const name of BOOLEAN_COLUMNS) if (name in row) record[name] = Boolean(row[name]);
+  return record;
+}
+
+export const selectRecords = (sql, params = []) =>
+  read(async (db) => (await db.getAllAsync(sql, params)).map(toRecord));
+
+export const selectRecord = (sql, params) =>
+  read(async (db) => toRecord(await db.getFirstAsync(sql, params)));
+
+/** Inserts a record, or updates the one with its id, so that saving twice leaves one row. */
+export function upsert(db, table, record) {
+  const names = Object.keys(record);
+  return db.runAsync(
+    `INSERT INTO ${table} (${names}) VALUES (${names.map(() => '?')})
+     ON CONFLICT (id) DO UPDATE SET ${names.map((name) => `${name} = excluded.${name}`)}
+     WHERE userId = excluded.userId`,
+    names.map((name) =>
+      SPECTRUM_COLUMNS.includes(name) ? JSON.stringify(record[name]) : record[name]
+    )
+  );
+}
+
+/**
+ * Reads a table newest first, a page at a time, for `{ userId, range?, after?, limit }`.
+ * `after` is the last record of the page before; seeking to it costs the same at any depth.
+ * `equalsFor(filter)` gives further `{ column: value }` conditions.
+ */
+export function timeline(table, timeColumn, equalsFor = () => ({})) {
+  function where(filter) {
+    const { start, end } = rangeBounds(filter.range ?? ALL_DATES);
+    const equals = { userId: filter.userId, ...equalsFor(filter) };
+    const terms = Object.entries(equals).map(([column, value]) => [`${column} = ?`, value]);
+    if (start) terms.push([`${timeColumn} >= ?`, start]);
+    if (filter.after) {
+      terms.push([`(${timeColumn}, id) < (?, ?)`, filter.after[timeColumn], filter.after.id]);
+    } else if (end) {
+      terms.push([`${timeColumn} < ?`, end]);
+    }
+    return [terms.map(([sql]) => sql).join(' AND '), terms.flatMap(([, ...params]) => params)];
+  }
+  return {
+    page(filter) {
+      const [conditions, params] = where(filter);
+      return selectRecords(
+        `SELECT * FROM ${table} WHERE ${conditions} ORDER BY ${timeColumn} DESC, id DESC LIMIT ?`,
+        [...params, filter.limit]
+      );
+    },
+    async count(filter) {
+      const [conditions, params] = where(filter);
+      const sql = `SELECT count(*) AS total FROM ${table} WHERE ${conditions}`;
+      return (await selectRecord(sql, params)).total;
+    }
+  };
+}

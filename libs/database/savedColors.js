@@ -1,0 +1,66 @@
+import { write } from './connection.js';
+import { linkPhoto } from './photoLinks.js';
+import { selectRecords, timeline, upsert } from './rows.js';
+
+export const savedColorTimeline = timeline('savedColors', 'updatedAt');
+
+/** By folder, then by name. */
+export const listSavedColors = (userId) =>
+  selectRecords(
+    'SELECT * FROM savedColors WHERE userId = ? ORDER BY folder COLLATE NOCASE, name COLLATE NOCASE',
+    [userId]
+  );
+
+// "walls" joins an existing "Walls" instead of starting a second folder.
+async function spellFolder(db, userId, { id, folder }) {
+  const rows = await db.getAllAsync(
+    'SELECT DISTINCT folder FROM savedColors WHERE userId = ? AND id <> ?',
+    [userId, id]
+  );
+  return rows.find((row) => row.folder.toLowerCase() === folder.toLowerCase())?.folder ?? folder;
+}
+
+/** Creates or updates a saved color. `photo` is as for linkPhoto. */
+export const storeSavedColor = (userId, color, photo) =>
+  write(async (db) => {
+    await upsert(db, 'savedColors', {
+      id: color.id,
+      userId,
+      name: color.name,
+      folder: await spellFolder(db, userId, color),
+      reflectance: color.reflectance,
+      origin: color.origin,
+      isStandard: color.isStandard,
+      toleranceDE: color.toleranceDE,
+      toleranceFormula: color.toleranceFormula,
+      sourceScanId: color.sourceScanId,
+      note: color.note,
+      updatedAt: new Date().toISOString()
+    });
+    await linkPhoto(db, 'savedColors', { id: color.id, userId }, photo);
+  });
+
+export const setStandard = (userId, id, isStandard) =>
+  write((db) =>
+    db.runAsync(
+      'UPDATE savedColors SET isStandard = ?, updatedAt = ? WHERE id = ? AND userId = ?',
+      [isStandard, new Date().toISOString(), id, userId]
+    )
+  );
+
+/** Fails while an inspection refers to the color: ask countInspectionsOf first. */
+export const deleteSavedColor = (userId, id) =>
+  write(async (db) => {
+    await linkPhoto(db, 'savedColors', { id, userId }, null);
+    await db.runAsync('DELETE FROM savedColors WHERE id = ? AND userId = ?', [id, userId]);
+  });
+
+/** The names of the five folders used most recently. */
+export async function listFolders(userId) {
+  const rows = await selectRecords(
+    `SELECT folder FROM savedColors WHERE userId = ? AND folder <> ''
+     GROUP BY folder ORDER BY max(updatedAt) DESC LIMIT 5`,
+    [userId]
+  );
+  return rows.map((row) => row.folder);
+}

@@ -1,0 +1,37 @@
+import { write } from './connection.js';
+import { linkPhoto } from './photoLinks.js';
+import { selectRecord, timeline, upsert } from './rows.js';
+
+/** Also filters by `onlyInspected`. */
+export const scanTimeline = timeline('scans', 'takenAt', ({ onlyInspected }) => ({
+  trashed: 0,
+  ...(onlyInspected && { inspected: 1 })
+}));
+
+export const findScan = (userId, id) =>
+  selectRecord('SELECT * FROM scans WHERE id = ? AND userId = ? AND NOT trashed', [id, userId]);
+
+export const storeScan = (userId, { id, deviceId, takenAt, reflectance, origin }) =>
+  write((db) => upsert(db, 'scans', { id, userId, deviceId, takenAt, reflectance, origin }));
+
+/** `photo` is as for linkPhoto. */
+export const annotateScan = (userId, id, note, photo) =>
+  write(async (db) => {
+    await db.runAsync('UPDATE scans SET note = ? WHERE id = ? AND userId = ?', [note, id, userId]);
+    await linkPhoto(db, 'scans', { id, userId }, photo);
+  });
+
+/** A trashed scan is hidden everywhere, and can come back until emptyTrash. */
+export const setScanTrashed = (userId, id, trashed) =>
+  write((db) =>
+    db.runAsync('UPDATE scans SET trashed = ? WHERE id = ? AND userId = ?', [trashed, id, userId])
+  );
+
+export const emptyTrash = (userId) =>
+  write(async (db) => {
+    const inTrash = 'FROM scans WHERE userId = ? AND trashed = 1';
+    for (const scan of await db.getAllAsync(`SELECT id, userId ${inTrash}`, [userId])) {
+      await linkPhoto(db, 'scans', scan, null);
+    }
+    await db.runAsync(`DELETE ${inTrash}`, [userId]);
+  });

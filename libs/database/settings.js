@@ -1,0 +1,17 @@
+import { read, write } from './connection.js';
+
+/** The JSON value kept under `key` for a user or for PHONE, or null. */
+export async function readSetting(userId, key) {
+  const row = await read((db) =>
+    db.getFirstAsync('SELECT value FROM settings WHERE userId = ? AND key = ?', [userId, key])
+  );
+  return row && JSON.parse(row.value);
+}
+
+/** Keeps a JSON value under `key`; null removes it. */
+export const writeSetting = (userId, key, value) =>
+  write((db) =>
+    value === null
+      ? db.runAsync('DELETE FROM settings WHERE userId = ? AND key = ?', [userId, key])
+      : db.runAsync('REPLACE INTO settings VALUES (?, ?, ?)', [userId, key, JSON.stringify(value)])
+  );
