@@ -1,0 +1,19 @@
+// The browser needs the address until it has started the download.
+const KEEP_ADDRESS_MS = 60 * 1000;
+
+export function createExportFile(userId, name, mediaType) {
+  const parts = [];
+  return {
+    append: (text) => parts.push(new Blob([text])),
+    async share() {
+      const link = document.createElement('a');
+      link.href = URL.createObjectURL(new Blob(parts, { type: mediaType }));
+      link.download = name;
+      link.click();
+      setTimeout(() => URL.revokeObjectURL(link.href), KEEP_ADDRESS_MS);
+    }
+  };
+}
+
+// A download belongs to the user's computer; the app keeps no copy.
+export function removeExportFiles() {}

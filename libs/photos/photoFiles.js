@@ -1,0 +1,34 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+const folderOf = (userId) => new Directory(Paths.document, 'photos', userId);
+
+// The path is rebuilt from the id, since iOS moves the app's folder on an update. Readers go by
+// content, but React Native on iOS appends .png to a path that has no extension.
+const fileOf = (userId, id) => new File(folderOf(userId), `${id}.jpg`);
+
+/** Copies a picked asset out of the picker's cache, and resolves to its lasting URI. */
+export async function storePhotoFile(userId, id, asset) {
+  folderOf(userId).create({ intermediates: true, idempotent: true });
+  const file = fileOf(userId, id);
+  await new File(asset.uri).copy(file);
+  return file.uri;
+}
+
+/** Resolves to a URI that Image can show, or to null if the file is gone. */
+export async function photoUri(userId, id) {
+  const file = fileOf(userId, id);
+  return file.exists ? file.uri : null;
+}
+
+/** Resolves to what FormData takes as a file, or to null if the file is gone. */
+export async function photoFormPart(userId, id) {
+  const uri = await photoUri(userId, id);
+  return uri && { uri, name: `${id}.jpg`, type: 'image/jpeg' };
+}
+
+function removeIfPresent(entry) {
+  if (entry.exists) entry.delete();
+}
+
+export const removePhotoFile = async (userId, id) => removeIfPresent(fileOf(userId, id));
+export const removeAllPhotoFiles = async (userId) => removeIfPresent(folderOf(userId));

@@ -1,0 +1,22 @@
+import { client, transfer } from './client.js';
+import { ServerError } from './errors.js';
+
+/** Uploads under the app's own id, so a repeat makes no duplicate. Resolves to the photoUrl. */
+export async function postPhoto(userId, photoId, filePart, onProgress) {
+  const form = new FormData();
+  form.append('photo', filePart);
+  const headers = { 'Content-Type': 'multipart/form-data', 'Idempotency-Key': photoId };
+  const { data } = await transfer(
+    { method: 'post', url: '/photos', data: form, headers, userId },
+    ({ progress }) => onProgress(progress ?? 0)
+  );
+  if (!data?.photoUrl) throw new ServerError('The server could not be reached.');
+  return data.photoUrl;
+}
+
+/** A photo that never arrived, or is already gone, counts as deleted. */
+export const deletePhotoOnServer = (userId, photoId) =>
+  client.delete(`/photos/${photoId}`, {
+    userId,
+    validateStatus: (status) => status === 204 || status === 404
+  });
