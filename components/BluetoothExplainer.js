@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { openSettings } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { Routes } from '../constants/routes.js';
+import { instrument, useInstrument } from '../hooks/useInstrument.js';
+import Button from './Button.js';
+import Card from './Card.js';
+import Txt from './Txt.js';
+
+export const isBluetoothBlocked = (adapter) =>
+  ['off', 'unauthorized', 'unsupported'].includes(adapter);
+
+/** Says why Bluetooth cannot be used, with a button to where that is changed. */
+export default function BluetoothExplainer() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { adapter, source } = useInstrument();
+  const [title, advice] = {
+    off: [t('Bluetooth is off'), t('Turn it on to pair your instrument and scan.')],
+    unauthorized: [
+      t('Bluetooth is not allowed'),
+      t('The app needs it only to find your instrument and talk to it.')
+    ],
+    unsupported: [
+      t('This phone has no Bluetooth LE'),
+      t('You can still use the demo instrument and compare Lab values, both under Settings.')
+    ]
+  }[adapter];
+  return (
+    <Card title={title}>
+      <Txt>{advice}</Txt>
+      {adapter === 'unauthorized' && (
+        <Button kind="filled" title={t('Allow Bluetooth')} onPress={instrument.requestAccess} />
+      )}
+      <Button
+        kind={adapter === 'unauthorized' ? 'text' : 'filled'}
+        title={t('Open settings')}
+        onPress={() => (source === 'demo' ? navigation.navigate(Routes.demo) : openSettings())}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import Button from './Button.js';
+import Dialog from './Dialog.js';
+import Notice from './Notice.js';
+
+/** The question that a useSaveForm asks when it is left with changes. */
+export function DiscardDialog({ form }) {
+  const { t } = useTranslation();
+  if (!form.isLeaving) return null;
+  return (
+    <Dialog
+      title={t('Discard changes?')}
+      message={t('What you entered here has not been saved.')}
+      confirm={{ title: t('Discard'), onPress: form.discard }}
+      cancelTitle={t('Keep editing')}
+      onCancel={form.stay}
+    />
+  );
+}
+
+/** The Save button of a useSaveForm, with its failure and its DiscardDialog. */
+export default function FormFooter({ form, title }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {form.failed && (
+        <Notice error>{t('This could not be saved. What you typed is kept: try again.')}</Notice>
+      )}
+      <Button kind="filled" title={title ?? t('Save')} onPress={form.submit} />
+      <DiscardDialog form={form} />
+    </>
+  );
+}

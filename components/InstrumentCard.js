@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatMoment } from '../libs/text/dates.js';
+import Card from './Card.js';
+import { batteryLabel, joinDetails, modelLabel } from './labels.js';
+import ValueRow from './ValueRow.js';
+
+/** What a Device says of itself. */
+export default function InstrumentCard({ title, device, children }) {
+  const { t } = useTranslation();
+  const { lastCalibratedAt } = device;
+  return (
+    <Card title={title}>
+      <View>
+        <ValueRow
+          label={t('Model')}
+          value={joinDetails(modelLabel(device), device.source === 'demo' && t('Demo'))}
+        />
+        <ValueRow label={t('Serial')} value={device.serial} />
+        <ValueRow label={t('Firmware')} value={device.firmware ?? t('Not reported')} />
+        <ValueRow label={t('Battery')} value={batteryLabel(device)} />
+        <ValueRow
+          label={t('Last calibration')}
+          value={lastCalibratedAt ? formatMoment(lastCalibratedAt) : t('None on this phone')}
+        />
+      </View>
+      {children}
+    </Card>
+  );
+}

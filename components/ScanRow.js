@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { formatMoment } from '../libs/text/dates.js';
+import ColorRow from './ColorRow.js';
+import { joinDetails, originLabel, scanLabel } from './labels.js';
+
+export default function ScanRow({ scan, ...row }) {
+  const { t } = useTranslation();
+  const details = joinDetails(
+    formatMoment(scan.takenAt),
+    scan.note && originLabel(scan.origin),
+    scan.inspected && t('Inspected')
+  );
+  return (
+    <ColorRow color={scan} title={scanLabel(scan)} details={[details]} testID="scan-row" {...row} />
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import { photoFieldOf } from '../components/PhotoField.js';
+import { showToast } from '../components/Toasts.js';
+import { storeSavedColor } from '../libs/database/savedColors.js';
+import { savedColorSchema } from '../libs/records/schemas.js';
+import { formatTolerance } from '../libs/text/numbers.js';
+import { changeRecordWithPhoto } from './useRecords.js';
+import { useSaveForm } from './useSaveForm.js';
+
+/** The useSaveForm that creates or edits a saved color, for SavedColorFields. */
+export function useColorForm(color) {
+  const navigation = useNavigation();
+  const { name, folder, note, isStandard, toleranceFormula } = color;
+  return useSaveForm({
+    schema: savedColorSchema,
+    defaultValues: {
+      name,
+      folder,
+      note,
+      isStandard,
+      toleranceFormula,
+      toleranceDE: formatTolerance(color.toleranceDE),
+      photo: photoFieldOf(color)
+    },
+    save: ({ photo, ...fields }) =>
+      changeRecordWithPhoto(photo, (userId, link) =>
+        storeSavedColor(userId, { ...color, ...fields }, link)
+      ),
+    onSaved() {
+      showToast(t('Color saved'));
+      navigation.goBack();
+    }
+  });
+}

@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { problemLabel } from '../components/labels.js';
+import { showToast } from '../components/Toasts.js';
+import { Routes } from '../constants/routes.js';
+import { instrumentMemory } from '../libs/database/instruments.js';
+import { createBluetoothTransport } from '../libs/instrument/bluetooth/transport';
+import { createDemoTransport } from '../libs/instrument/demo/transport.js';
+import { createInstrumentSession } from '../libs/instrument/session.js';
+import { canNavigateTo, navigationRef } from './navigationRef.js';
+import { acceptReading } from './useLatestScan.js';
+
+const bluetooth = createBluetoothTransport();
+const demo = createDemoTransport();
+
+export const hasBluetooth = Boolean(bluetooth);
+export const demoPanel = demo.panel;
+
+export const instrument = createInstrumentSession({
+  transports: { bluetooth, demo },
+  memory: instrumentMemory,
+  async onReading(reading) {
+    // Sign-in and a pending deletion have no Result screen, and take no readings.
+    if (!canNavigateTo(Routes.result)) return;
+    navigationRef.navigate(Routes.result, { scan: await acceptReading(reading) });
+  }
+});
+
+// Scan and Pairing show a problem themselves. Elsewhere, a failed press of the instrument's button
+// must not leave the old result looking like the new one.
+instrument.store.subscribe(({ problem }, before) => {
+  if (!problem || problem === before.problem || !navigationRef.isReady()) return;
+  const showsProblems = [Routes.scan, Routes.pairing];
+  if (!showsProblems.includes(navigationRef.getCurrentRoute().name)) {
+    showToast(problemLabel(problem));
+  }
+});
+
+export const useInstrument = () => useStore(instrument.store);
+export const useDemoPanel = () => useStore(demoPanel.store);
+export const useDemoSamples = () =>
+  useQuery({ queryKey: ['demoSamples'], queryFn: demoPanel.loadSamples });

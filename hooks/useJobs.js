@@ -1,0 +1,48 @@
+import { create } from 'zustand';
+import { PHONE } from '../libs/database/connection.js';
+import { addJob, isBeingDeleted, JobType, removeJob } from '../libs/database/jobs.js';
+import { JOB_HANDLERS } from '../libs/queue/handlers.js';
+import { createQueue } from '../libs/queue/runner.js';
+import { signedInUser, useUser } from './useSession.js';
+
+const useJobStore = create(() => ({ jobs: [], progress: {} }));
+let queue;
+
+/** Starts the queue, which calls `onDone(job)` after each success. Returns it. */
+export function startQueue(onDone) {
+  queue = createQueue({
+    handlers: JOB_HANDLERS,
+    signedInUserId: () => signedInUser()?.id,
+    onChange: (jobs) =>
+      useJobStore.setState(({ progress }) => ({
+        jobs,
+        progress: Object.fromEntries(jobs.map(({ id, running }) => [id, running && progress[id]]))
+      })),
+    onProgress: (job, fraction) =>
+      useJobStore.setState(({ progress }) => ({ progress: { ...progress, [job.id]: fraction } })),
+    onDone
+  });
+  return queue;
+}
+
+export const advanceQueue = () => queue.advance();
+export const retryJobsNow = () => queue.wake();
+
+export const enqueue = (job) => addJob(job).then(advanceQueue);
+export const withdrawJob = (job) => removeJob(job.id).then(advanceQueue);
+
+export const requestAccountDeletion = () =>
+  enqueue({ userId: signedInUser().id, type: JobType.deleteAccount, subject: signedInUser().id });
+
+/** The waiting jobs of the signed-in user and of the phone. */
+export function useJobs() {
+  const user = useUser();
+  const jobs = useJobStore((state) => state.jobs);
+  return jobs.filter(({ userId }) => userId === PHONE || userId === user?.id);
+}
+
+/** A running job's progress, 0–1. */
+export const useJobProgress = (job) => useJobStore((state) => state.progress[job.id] || 0);
+
+export const useIsBeingDeleted = (user) =>
+  useJobStore((state) => isBeingDeleted(state.jobs, user?.id));

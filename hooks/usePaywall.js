@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { useRef, useState } from 'react';
+import { showToast } from '../components/Toasts.js';
+import { PurchaseCancelledError } from '../libs/billing/localBilling.js';
+import { acceptEntitlement, billingService } from './usePremium.js';
+
+/** The plans, `purchase(planId)` and `restore()`. `problem` says why the last one unlocked nothing. */
+export function usePaywall() {
+  const navigation = useNavigation();
+  const plans = useQuery({ queryKey: ['plans'], queryFn: () => billingService().getPlans() });
+  const [problem, setProblem] = useState(null);
+  const isUnlocked = useRef(false);
+
+  async function unlockWith(request) {
+    // A second tap while the screen slides away must not buy again.
+    if (isUnlocked.current) return;
+    setProblem(null);
+    try {
+      isUnlocked.current = await acceptEntitlement(await request(billingService()));
+    } catch (error) {
+      setProblem(
+        error instanceof PurchaseCancelledError
+          ? t('The purchase was cancelled. Nothing has changed.')
+          : t('The store could not complete this. Nothing has changed.')
+      );
+      return;
+    }
+    if (!isUnlocked.current) {
+      setProblem(t('There is no current subscription to restore.'));
+      return;
+    }
+    showToast(t('Premium library unlocked'));
+    navigation.goBack();
+  }
+
+  return {
+    plans,
+    problem,
+    purchase: (planId) => unlockWith((billing) => billing.purchase(planId)),
+    restore: () => unlockWith((billing) => billing.restore())
+  };
+}

@@ -1,0 +1,35 @@
+import { t } from 'i18next';
+import { create } from 'zustand';
+import { showToast } from '../components/Toasts.js';
+import { PHONE } from '../libs/database/connection.js';
+import { readSetting, writeSetting } from '../libs/database/settings.js';
+import { DEFAULT_SELECTION } from '../libs/libraries/shelf.js';
+
+const DEFAULTS = {
+  illuminant: 'D65',
+  observer: 10,
+  formula: 'dE2000',
+  selectedLibraryIds: DEFAULT_SELECTION
+};
+
+export const usePreferences = create(() => DEFAULTS);
+
+export async function loadPreferences() {
+  usePreferences.setState({ ...DEFAULTS, ...(await readSetting(PHONE, 'preferences')) });
+}
+
+/** Applies at once, and is stored in the background. */
+export function changePreferences(changes) {
+  usePreferences.setState(changes);
+  return writeSetting(PHONE, 'preferences', usePreferences.getState()).catch(() =>
+    showToast(t('This choice could not be stored, and lasts until the app closes.'))
+  );
+}
+
+export function setLibrarySelected(id, selected) {
+  const others = usePreferences.getState().selectedLibraryIds.filter((other) => other !== id);
+  return changePreferences({ selectedLibraryIds: selected ? [...others, id] : others });
+}
+
+export const selectLibraries = (libraries) =>
+  changePreferences({ selectedLibraryIds: libraries.map(({ id }) => id) });

@@ -1,0 +1,70 @@
+import { useQuery } from '@tanstack/react-query';
+import { create } from 'zustand';
+import { PHONE } from '../libs/database/connection.js';
+import { JobType } from '../libs/database/jobs.js';
+import { deleteDownload, listDownloadedLibraries } from '../libs/database/libraries.js';
+import { readSetting, writeSetting } from '../libs/database/settings.js';
+import { unloadLibrary } from '../libs/libraries/loadLibraries.js';
+import { buildShelf } from '../libs/libraries/shelf.js';
+import { fetchCatalog } from '../network/libraries.js';
+import { advanceQueue, enqueue } from './useJobs.js';
+import { setLibrarySelected } from './usePreferences.js';
+import { signedInUser } from './useSession.js';
+
+/** `shelf` is the result of buildShelf. */
+export const useShelf = create(() => ({ shelf: [] }));
+
+const readRemovedIds = async () => (await readSetting(PHONE, 'removedLibraries')) ?? [];
+
+export async function loadShelf() {
+  const downloads = await listDownloadedLibraries();
+  const catalog = await readSetting(PHONE, 'catalog');
+  const removedIds = await readRemovedIds();
+  useShelf.setState({ shelf: buildShelf({ downloads, catalog, removedIds }) });
+}
+
+/** Asks the server what it offers, and keeps the answer for times without a network. */
+export const useCatalogCheck = (enabled) =>
+  useQuery({
+    queryKey: ['catalog'],
+    enabled,
+    staleTime: 0,
+    async queryFn() {
+      await writeSetting(PHONE, 'catalog', await fetchCatalog());
+      await loadShelf();
+      return null;
+    }
+  });
+
+async function setBundleRemoved(id, removed) {
+  const others = (await readRemovedIds()).filter((other) => other !== id);
+  await writeSetting(PHONE, 'removedLibraries', removed ? [...others, id] : others);
+}
+
+/** Shows a library that has arrived. One that was not installed before joins the selection. */
+export async function shelveLibrary(id) {
+  const isUpdate = useShelf.getState().shelf.some((row) => row.id === id && row.installedVersion);
+  await loadShelf();
+  if (!isUpdate) await setLibrarySelected(id, true);
+}
+
+export const downloadLibrary = ({ id, premium }) =>
+  enqueue({
+    userId: premium ? signedInUser().id : PHONE,
+    type: JobType.downloadLibrary,
+    subject: id
+  });
+
+/** A bundled library comes back without a network. */
+export async function addLibrary(library) {
+  if (!library.bundled) return downloadLibrary(library);
+  await setBundleRemoved(library.id, false);
+  await shelveLibrary(library.id);
+}
+
+export async function removeLibrary({ id, bundled }) {
+  await deleteDownload(id);
+  if (bundled) await setBundleRemoved(id, true);
+  unloadLibrary(id);
+  await Promise.all([loadShelf(), advanceQueue()]);
+}

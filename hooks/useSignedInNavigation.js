@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { Routes } from '../constants/routes.js';
+import { useLatestScan } from './useLatestScan.js';
+import { useUser } from './useSession.js';
+
+/** A `navigate` that takes a guest through sign-in first, and keeps the scan that they had open. */
+export function useSignedInNavigation() {
+  const navigation = useNavigation();
+  const user = useUser();
+  return (name, params) =>
+    user
+      ? navigation.navigate(name, params)
+      : navigation.navigate(Routes.signIn, {
+          next: { name, params },
+          scan: params.scan ?? useLatestScan.getState().scan
+        });
+}

@@ -1,0 +1,41 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import Button from '../components/Button.js';
+import Card from '../components/Card.js';
+import Field from '../components/Field.js';
+import Page from '../components/Page.js';
+import Txt from '../components/Txt.js';
+import { requestAccountDeletion } from '../hooks/useJobs.js';
+import { deletionSchema } from '../libs/records/schemas.js';
+
+export default function DeleteAccountScreen() {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(deletionSchema),
+    defaultValues: { confirmation: '' }
+  });
+  return (
+    <Page>
+      <Card title={t('This cannot be undone')}>
+        <Txt>
+          {t(
+            'Your account, scans, saved colors, inspections, photos and subscription will be deleted. Export anything you want to keep first.'
+          )}
+        </Txt>
+        <Field
+          control={control}
+          name="confirmation"
+          label={t('Type DELETE to confirm')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </Card>
+      <Button
+        kind="filled"
+        title={t('Delete my account and data')}
+        onPress={handleSubmit(requestAccountDeletion)}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../components/Button.js';
+import Card from '../components/Card.js';
+import JobStatus from '../components/JobStatus.js';
+import Page from '../components/Page.js';
+import Txt from '../components/Txt.js';
+import { useJobs } from '../hooks/useJobs.js';
+import { signOut } from '../hooks/useSession.js';
+import { JobType } from '../libs/database/jobs.js';
+
+export default function DeletionPendingScreen() {
+  const { t } = useTranslation();
+  const job = useJobs().find(({ type }) => type === JobType.deleteAccount);
+  return (
+    <Page>
+      <Card title={t('Waiting for the server')}>
+        <Txt>
+          {t(
+            'Your records are locked, and are wiped from this phone as soon as the server confirms. The app keeps trying, even if you sign out.'
+          )}
+        </Txt>
+        {job && <JobStatus job={job} label={t('Deleting the account')} />}
+      </Card>
+      <Button title={t('Sign out')} onPress={signOut} />
+    </Page>
+  );
+}

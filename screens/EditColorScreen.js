@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ColorCard from '../components/ColorCard.js';
+import Dialog from '../components/Dialog.js';
+import FormFooter from '../components/FormFooter.js';
+import Page from '../components/Page.js';
+import SavedColorFields from '../components/SavedColorFields.js';
+import SpectrumChart from '../components/SpectrumChart.js';
+import { showToast } from '../components/Toasts.js';
+import { useColorForm } from '../hooks/useColorForm.js';
+import { useHeaderButton } from '../hooks/useHeaderButton.js';
+import { changeRecords, useRecords } from '../hooks/useRecords.js';
+import { countInspectionsOf } from '../libs/database/inspections.js';
+import { deleteSavedColor, setStandard } from '../libs/database/savedColors.js';
+
+function DeleteDialog({ color, onDone, onCancel }) {
+  const { t } = useTranslation();
+  const { data: count, isLoading } = useRecords('inspectionCount', countInspectionsOf, color.id);
+  const act = (change, toast) => async () => {
+    await changeRecords(change);
+    showToast(toast);
+    onDone();
+  };
+  if (isLoading) return null;
+  if (!count) {
+    const remove = act((userId) => deleteSavedColor(userId, color.id), t('Color deleted'));
+    return (
+      <Dialog
+        title={t('Delete this color?')}
+        message={t('“{{name}}” will be deleted, with its note and photo.', { name: color.name })}
+        confirm={{ title: t('Delete'), onPress: remove }}
+        onCancel={onCancel}
+      />
+    );
+  }
+  const archive = act((userId) => setStandard(userId, color.id, false), t('Standard archived'));
+  const advice = color.isStandard
+    ? t('Archive it instead: it stays in Saved, but is no longer offered as a standard.')
+    : t('It is already archived.');
+  return (
+    <Dialog
+      title={t('This color cannot be deleted')}
+      message={`${t('{{count}} inspections refer to it.', { count })} ${advice}`}
+      confirm={color.isStandard && { title: t('Archive'), onPress: archive }}
+      onCancel={onCancel}
+    />
+  );
+}
+
+export default function EditColorScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { color } = route.params;
+  const form = useColorForm(color);
+  const [isDeleting, setDeleting] = useState(false);
+  useHeaderButton({ icon: 'delete', label: t('Delete color'), onPress: () => setDeleting(true) });
+
+  function leave() {
+    setDeleting(false);
+    form.finish(navigation.goBack);
+  }
+
+  return (
+    <Page footer={<FormFooter form={form} />}>
+      <ColorCard color={color} />
+      <SavedColorFields control={form.control} />
+      <SpectrumChart first={color.reflectance} />
+      {isDeleting && (
+        <DeleteDialog color={color} onDone={leave} onCancel={() => setDeleting(false)} />
+      )}
+    </Page>
+  );
+}

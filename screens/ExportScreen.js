@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../components/Button.js';
+import Card from '../components/Card.js';
+import ConditionsPicker from '../components/ConditionsPicker.js';
+import DateRangePicker from '../components/DateRangePicker.js';
+import Notice from '../components/Notice.js';
+import Page from '../components/Page.js';
+import ProgressBar from '../components/ProgressBar.js';
+import Segmented from '../components/Segmented.js';
+import { useExport } from '../hooks/useExport.js';
+import { usePreferences } from '../hooks/usePreferences.js';
+import { useSession } from '../hooks/useSession.js';
+import { ALL_DATES, isReversed } from '../libs/text/dates.js';
+import { formatCount } from '../libs/text/numbers.js';
+
+export default function ExportScreen({ route }) {
+  const { t } = useTranslation();
+  // Also the user whose token has expired.
+  const userId = useSession(({ user }) => user?.id);
+  const [dataset, setDataset] = useState(route.params.dataset);
+  const [range, setRange] = useState(ALL_DATES);
+  const [conditions, setConditions] = useState(usePreferences());
+  const [format, setFormat] = useState('csv');
+  const { run, progress, outcome } = useExport();
+  const count = outcome?.count;
+
+  const footer = (
+    <>
+      {progress !== null && <ProgressBar label={t('Exporting')} fraction={progress} />}
+      {outcome?.failed && (
+        <Notice error>
+          {t('The export failed. Check that there is free storage, and try again.')}
+        </Notice>
+      )}
+      {count === 0 && <Notice>{t('Nothing to export')}</Notice>}
+      {count > 0 && (
+        <Notice>{t('Exported {{shown}} records', { count, shown: formatCount(count) })}</Notice>
+      )}
+      <Button
+        kind="filled"
+        title={t('Export')}
+        disabled={isReversed(range)}
+        onPress={() => run({ userId, dataset, range, conditions, format })}
+      />
+    </>
+  );
+  return (
+    <Page footer={footer}>
+      <Card title={t('Records')}>
+        <Segmented
+          label={t('Dataset')}
+          options={[
+            ['scans', t('Scans')],
+            ['inspections', t('Inspections')],
+            ['savedColors', t('Saved colors')]
+          ]}
+          value={dataset}
+          onChange={setDataset}
+        />
+        <DateRangePicker value={range} onChange={setRange} />
+      </Card>
+      <Card title={t('Lab values under')}>
+        <ConditionsPicker value={conditions} onChange={setConditions} />
+      </Card>
+      <Card title={t('Format')}>
+        <Segmented
+          label={t('Format')}
+          options={[
+            ['csv', 'CSV'],
+            ['json', 'JSON']
+          ]}
+          value={format}
+          onChange={setFormat}
+        />
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,126 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Card from '../components/Card.js';
+import DateRangePicker from '../components/DateRangePicker.js';
+import EmptyState from '../components/EmptyState.js';
+import IconButton from '../components/IconButton.js';
+import InspectionRow from '../components/InspectionRow.js';
+import RecordList from '../components/RecordList.js';
+import ScanRow from '../components/ScanRow.js';
+import Segmented from '../components/Segmented.js';
+import SignInPrompt from '../components/SignInPrompt.js';
+import SwipeToDelete from '../components/SwipeToDelete.js';
+import UndoBar from '../components/UndoBar.js';
+import { Routes } from '../constants/routes.js';
+import { useHeaderButton } from '../hooks/useHeaderButton.js';
+import { useTimeline } from '../hooks/useRecords.js';
+import { useScanTrash } from '../hooks/useScanTrash.js';
+import { useUser } from '../hooks/useSession.js';
+import { inspectionTimeline } from '../libs/database/inspections.js';
+import { scanTimeline } from '../libs/database/scans.js';
+import { ALL_DATES } from '../libs/text/dates.js';
+
+export default function HistoryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const user = useUser();
+  const [segment, setSegment] = useState('scans');
+  const [range, setRange] = useState(ALL_DATES);
+  const [onlyInspected, setOnlyInspected] = useState(false);
+  const trash = useScanTrash();
+  const showsScans = segment === 'scans';
+  const query = useTimeline(segment, showsScans ? scanTimeline : inspectionTimeline, {
+    range,
+    onlyInspected
+  });
+  useHeaderButton(
+    user && {
+      icon: 'ios-share',
+      label: t('Export'),
+      onPress: () => navigation.navigate(Routes.export, { dataset: segment })
+    }
+  );
+
+  const noScans = t('No scans yet – connect your device and tap Scan');
+  if (!user) {
+    return (
+      <SignInPrompt
+        icon="history"
+        message={noScans}
+        detail={t('A guest’s results are temporary. Sign in to keep them.')}
+      />
+    );
+  }
+
+  const isFiltered = range !== ALL_DATES || (showsScans && onlyInspected);
+  const noRecords = showsScans
+    ? noScans
+    : t('No inspections yet – scan a sample and inspect it against a standard');
+  const header = (
+    <Card>
+      <Segmented
+        label={t('History')}
+        options={[
+          ['scans', t('Scans')],
+          ['inspections', t('Inspections')]
+        ]}
+        value={segment}
+        onChange={setSegment}
+      />
+      <DateRangePicker value={range} onChange={setRange} />
+      {showsScans && (
+        <Segmented
+          label={t('Inspection filter')}
+          options={[
+            [false, t('All scans')],
+            [true, t('Has inspection')]
+          ]}
+          value={onlyInspected}
+          onChange={setOnlyInspected}
+        />
+      )}
+    </Card>
+  );
+  const renderScan = (scan) => (
+    <SwipeToDelete onDelete={() => trash.remove(scan)}>
+      <ScanRow
+        scan={scan}
+        onPress={() => navigation.navigate(Routes.result, { scan })}
+        action={
+          <IconButton
+            icon="delete-outline"
+            label={t('Delete scan')}
+            onPress={() => trash.remove(scan)}
+          />
+        }
+      />
+    </SwipeToDelete>
+  );
+  const renderInspection = (inspection) => (
+    <InspectionRow
+      inspection={inspection}
+      onPress={() => navigation.navigate(Routes.inspectionRecord, { inspection })}
+    />
+  );
+
+  return (
+    <>
+      <RecordList
+        query={query}
+        header={header}
+        empty={
+          <EmptyState
+            icon="history"
+            message={isFiltered ? t('Nothing matches these filters') : noRecords}
+          />
+        }
+        renderRecord={showsScans ? renderScan : renderInspection}
+      />
+      {trash.count > 0 && (
+        <UndoBar
+          message={t('{{count}} scans deleted', { count: trash.count })}
+          onUndo={trash.undo}
+        />
+      )}
+    </>
+  );
+}

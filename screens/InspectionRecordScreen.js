@@ -1,0 +1,20 @@
+import Card from '../components/Card.js';
+import InspectionReport from '../components/InspectionReport.js';
+import { joinDetails } from '../components/labels.js';
+import Page from '../components/Page.js';
+import Txt from '../components/Txt.js';
+import { formatMoment } from '../libs/text/dates.js';
+
+export default function InspectionRecordScreen({ route }) {
+  const { inspection } = route.params;
+  return (
+    <Page>
+      <InspectionReport inspection={inspection}>
+        <Card title={joinDetails(inspection.batchLabel, inspection.standardName)}>
+          <Txt variant="caption">{formatMoment(inspection.createdAt)}</Txt>
+          {inspection.note !== '' && <Txt>{inspection.note}</Txt>}
+        </Card>
+      </InspectionReport>
+    </Page>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
+import Card from '../components/Card.js';
+import ConditionsPicker from '../components/ConditionsPicker.js';
+import EmptyState from '../components/EmptyState.js';
+import Field from '../components/Field.js';
+import FormFooter, { DiscardDialog } from '../components/FormFooter.js';
+import InspectionReport from '../components/InspectionReport.js';
+import Page from '../components/Page.js';
+import RecordList from '../components/RecordList.js';
+import SavedColorRow from '../components/SavedColorRow.js';
+import { showToast } from '../components/Toasts.js';
+import Txt from '../components/Txt.js';
+import { Routes } from '../constants/routes.js';
+import { useInspection } from '../hooks/useInspection.js';
+import { changeRecords } from '../hooks/useRecords.js';
+import { useSaveForm } from '../hooks/useSaveForm.js';
+import { storeInspection } from '../libs/database/inspections.js';
+import { inspectionSchema } from '../libs/records/schemas.js';
+
+export default function InspectionScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const [id] = useState(() => uuid());
+  const { standards, standard, inspection, pick, setConditions } = useInspection(route.params.scan);
+  const form = useSaveForm({
+    schema: inspectionSchema,
+    defaultValues: { batchLabel: '', note: '' },
+    save: (fields) =>
+      changeRecords((userId) => storeInspection(userId, { ...inspection, ...fields, id })),
+    onSaved() {
+      showToast(t('Inspection saved'));
+      navigation.popToTop();
+    }
+  });
+
+  if (!standard) {
+    return (
+      <>
+        <RecordList
+          query={standards}
+          header={standards.data?.length > 0 && <Txt variant="large">{t('Pick a standard')}</Txt>}
+          empty={
+            <EmptyState
+              icon="star-border"
+              message={t('You have no standard yet')}
+              detail={t('Save a scan as a color and use it as a standard, or star a saved color.')}
+              action={{
+                title: t('Save this scan as a color'),
+                onPress: () => navigation.replace(Routes.saveColor, route.params)
+              }}
+            />
+          }
+          renderRecord={(color) => <SavedColorRow color={color} onPress={() => pick(color.id)} />}
+        />
+        <DiscardDialog form={form} />
+      </>
+    );
+  }
+  return (
+    <Page footer={<FormFooter form={form} title={t('Save inspection')} />}>
+      <SavedColorRow
+        color={standard}
+        trailing={
+          <Txt variant="button" tone="link">
+            {t('Change')}
+          </Txt>
+        }
+        onPress={() => pick(null)}
+      />
+      <InspectionReport inspection={inspection}>
+        <Card>
+          <ConditionsPicker value={inspection} onChange={setConditions} />
+          <Field control={form.control} name="batchLabel" label={t('Batch label')} />
+          <Field control={form.control} name="note" label={t('Note')} multiline />
+        </Card>
+      </InspectionReport>
+    </Page>
+  );
+}

@@ -1,0 +1,40 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { premiumLockLabel } from '../components/labels.js';
+import LibraryCard from '../components/LibraryCard.js';
+import Notice from '../components/Notice.js';
+import { usePageStyle } from '../components/Page.js';
+import { Routes } from '../constants/routes.js';
+import { useJobs } from '../hooks/useJobs.js';
+import { usePremium } from '../hooks/usePremium.js';
+import { useCatalogCheck, useShelf } from '../hooks/useShelf.js';
+
+export default function LibrariesScreen({ navigation }) {
+  const { t } = useTranslation();
+  const shelf = useShelf((state) => state.shelf);
+  const jobs = useJobs();
+  const lock = premiumLockLabel(usePremium().status);
+  const catalog = useCatalogCheck(useIsFocused());
+  return (
+    <FlatList
+      data={shelf}
+      contentContainerStyle={usePageStyle()}
+      ListHeaderComponent={
+        catalog.isError && (
+          <Notice action={{ title: t('Try again'), onPress: () => catalog.refetch() }}>
+            {t('Updates could not be checked. Installed libraries still work.')}
+          </Notice>
+        )
+      }
+      renderItem={({ item: library }) => (
+        <LibraryCard
+          library={library}
+          job={jobs.find(({ subject }) => subject === library.id)}
+          lock={library.premium ? lock : null}
+          onOpenPaywall={() => navigation.navigate(Routes.paywall)}
+        />
+      )}
+    />
+  );
+}

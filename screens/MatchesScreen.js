@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Card from '../components/Card.js';
+import ColorRow from '../components/ColorRow.js';
+import EmptyState from '../components/EmptyState.js';
+import Icon from '../components/Icon.js';
+import { colorCountLabel, joinDetails } from '../components/labels.js';
+import MatchRow from '../components/MatchRow.js';
+import Notice from '../components/Notice.js';
+import Page from '../components/Page.js';
+import PreferencesCard from '../components/PreferencesCard.js';
+import QueryState from '../components/QueryState.js';
+import Segmented from '../components/Segmented.js';
+import { matchSide, scanSide } from '../components/sides.js';
+import Txt from '../components/Txt.js';
+import { Routes } from '../constants/routes.js';
+import { useLibraryChoice, useMatches } from '../hooks/useMatches.js';
+import { selectLibraries, usePreferences } from '../hooks/usePreferences.js';
+import { LIBRARY_CONDITIONS, sameConditions } from '../libs/color/index.js';
+import { librariesWithSpectra } from '../libs/libraries/shelf.js';
+
+export default function MatchesScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { scan } = route.params;
+  const [sort, setSort] = useState('dE');
+  const preferences = usePreferences();
+  const { usable, selected } = useLibraryChoice();
+  const { query, matches } = useMatches(scan.reflectance, sort);
+
+  const hasLabOnly = selected.some((library) => !library.hasSpectra);
+  const colorCount = selected.reduce((sum, library) => sum + library.colorCount, 0);
+  const chooseLibraries = () => navigation.navigate(Routes.librarySelection);
+  const spectraOnly = {
+    title: t('Only libraries with spectra'),
+    onPress: () => selectLibraries(librariesWithSpectra(selected, usable))
+  };
+  const compareWith = (match) =>
+    navigation.navigate(Routes.compare, { sides: [scanSide(scan), matchSide(match)] });
+
+  return (
+    <Page>
+      <ColorRow
+        color={scan}
+        title={
+          selected.length === 1
+            ? selected[0].name
+            : t('{{count}} libraries', { count: selected.length })
+        }
+        details={[joinDetails(colorCountLabel(colorCount), t('Change libraries'))]}
+        trailing={<Icon name="chevron-right" />}
+        onPress={chooseLibraries}
+      />
+      <PreferencesCard>
+        <Segmented
+          label={t('Sort')}
+          options={[
+            ['dE', t('by dE')],
+            ['spectral', t('by spectral fit')]
+          ]}
+          value={sort}
+          onChange={setSort}
+        />
+        {hasLabOnly && sort === 'dE' && !sameConditions(preferences, LIBRARY_CONDITIONS) && (
+          <Notice action={spectraOnly}>{t('Lab-only library: shown at D50/2°')}</Notice>
+        )}
+        {hasLabOnly && sort === 'spectral' && (
+          <Notice>{t('Lab-only libraries have no spectra, and are left out.')}</Notice>
+        )}
+      </PreferencesCard>
+      <QueryState query={query}>
+        {matches?.length > 0 ? (
+          <Card flush>
+            {matches.map((match, rank) => (
+              <MatchRow
+                key={rank}
+                match={match}
+                showFit={sort === 'spectral'}
+                onPress={() => compareWith(match)}
+              />
+            ))}
+          </Card>
+        ) : (
+          <EmptyState
+            icon="search-off"
+            message={
+              selected.length === 0
+                ? t('No library is selected')
+                : t('No selected library has spectra')
+            }
+            action={{ title: t('Choose libraries'), onPress: chooseLibraries }}
+          />
+        )}
+      </QueryState>
+      {matches?.some(({ library }) => library.origin === 'srgb') && (
+        <Txt variant="caption">
+          {t(
+            'Paint values are converted from published sRGB, not measured. Check a real chip before you order.'
+          )}
+        </Txt>
+      )}
+    </Page>
+  );
+}

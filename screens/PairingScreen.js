@@ -1,0 +1,93 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import BluetoothExplainer, { isBluetoothBlocked } from '../components/BluetoothExplainer.js';
+import Button from '../components/Button.js';
+import Card from '../components/Card.js';
+import Inline from '../components/Inline.js';
+import InstrumentCard from '../components/InstrumentCard.js';
+import { deviceLabel, problemLabel } from '../components/labels.js';
+import LinkRow from '../components/LinkRow.js';
+import Notice from '../components/Notice.js';
+import Page from '../components/Page.js';
+import Txt from '../components/Txt.js';
+import { Palette } from '../constants/theme.js';
+import { hasBluetooth, instrument, useInstrument } from '../hooks/useInstrument.js';
+
+export default function PairingScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { adapter, source, connection, device, nearby, discovering, problem } = useInstrument();
+  const isConnected = connection === 'connected';
+  const isConnecting = connection === 'connecting';
+  const isDemo = source === 'demo';
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isConnected) return undefined;
+      instrument.startDiscovery();
+      return () => instrument.stopDiscovery();
+    }, [isConnected])
+  );
+
+  if (isBluetoothBlocked(adapter)) {
+    return (
+      <Page>
+        <BluetoothExplainer />
+      </Page>
+    );
+  }
+  if (isConnected) {
+    return (
+      <Page footer={<Button kind="filled" title={t('Done')} onPress={navigation.goBack} />}>
+        {problem && <Notice error>{problemLabel(problem)}</Notice>}
+        <InstrumentCard title={t('Connected')} device={device} />
+        <Button title={t('Recalibrate on white tile')} onPress={instrument.calibrate} />
+        <Button title={t('Disconnect')} onPress={instrument.disconnect} />
+      </Page>
+    );
+  }
+  return (
+    <Page>
+      {problem && (
+        <Notice
+          error
+          action={
+            problem === 'discovery-failed' && {
+              title: t('Try again'),
+              onPress: instrument.startDiscovery
+            }
+          }
+        >
+          {problemLabel(problem)}
+        </Notice>
+      )}
+      {(discovering || isConnecting) && (
+        <Inline role="status">
+          <ActivityIndicator color={Palette.action} aria-hidden />
+          <Txt>{isConnecting ? t('Connecting…') : t('Scanning for instruments…')}</Txt>
+        </Inline>
+      )}
+      {nearby.map((found) => (
+        <Card key={found.id} flush>
+          <LinkRow
+            icon={isDemo ? 'science' : 'bluetooth'}
+            title={deviceLabel(found)}
+            details={[isDemo && t('Demo instrument')]}
+            onPress={() => instrument.connect(found.id)}
+          />
+        </Card>
+      ))}
+      {nearby.length === 0 && (
+        <Txt tone="muted">{t('Switch the instrument on and keep it near the phone.')}</Txt>
+      )}
+      {hasBluetooth && (
+        <Button
+          kind="text"
+          title={isDemo ? t('Use a real instrument') : t('Try the demo instrument')}
+          onPress={() => instrument.setSource(isDemo ? 'bluetooth' : 'demo')}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../components/Button.js';
+import Card from '../components/Card.js';
+import { premiumLockLabel } from '../components/labels.js';
+import Notice from '../components/Notice.js';
+import Page from '../components/Page.js';
+import QueryState from '../components/QueryState.js';
+import Row from '../components/Row.js';
+import SandboxStoreCard from '../components/SandboxStoreCard.js';
+import SignInPrompt from '../components/SignInPrompt.js';
+import Txt from '../components/Txt.js';
+import { usePaywall } from '../hooks/usePaywall.js';
+import { usePremium } from '../hooks/usePremium.js';
+import { useUser } from '../hooks/useSession.js';
+import { formatDay } from '../libs/text/dates.js';
+
+function Plans() {
+  const { t } = useTranslation();
+  const { plans, problem, purchase, restore } = usePaywall();
+  const { status, expiresAt } = usePremium();
+  const planNames = { monthly: t('Monthly'), yearly: t('Yearly') };
+  return (
+    <Page>
+      <Card title={t('More than 16,500 colors, each with a spectrum')}>
+        <Txt>
+          {t(
+            'A systematic atlas to match against under any illuminant. Its colors are computed targets, not measured products.'
+          )}
+        </Txt>
+        <Txt variant="strong">
+          {premiumLockLabel(status) ?? t('Subscribed until {{day}}', { day: formatDay(expiresAt) })}
+        </Txt>
+      </Card>
+      <Notice>{t('This is a sandbox store: no money is charged.')}</Notice>
+      <QueryState query={plans}>
+        <Card flush>
+          {plans.data?.map(({ id, price, days }) => {
+            const action = status === 'active' ? t('Extend') : t('Subscribe');
+            return (
+              <Row
+                key={id}
+                title={planNames[id]}
+                details={[t('{{price}} for {{days}} days', { price, days })]}
+                trailing={
+                  <Button
+                    kind="filled"
+                    title={action}
+                    label={`${action} ${planNames[id]}`}
+                    onPress={() => purchase(id)}
+                  />
+                }
+              />
+            );
+          })}
+        </Card>
+      </QueryState>
+      {problem && <Notice error>{problem}</Notice>}
+      <Button title={t('Restore')} onPress={restore} />
+      <SandboxStoreCard />
+    </Page>
+  );
+}
+
+export default function PaywallScreen() {
+  const { t } = useTranslation();
+  if (useUser()) return <Plans />;
+  return (
+    <SignInPrompt
+      icon="lock"
+      message={t('Sign in to subscribe')}
+      detail={t('A subscription belongs to an account.')}
+    />
+  );
+}

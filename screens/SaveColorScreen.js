@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import Card from '../components/Card.js';
+import FormFooter from '../components/FormFooter.js';
+import Page from '../components/Page.js';
+import SavedColorFields from '../components/SavedColorFields.js';
+import Swatch from '../components/Swatch.js';
+import { useColorForm } from '../hooks/useColorForm.js';
+import { usePreferences } from '../hooks/usePreferences.js';
+import { draftColor } from '../libs/records/newColor.js';
+
+export default function SaveColorScreen({ route }) {
+  const { formula } = usePreferences();
+  const [color] = useState(() => ({ ...draftColor(route.params, formula), id: uuid() }));
+  const form = useColorForm(color);
+  return (
+    <Page footer={<FormFooter form={form} />}>
+      <Card>
+        <Swatch large colors={[color]} />
+      </Card>
+      <SavedColorFields control={form.control} />
+    </Page>
+  );
+}

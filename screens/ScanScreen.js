@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import BluetoothExplainer, { isBluetoothBlocked } from '../components/BluetoothExplainer.js';
+import Button from '../components/Button.js';
+import Card from '../components/Card.js';
+import ConnectionChip from '../components/ConnectionChip.js';
+import { problemLabel } from '../components/labels.js';
+import LinkRow from '../components/LinkRow.js';
+import Notice from '../components/Notice.js';
+import Page from '../components/Page.js';
+import ScanRow from '../components/ScanRow.js';
+import Txt from '../components/Txt.js';
+import { Routes } from '../constants/routes.js';
+import { Size, Space } from '../constants/theme.js';
+import { instrument, useInstrument } from '../hooks/useInstrument.js';
+import { useLatestScan } from '../hooks/useLatestScan.js';
+import { useStoredScan } from '../hooks/useStoredScan.js';
+
+function LastResult({ latest, navigation }) {
+  const { t } = useTranslation();
+  const { scan } = useStoredScan(latest);
+  return (
+    <>
+      <Txt variant="caption">{t('Last result')}</Txt>
+      <ScanRow scan={scan} onPress={() => navigation.navigate(Routes.result, { scan })} />
+    </>
+  );
+}
+
+export default function ScanScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { adapter, source, connection, calibrated, activity, problem } = useInstrument();
+  const latest = useLatestScan((state) => state.scan);
+  const isConnected = connection === 'connected';
+  const openPairing = () => navigation.navigate(Routes.pairing);
+
+  const problemNotice = problem && <Notice error>{problemLabel(problem)}</Notice>;
+  const scanButton = (
+    <View style={styles.stage}>
+      <Button
+        kind="filled"
+        icon="colorize"
+        title={t('Scan')}
+        onPress={instrument.scan}
+        disabled={!isConnected || !calibrated || activity === 'calibrating'}
+        working={activity === 'scanning'}
+        style={styles.scanButton}
+      />
+    </View>
+  );
+
+  if (isBluetoothBlocked(adapter)) {
+    return (
+      <Page>
+        <BluetoothExplainer />
+        {problemNotice}
+        {scanButton}
+      </Page>
+    );
+  }
+  return (
+    <Page>
+      <ConnectionChip onPress={openPairing} />
+      {problemNotice}
+      {!isConnected && (
+        <Button kind="filled" title={t('Pair an instrument')} onPress={openPairing} />
+      )}
+      {isConnected && !calibrated && (
+        <Card>
+          <Txt variant="large">{t('Place on white tile, then tap Calibrate')}</Txt>
+          <Button kind="filled" title={t('Calibrate')} onPress={instrument.calibrate} />
+        </Card>
+      )}
+      {scanButton}
+      {latest && <LastResult latest={latest} navigation={navigation} />}
+      {source === 'demo' && (
+        <Card flush>
+          <LinkRow
+            icon="science"
+            title={t('Demo instrument')}
+            details={[t('Readings are played back, not measured')]}
+            onPress={() => navigation.navigate(Routes.demo)}
+          />
+        </Card>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: Space.s },
+  scanButton: {
+    flexDirection: 'column',
+    width: Size.scanButton,
+    height: Size.scanButton,
+    borderRadius: Size.scanButton / 2
+  }
+});

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../components/Button.js';
+import Card from '../components/Card.js';
+import InstrumentCard from '../components/InstrumentCard.js';
+import LinkRow from '../components/LinkRow.js';
+import Page from '../components/Page.js';
+import PreferencesCard from '../components/PreferencesCard.js';
+import Txt from '../components/Txt.js';
+import WaitingCard from '../components/WaitingCard.js';
+import { Routes } from '../constants/routes.js';
+import { useInstrument } from '../hooks/useInstrument.js';
+import { signOut, useUser } from '../hooks/useSession.js';
+
+export default function SettingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const user = useUser();
+  const { device } = useInstrument();
+  const link = (icon, title, route, params) => (
+    <LinkRow icon={icon} title={title} onPress={() => navigation.navigate(route, params)} />
+  );
+  return (
+    <Page>
+      <WaitingCard />
+      <PreferencesCard title={t('Defaults')} />
+      <Card flush>
+        {link('keyboard', t('Compare Lab values'), Routes.compare, { sides: [null, null] })}
+        {link('science', t('Demo instrument'), Routes.demo)}
+        {link('info-outline', t('Data notices'), Routes.notices)}
+      </Card>
+      {device ? (
+        <InstrumentCard title={t('Instrument')} device={device} />
+      ) : (
+        <Card title={t('Instrument')}>
+          <Txt>{t('Not connected')}</Txt>
+        </Card>
+      )}
+      <Card title={t('Account')}>
+        <Txt variant="large">{user?.email ?? t('Guest')}</Txt>
+        <Txt tone="muted">
+          {user
+            ? t('Your records live on this phone only. Export them to keep a copy.')
+            : t('A guest’s results are temporary. Sign in to keep them.')}
+        </Txt>
+        {user ? (
+          <>
+            <Button kind="text" title={t('Sign out')} onPress={signOut} />
+            <Button
+              kind="text"
+              title={t('Delete my account and data')}
+              onPress={() => navigation.navigate(Routes.deleteAccount)}
+            />
+          </>
+        ) : (
+          <Button
+            kind="text"
+            title={t('Sign in')}
+            onPress={() => navigation.navigate(Routes.signIn)}
+          />
+        )}
+      </Card>
+    </Page>
+  );
+}

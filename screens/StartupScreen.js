@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import EmptyState from '../components/EmptyState.js';
+import { Palette } from '../constants/theme.js';
+import { NewerDatabaseError } from '../libs/database/migrations.js';
+
+export default function StartupScreen({ error }) {
+  const { t } = useTranslation();
+  if (!error) {
+    return (
+      <ActivityIndicator color={Palette.action} aria-label={t('Loading')} style={styles.spinner} />
+    );
+  }
+  return (
+    <EmptyState
+      icon="error-outline"
+      message={t('Your records could not be opened')}
+      detail={
+        error instanceof NewerDatabaseError
+          ? t('A newer version of the app wrote them. Update the app.')
+          : t(
+              'If the app is open in another tab, close that one and reload. Otherwise check that there is free storage, and start the app again.'
+            )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { flex: 1 } });
