@@ -53,7 +53,8 @@ describe('sign-up and sign-in', () => {
       database.prepare('SELECT passwordHash FROM users WHERE id = ?').pluck().get(user.id)
     );
     const [salt, key] = stored.split('$').slice(-2);
-    const expected = scryptSync(PASSWORD, Buffer.from(salt, 'hex'), 32, { N: 16384, r: 8, p: 5 });
+    const cost = { N: 32768, r: 8, p: 1, maxmem: 2 ** 26 };
+    const expected = scryptSync(PASSWORD, Buffer.from(salt, 'hex'), 32, cost);
     expect(key).toBe(expected.toString('hex'));
   });
 

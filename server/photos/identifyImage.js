@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { Refusal } from '../errors.js';
@@ -15,6 +16,17 @@ sharp.cache(false);
 // Bounds the memory that decoding takes.
 const whenDecoderIsFree = pLimit(2);
 
+// ISO 14496-12: a file is a row of boxes, each led by its size. 0 means "to the end", and 1 means
+// that a 64-bit size follows the box's type.
+function requireWholeBoxes(bytes) {
+  for (let start = 0; start < bytes.length;) {
+    const stated = bytes.readUInt32BE(start) || bytes.length - start;
+    const size = stated === 1 ? Number(bytes.readBigUInt64BE(start + 8)) : stated;
+    start += size;
+    if (size < 8 || start > bytes.length) throw new Error('The file is cut off');
+  }
+}
+
 async function decode(path) {
   // Phones write JPEG files that decode with warnings.
   const image = sharp(path, { failOn: 'error', limitInputPixels: false });
@@ -23,7 +35,10 @@ async function decode(path) {
     throw new Refusal(413, `A photo can have at most ${MAX_MEGAPIXELS} megapixels`);
   }
   // sharp comes without an HEVC decoder, so only the structure of an iPhone's HEIC is checked.
-  if (compression === 'hevc') return 'image/heic';
+  if (compression === 'hevc') {
+    requireWholeBoxes(await readFile(path));
+    return 'image/heic';
+  }
   await image.resize(64, 64, { fit: 'fill' }).raw().toBuffer();
   return format === 'heif' ? 'image/avif' : `image/${format}`;
 }

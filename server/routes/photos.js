@@ -24,6 +24,9 @@ async function* readPhoto(request) {
   } catch (cause) {
     if (part?.file.truncated) throw tooLarge();
     throw new Refusal(400, 'Send one whole file, in the form field "photo"', { cause });
+  } finally {
+    // A client reads the reply only once it has sent the rest.
+    request.raw.unpipe().resume();
   }
   if (part.file.truncated) throw tooLarge();
 }

@@ -32,7 +32,6 @@ export async function startApi(env) {
       method,
       body: json === undefined ? body : JSON.stringify(json),
       headers: {
-        connection: 'close',
         ...(token && { authorization: `Bearer ${token}` }),
         ...(json !== undefined && { 'content-type': 'application/json' }),
         ...headers
