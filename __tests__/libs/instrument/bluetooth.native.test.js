@@ -38,6 +38,14 @@ test('pairs, calibrates and scans through ble-plx', async () => {
   expect(readings).toMatchObject([{ reflectance: ORANGE, origin: 'measured' }]);
 });
 
+test('follows the battery from scan to scan', async () => {
+  const { ble, state, getReady, scan } = setUp();
+  await getReady();
+  ble.native.readCharacteristicForDevice.mockResolvedValue({ value: btoa('\x2a') });
+  await scan();
+  expect(state().device.batteryPct).toBe(0x2a);
+});
+
 describe('the adapter', () => {
   test('is left alone while the stand-in is in use', async () => {
     const memory = createMemory();

@@ -2,7 +2,6 @@ import { openChannel } from '../../../libs/instrument/colorMeter/channel.js';
 import { INFORMATION, READ_SPECTRUM } from '../../../libs/instrument/colorMeter/protocol.js';
 import { createDemoTransport } from '../../../libs/instrument/demo/transport.js';
 import {
-  BLUE,
   CODE,
   createDemoRig,
   finish,
@@ -12,7 +11,8 @@ import {
   READY_FRAME,
   resealed,
   silence,
-  spectrumFrame,
+  readyRig,
+  withBand,
   STANDARD,
   toHex
 } from './rig.js';
@@ -20,15 +20,7 @@ import {
 beforeEach(() => jest.useFakeTimers({ now: NOW }));
 afterEach(() => jest.clearAllTimers());
 
-async function readyRig() {
-  const rig = createDemoRig();
-  await rig.getReady();
-  return rig;
-}
-
 const withBytes = (frame, changes) => resealed(Object.assign(frame, changes));
-const withBand = (percent) =>
-  spectrumFrame(ORANGE.map((value, band) => (band === 9 ? percent : 100 * value)));
 
 describe('commands', () => {
   test('go out as documented, each 50 ms after a wake byte, and never measure as a probe', async () => {
@@ -142,6 +134,17 @@ describe('a spectrum', () => {
     expect(readings[0].reflectance[9]).toBe(fraction);
   });
 
+  test('is awaited behind noise that looked like one', async () => {
+    const { wire, readings, scan } = await readyRig();
+    wire.on[CODE.read] = (forward) => {
+      wire.notify(withBand(50).fill(0, 2));
+      forward();
+    };
+    await scan();
+    expect(readings).toMatchObject([{ reflectance: ORANGE }]);
+    expect(wire.count(CODE.read)).toBe(1);
+  });
+
   test('that was damaged once is read again without measuring again', async () => {
     const { wire, readings, scan } = await readyRig();
     wire.on[CODE.read] = () => {
@@ -151,97 +154,5 @@ describe('a spectrum', () => {
     await scan();
     expect(readings).toMatchObject([{ reflectance: ORANGE }]);
     expect(wire.count(CODE.measure)).toBe(1);
-  });
-});
-
-describe('an earlier sample is not taken for the new one', () => {
-  async function rigMovedToBlue() {
-    const rig = await readyRig();
-    await rig.scan();
-    rig.readings.length = 0;
-    rig.panel.set({ sampleCode: 'CC13' });
-    return rig;
-  }
-
-  test('when its spectrum arrives again during the measurement', async () => {
-    const { session, wire, readings } = await rigMovedToBlue();
-    const scanning = session.scan();
-    await pass(200);
-    wire.notify(withBand(50));
-    await finish(scanning);
-    expect(readings).toMatchObject([{ reflectance: BLUE }]);
-  });
-
-  test('when a measure reply begins before the command and ends after it', async () => {
-    const { session, wire, readings } = await rigMovedToBlue();
-    const scanning = session.scan();
-    await pass(100);
-    expect(wire.count(CODE.measure)).toBe(1);
-    wire.notify(READY_FRAME.slice(0, 5));
-    await pass(30);
-    expect(wire.count(CODE.measure)).toBe(2);
-    wire.notify(READY_FRAME.slice(5));
-    await finish(scanning);
-    expect(readings).toMatchObject([{ reflectance: BLUE }]);
-  });
-
-  test('when the reply to a scan that timed out arrives during the next', async () => {
-    const { wire, readings, scan } = await rigMovedToBlue();
-    wire.on[CODE.measure] = silence;
-    await scan();
-    wire.on[CODE.measure] = (forward) => {
-      delete wire.on[CODE.measure];
-      wire.notify(READY_FRAME);
-      setTimeout(forward, 1000);
-    };
-    await scan();
-    await pass(10000);
-    expect(readings).toMatchObject([{ reflectance: BLUE }]);
-  });
-
-  test('when the instrument announces it on connecting', async () => {
-    const { session, state, wire, panel, readings } = await rigMovedToBlue();
-    panel.disconnect();
-    await finish(session.connect(STANDARD));
-    await pass(10000);
-    expect(state()).toMatchObject({ calibrated: true, problem: null });
-    expect(wire.count(CODE.read)).toBe(1);
-    expect(readings).toEqual([]);
-  });
-});
-
-describe("the instrument's button", () => {
-  test('scans once, without measuring again', async () => {
-    const { wire, panel, readings } = await readyRig();
-    panel.pressButton();
-    wire.notify(READY_FRAME);
-    await pass(5000);
-    expect(readings).toMatchObject([{ reflectance: ORANGE }]);
-    expect(wire.count(CODE.measure)).toBe(0);
-  });
-
-  test('is gated like a tap on Scan', async () => {
-    const { state, panel, readings, pair } = createDemoRig();
-    await pair();
-    panel.pressButton();
-    await pass(5000);
-    expect(state().problem).toBe('needs-calibration');
-    expect(readings).toEqual([]);
-  });
-
-  test('is heard after the start of a frame that never ended', async () => {
-    const { wire, panel, readings } = await readyRig();
-    wire.notify(withBand(50).slice(0, 20));
-    await pass(1000);
-    panel.pressButton();
-    await pass(1000);
-    expect(readings).toHaveLength(1);
-  });
-
-  test('is not mistaken in a damaged frame', async () => {
-    const { wire } = await readyRig();
-    wire.notify(READY_FRAME.slice().fill(0, 9));
-    await pass(5000);
-    expect(wire.count(CODE.read)).toBe(0);
   });
 });

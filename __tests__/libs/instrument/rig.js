@@ -129,3 +129,13 @@ export function spectrumFrame(percentages) {
   frame[198] = 0xff;
   return resealed(frame);
 }
+
+/** The orange's reply, with its tenth band at `percent`. */
+export const withBand = (percent) =>
+  spectrumFrame(ORANGE.map((value, band) => (band === 9 ? percent : 100 * value)));
+
+export async function readyRig() {
+  const rig = createDemoRig();
+  await rig.getReady();
+  return rig;
+}
