@@ -2,32 +2,26 @@ import { WAVELENGTHS } from '../../constants/cie.js';
 
 // Far beyond any color, yet small enough that nothing overflows: dE2000 takes a seventh power.
 const LAB_LIMIT = 1e6;
-// Every spectrum within this has its Lab within LAB_LIMIT.
-const REFLECTANCE_LIMIT = 100;
 const FACTOR_LIMIT = 100;
 
 const BANDS = WAVELENGTHS.length;
 
-function holdsNumbers(values, count, limit) {
-  if (values?.length !== count) return false;
-  const lowest = -limit;
-  for (let index = 0; index < count; index++) {
-    const value = values[index];
-    if (!(typeof value === 'number' && value >= lowest && value <= limit)) return false;
-  }
-  return true;
-}
+const isCoordinate = (value) =>
+  typeof value === 'number' && value >= -LAB_LIMIT && value <= LAB_LIMIT;
 
 /** Throws unless `lab` is [L, a, b]. `role` names it in the message. */
 export function assertLab(lab, role = 'color') {
-  if (holdsNumbers(lab, 3, LAB_LIMIT)) return;
+  if (lab?.length === 3 && isCoordinate(lab[0]) && isCoordinate(lab[1]) && isCoordinate(lab[2]))
+    return;
   throw new TypeError(`The ${role} must be [L, a, b], three finite numbers within ±${LAB_LIMIT}`);
 }
 
-/** Throws unless `reflectance` has a number for each band. */
-export function assertSpectrum(reflectance) {
-  if (holdsNumbers(reflectance, BANDS, REFLECTANCE_LIMIT)) return;
-  throw new TypeError(`A spectrum must be ${BANDS} finite numbers within ±${REFLECTANCE_LIMIT}`);
+/** Throws unless `values` has a finite number for each band. */
+export function assertSpectrum(values) {
+  // In an interpreter these built-ins beat a loop threefold. `every` alone would skip holes.
+  if (values?.length === BANDS && values.every?.(Number.isFinite) && !values.includes(undefined))
+    return;
+  throw new TypeError(`A spectrum must be ${BANDS} finite numbers`);
 }
 
 /** Throws unless `factors` holds only usable values under `names`: none may be ignored unseen. */

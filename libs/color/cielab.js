@@ -1,3 +1,5 @@
+import { assertLab } from './checks.js';
+
 // CIE 15: below (6/29)³ the cube root gives way to a straight line.
 const KNEE = 6 / 29;
 const KNEE_CUBED = KNEE ** 3;
@@ -12,11 +14,15 @@ export function xyzToLab(xyz, white) {
   const fx = compress(xyz[0] / white[0]);
   const fy = compress(xyz[1] / white[1]);
   const fz = compress(xyz[2] / white[2]);
-  return [116 * fy - 16, withoutNoise(500 * (fx - fy)), withoutNoise(200 * (fy - fz))];
+  const lab = [116 * fy - 16, withoutNoise(500 * (fx - fy)), withoutNoise(200 * (fy - fz))];
+  assertLab(lab, 'converted color');
+  return lab;
 }
 
 /** [L, a, b] to [X, Y, Z], on the scale of the white. */
-export function labToXyz([L, a, b], [Xn, Yn, Zn]) {
+export function labToXyz(lab, [Xn, Yn, Zn]) {
+  assertLab(lab);
+  const [L, a, b] = lab;
   const fy = (L + 16) / 116;
   return [Xn * expand(fy + a / 500), Yn * expand(fy), Zn * expand(fy - b / 200)];
 }

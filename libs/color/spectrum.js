@@ -45,7 +45,9 @@ export function tristimulusWeights({ illuminant, observer }) {
 /** 31 reflectances (0–1, 400–700 nm) to [X, Y, Z]. */
 export function spectrumToXyz(reflectance, conditions) {
   assertSpectrum(reflectance);
-  return sumBands(reflectance, 0, tristimulusWeights(conditions));
+  const xyz = sumBands(reflectance, 0, tristimulusWeights(conditions));
+  if (!xyz.every(Number.isFinite)) throw new RangeError('The spectrum is too large to sum');
+  return xyz;
 }
 
 /** 31 reflectances (0–1, 400–700 nm) to [L, a, b] under `{ illuminant, observer }`. */

@@ -1,5 +1,4 @@
 import tinycolor from 'tinycolor2';
-import { assertLab } from './checks.js';
 import { labToXyz } from './cielab.js';
 import { LIBRARY_CONDITIONS, sameConditions } from './conditions.js';
 import { spectrumToLab, tristimulusWeights } from './spectrum.js';
@@ -37,18 +36,20 @@ const multiply = (matrix, [x, y, z]) => matrix.map((row) => row[0] * x + row[1] 
 const encode = (linear) =>
   linear <= 0.0031308 ? 12.92 * linear : 1.055 * linear ** (1 / 2.4) - 0.055;
 
+// In levels of 255. A Lab rounded to two decimals can put a true sRGB color nearly this far out.
+const GAMUT_MARGIN = 1;
+
 function xyzToSwatch(xyz) {
-  const levels = multiply(XYZ_TO_LINEAR_SRGB, xyz).map((value) => Math.round(255 * encode(value)));
-  const [r, g, b] = levels.map((level) => Math.min(255, Math.max(0, level)));
+  const levels = multiply(XYZ_TO_LINEAR_SRGB, xyz).map((value) => 255 * encode(value));
+  const [r, g, b] = levels.map((level) => Math.round(Math.min(255, Math.max(0, level))));
   return {
     hex: tinycolor({ r, g, b }).toHexString().toUpperCase(),
-    clipped: levels.some((level) => level < 0 || level > 255)
+    clipped: levels.some((level) => level < -GAMUT_MARGIN || level > 255 + GAMUT_MARGIN)
   };
 }
 
 /** The sRGB color `{ hex, clipped }` of a Lab stated under `conditions`, adapted by Bradford. */
 export function labToSwatch(lab, conditions) {
-  assertLab(lab);
   const white = sameConditions(conditions, LIBRARY_CONDITIONS)
     ? LIBRARY_WHITE
     : tristimulusWeights(conditions).white;

@@ -45,19 +45,23 @@ export function hueReach(reachH, C1, C2) {
  *    with C̄′ and as the mean hue h̄′ nears 275°, so take the nearest that h̄′ can come.
  * 4. h̄′ lies Δh′/2 from the target's h′. As |RT| ≤ √3, x² + y² + RT·x·y ≥ y²/4, so
  *    |ΔH′| ≤ 2·radius·SH, and that limits Δh′, because C′ ≥ C.
+ * 5. RT is never positive, so the rotation takes away only where x and y share a sign. For colors
+ *    sure to have the lower C′, a turn to a higher hue therefore need not be counted.
  */
 function dE2000Bound(lch) {
   const L1 = lch[0];
   const C1 = lch[1];
-  const turn = Math.abs(lch[2] - ROTATION_HUE);
-  const degreesFromBlue = Math.min(turn, 360 - turn) - MAX_HUE_SHIFT;
+  const upToBlue = (ROTATION_HUE - lch[2] + 360) % 360;
+  const maxStretch = 1 + gOf(C1 / 2);
 
   return (radius, reachL, lowC, highC) => {
     const Cbar = (C1 + highC) / 2;
     const Cbarp = (1 + gOf(Cbar)) * Cbar;
     const SH = shOf(Cbarp, MAX_T);
     const halfTurn = hueReach(2 * radius * SH, C1, lowC) / RADIANS_PER_DEGREE / 2;
-    const RT = rtOf(Cbarp, ROTATION_HUE + Math.max(0, degreesFromBlue - halfTurn));
+    const turnUp = maxStretch * highC < C1 ? 0 : halfTurn;
+    const fromBlue = Math.min(upToBlue - turnUp, 360 - upToBlue - halfTurn) - MAX_HUE_SHIFT;
+    const RT = rtOf(Cbarp, ROTATION_HUE + Math.max(0, fromBlue));
     const widening = 1 / Math.sqrt(1 - Math.abs(RT) / 2);
     return {
       SL: slOf(50 + Math.abs(L1 - 50) + reachL / 2),

@@ -7,7 +7,7 @@ const SPAN_L = 100;
 const SPAN_C = 144;
 const TURN = 2 * Math.PI;
 /** Only cells fuller than this are searched for copies. */
-const CROWDED = 32;
+const CROWDED = 64;
 
 /** Numbers for each point in a grid's `points`: L, a, b and chroma. */
 export const STRIDE = 4;
@@ -21,17 +21,18 @@ function layoutFor(size) {
   const ringScale = rings / Math.sqrt(SPAN_C);
   const layerScale = layers / SPAN_L;
   const sectorScale = sectors / TURN;
-  const indexWithin = (position, count) =>
-    position < 1 ? 0 : position < count ? position | 0 : count - 1;
+  const innerChroma = (ring) => (ring / ringScale) * (ring / ringScale);
+  const lastRingStart = innerChroma(rings - 1);
+  const lastLayerStart = (layers - 1) / layerScale;
   return {
     rings,
     layers,
     sectors,
-    ringOf: (C) => indexWithin(Math.sqrt(C) * ringScale, rings),
-    layerOf: (L) => indexWithin(L * layerScale, layers),
+    ringOf: (C) => (C < lastRingStart ? (Math.sqrt(C) * ringScale) | 0 : rings - 1),
+    layerOf: (L) => (L < 0 ? 0 : L < lastLayerStart ? (L * layerScale) | 0 : layers - 1),
     /** `hue` is in radians from −2π up. The result is to be taken modulo `sectors`. */
     sectorOf: (hue) => ((hue + TURN) * sectorScale) | 0,
-    innerChroma: (ring) => (ring / ringScale) * (ring / ringScale)
+    innerChroma
   };
 }
 
@@ -64,7 +65,8 @@ function assignCells(parts, size, layout, scoreAlike) {
 
 /**
  * Sorts `parts`, each `{ firstId, indexes, points }`, into a grid by counting. Cell n holds the
- * slots from `starts[n]` up to `starts[n + 1]`; a slot's color is `ids[slot]`.
+ * slots from `starts[n]` up to `starts[n + 1]`. A slot's color is `ids[slot]`, and `scoredBy[slot]`
+ * numbers the last search that scored it.
  */
 export function buildGrid(parts, scoreAlike) {
   const offered = parts.reduce((sum, part) => sum + part.indexes.length, 0);
@@ -92,5 +94,5 @@ export function buildGrid(parts, scoreAlike) {
       ids[slot] = firstId + indexes[place];
     }
   }
-  return { layout, extent, size, starts, ids, points: sorted, scoredBy: new Float64Array(size) };
+  return { layout, extent, size, starts, ids, points: sorted, scoredBy: new Uint32Array(size) };
 }

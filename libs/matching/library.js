@@ -4,50 +4,41 @@ import { assertLab, assertSpectrum } from '../color/checks.js';
 const BANDS = WAVELENGTHS.length;
 export const NO_SPECTRUM = -1;
 
-function assertColor(color, index, libraryId) {
-  try {
-    assertLab(color.lab, 'lab');
-    if (color.reflectance != null) assertSpectrum(color.reflectance);
-  } catch (error) {
-    throw new TypeError(`Color ${index} of library "${libraryId}": ${error.message}`);
-  }
-}
-
 /** Copies colors into flat arrays, which are small and quick to walk. */
 function pack(colors, libraryId) {
   const size = colors.length;
+  const spectralCount = colors.filter((color) => color?.reflectance != null).length;
   const codes = new Array(size);
   const names = new Array(size);
   const labs = new Float64Array(3 * size);
-  const spectralIndexes = [];
-  const labOnlyIndexes = [];
-  for (let index = 0; index < size; index++) {
-    const color = colors[index];
-    assertColor(color, index, libraryId);
-    const { code, name, lab, reflectance } = color;
-    codes[index] = code;
-    names[index] = name;
-    labs[3 * index] = lab[0];
-    labs[3 * index + 1] = lab[1];
-    labs[3 * index + 2] = lab[2];
-    (reflectance ? spectralIndexes : labOnlyIndexes).push(index);
-  }
-
-  const spectra = new Float64Array(BANDS * spectralIndexes.length);
+  const spectra = new Float64Array(BANDS * spectralCount);
   const spectrumStarts = new Int32Array(size).fill(NO_SPECTRUM);
-  spectralIndexes.forEach((index, place) => {
-    spectrumStarts[index] = BANDS * place;
-    spectra.set(colors[index].reflectance, BANDS * place);
-  });
-  return {
-    codes,
-    names,
-    labs,
-    spectra,
-    spectrumStarts,
-    spectralIndexes: new Uint32Array(spectralIndexes),
-    labOnlyIndexes: new Uint32Array(labOnlyIndexes)
-  };
+  const spectralIndexes = new Uint32Array(spectralCount);
+  const labOnlyIndexes = new Uint32Array(size - spectralCount);
+
+  let index = 0;
+  try {
+    for (let spectraSoFar = 0; index < size; index++) {
+      const { code, name, lab, reflectance } = colors[index];
+      assertLab(lab, 'lab');
+      codes[index] = code;
+      names[index] = name;
+      labs[3 * index] = lab[0];
+      labs[3 * index + 1] = lab[1];
+      labs[3 * index + 2] = lab[2];
+      if (reflectance == null) {
+        labOnlyIndexes[index - spectraSoFar] = index;
+      } else {
+        assertSpectrum(reflectance);
+        spectrumStarts[index] = BANDS * spectraSoFar;
+        spectra.set(reflectance, spectrumStarts[index]);
+        spectralIndexes[spectraSoFar++] = index;
+      }
+    }
+  } catch (error) {
+    throw new TypeError(`Color ${index} of library "${libraryId}": ${error.message}`);
+  }
+  return { codes, names, labs, spectra, spectrumStarts, spectralIndexes, labOnlyIndexes };
 }
 
 /**

@@ -1,4 +1,5 @@
 import { WAVELENGTHS } from '../../constants/cie.js';
+import { assertLab } from '../color/checks.js';
 import { sumBands } from '../color/spectrum.js';
 
 const BANDS = WAVELENGTHS.length;
@@ -33,4 +34,8 @@ const SHAPE_WEIGHTS = { x: cosineWeights(0), y: cosineWeights(1), z: cosineWeigh
  * The cosines are orthogonal, so leaving out the other 28 can only shorten a distance (Bessel's
  * inequality): two shapes are never further apart than SHAPE_SCALE times the spectra's RMS.
  */
-export const shapeOf = (values, start) => sumBands(values, start, SHAPE_WEIGHTS);
+export function shapeOf(values, start) {
+  const shape = sumBands(values, start, SHAPE_WEIGHTS);
+  assertLab(shape, 'shape of a spectrum');
+  return shape;
+}

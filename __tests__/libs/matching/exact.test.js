@@ -1,0 +1,156 @@
+import * as fc from 'fast-check';
+import { FORMULAS, LIBRARY_CONDITIONS, spectrumToLab } from '../../../libs/color/index.js';
+import {
+  farScans,
+  mixtures,
+  readBrands,
+  readMeasured,
+  realisticScans,
+  seededRandom,
+  spectralColor
+} from '../../../scripts/bench/matching/data.js';
+import { outsidePath, testWithOutsideData } from '../../support/outsideData.js';
+import { readCsv, reflectanceOf } from '../../support/readCsv.js';
+import { ALL_CONDITIONS, flat, fullScan, labOnly, matcherOver } from './fullScan.js';
+
+const KINDS = [
+  ...FORMULAS.map((formula) => ({ formula, sort: 'dE' })),
+  { formula: 'CMC21', sort: 'spectral' }
+];
+const measured = readMeasured();
+
+/** Each scan under the next of the eight conditions, to the last bit. */
+function expectExact(sets, scans, kinds = KINDS) {
+  const matcher = matcherOver(sets);
+  scans.forEach((scan, turn) => {
+    for (const kind of kinds) {
+      const options = { ...kind, ...ALL_CONDITIONS[turn % ALL_CONDITIONS.length] };
+      expect(matcher.find(scan, options)).toEqual(fullScan(sets, scan, options));
+    }
+  });
+}
+
+describe('matching equals a full scan', () => {
+  const brands = readBrands();
+  const sample = [...brands.slice(-4), ...measured];
+
+  test('over every brand and measured spectrum', () => {
+    expectExact([...brands, ...measured], realisticScans(measured, 4, seededRandom(1)));
+  });
+
+  test('for black, 1.2 and colors far from any paint', () => expectExact(sample, farScans()));
+
+  testWithOutsideData('for Munsell chips', () => {
+    const chips = readCsv(outsidePath('munsell-matt.csv')).filter((_, row) => row % 50 === 0);
+    expectExact(sample, chips.map(reflectanceOf));
+  });
+
+  test('among saturated blues, where dE2000 rotates', () => {
+    const random = seededRandom(5);
+    const blue = () => {
+      const [peak, height, floor] = [3 + 5 * random(), 0.2 + 0.6 * random(), 0.06 * random()];
+      return flat(0).map((_, band) => floor + height * Math.exp(-(((band - peak) / 4) ** 2)));
+    };
+    const colors = Array.from({ length: 600 }, (_, index) => spectralColor(index, 'Blue', blue()));
+    const stated = colors.map(({ lab }, index) => labOnly(lab, index));
+    const sets = [
+      { id: 'spectra', colors },
+      { id: 'stated', colors: stated }
+    ];
+    expectExact(sets, Array.from({ length: 100 }, blue), [{ formula: 'dE2000', sort: 'dE' }]);
+  });
+
+  test('with hundreds of copies of a few colors, across libraries', () => {
+    const originals = mixtures(measured, 3, seededRandom(7));
+    const colors = Array.from({ length: 600 }, (_, index) => {
+      const color = originals[index % 3];
+      return index % 2 ? color : labOnly(color.lab, index);
+    });
+    const sets = [
+      { id: 'first', colors: colors.slice(0, 9) },
+      { id: 'second', colors }
+    ];
+    expectExact(sets, [...originals.map((color) => color.reflectance), flat(0.3)]);
+  });
+
+  test('when copies come only after their cell is crowded', () => {
+    const [L] = spectrumToLab(flat(0.3), LIBRARY_CONDITIONS);
+    const crowd = Array.from({ length: 200 }, (_, step) => [L + 1e-3 + step * 1e-6, 0, 0]);
+    const labs = [...crowd, ...new Array(30).fill([L, 0, 0])];
+    expectExact([{ id: 'crowd', colors: labs.map(labOnly) }], [flat(0.3)]);
+  });
+
+  test('when many different spectra share one broad shape', () => {
+    // A difference this small is lost in the sums that give the shape, but not in the RMS.
+    const spectrumAt = (step) => flat(0.5).fill(step * 1e-20, 30);
+    const colors = Array.from({ length: 200 }, (_, step) =>
+      spectralColor(step, 'Gray', spectrumAt(step))
+    );
+    expectExact([{ id: 'grays', colors }], [spectrumAt(150)]);
+  });
+});
+
+describe('matching equals a full scan for any selection', () => {
+  const band = fc.double({ min: 0, max: 1.2, noNaN: true });
+  // Three plateaus reach every hue and chroma; 31 free values would nearly all be gray.
+  const level = fc.oneof(
+    fc.integer({ min: 0, max: 1200 }).map((value) => value / 1000),
+    band
+  );
+  const spectrum = fc.oneof(
+    {
+      weight: 6,
+      arbitrary: fc
+        .tuple(level, level, level)
+        .map((levels) => flat(0).map((_, at) => levels[Math.floor(at / 10.4)]))
+    },
+    { weight: 1, arbitrary: level.map(flat) },
+    { weight: 1, arbitrary: fc.array(band, { minLength: 31, maxLength: 31 }) }
+  );
+  const options = fc
+    .tuple(fc.constantFrom(...KINDS), fc.constantFrom(...ALL_CONDITIONS))
+    .map(([kind, conditions]) => ({ ...kind, ...conditions }));
+
+  /** Colors scattered around the scan, from nearly equal to wholly unrelated. */
+  function colorsAround(scan, { seed, count, spread, spectralShare }) {
+    const random = seededRandom(seed);
+    const jitter = () => spread * (2 * random() - 1);
+    const center = spectrumToLab(scan, LIBRARY_CONDITIONS);
+    return Array.from({ length: count }, (_, index) => {
+      if (random() >= spectralShare) {
+        // Whole numbers give ties, neutrals and exactly opposite hues.
+        const lab = center.map((value) => value + 100 * jitter());
+        return labOnly(seed % 2 ? lab.map(Math.round) : lab, index);
+      }
+      const shifts = [jitter(), jitter(), jitter(), jitter()];
+      const reflectance = scan.map((value, at) => Math.max(0, value + shifts[at >> 3]));
+      return spectralColor(`S${index}`, `Spectrum ${index}`, reflectance);
+    });
+  }
+  const recipe = fc.record({
+    seed: fc.integer({ min: 1000, max: 2 ** 30 }),
+    count: fc.oneof(fc.nat(12), fc.nat(300)),
+    spread: fc.constantFrom(0, 1e-9, 0.01, 0.05, 0.2, 0.6, 2),
+    spectralShare: fc.constantFrom(0, 0.5, 1)
+  });
+
+  test.each([
+    ['around the scan', (scan) => scan],
+    ['around another color', (scan, other) => other]
+  ])('of colors %s', (_, centerOf) => {
+    const property = fc.property(
+      spectrum,
+      spectrum,
+      fc.array(recipe, { maxLength: 3 }),
+      options,
+      (scan, other, recipes, chosen) => {
+        const sets = recipes.map((each, id) => ({
+          id,
+          colors: colorsAround(centerOf(scan, other), each)
+        }));
+        expect(matcherOver(sets).find(scan, chosen)).toEqual(fullScan(sets, scan, chosen));
+      }
+    );
+    fc.assert(property, { seed: 2005, numRuns: 600 });
+  });
+});
