@@ -27,7 +27,8 @@ const RADIO_ERRORS = {
 // The native side sends errors as JSON text.
 const errorText = (errorCode) => JSON.stringify({ errorCode });
 export const nativeError = (errorCode) => new Error(errorText(errorCode));
-const emit = (event, payload) => DeviceEventEmitter.emit(event, payload);
+// Bound now: React Native loads its exports lazily, which throws once a test file has ended.
+const emit = DeviceEventEmitter.emit.bind(DeviceEventEmitter);
 const toBase64 = (bytes) => Buffer.from(bytes).toString('base64');
 
 /**

@@ -4,7 +4,16 @@ import { createBluetoothTransport } from '../../../libs/instrument/bluetooth/tra
 import { createDemoTransport } from '../../../libs/instrument/demo/transport.js';
 import { installFakeBle } from '../../support/fakeBle.js';
 import { nativeError } from '../../support/fakeBleModule.js';
-import { createMemory, createRig, finish, NOW, ORANGE, pass, PRO, STANDARD } from './rig.js';
+import {
+  createMemory,
+  createRig,
+  finish,
+  runOnFakeClock,
+  ORANGE,
+  pass,
+  PRO,
+  STANDARD
+} from './rig.js';
 
 const isAndroid = Platform.OS === 'android';
 
@@ -22,8 +31,7 @@ async function memoryOfPairing() {
   return memory;
 }
 
-beforeEach(() => jest.useFakeTimers({ now: NOW }));
-afterEach(() => jest.clearAllTimers());
+runOnFakeClock();
 
 test('pairs, calibrates and scans through ble-plx', async () => {
   const { state, readings, getReady, scan } = setUp();

@@ -6,6 +6,7 @@ import {
   fromHex,
   HOUR_MS,
   NOW,
+  runOnFakeClock,
   pass,
   PRO,
   resealed,
@@ -13,8 +14,7 @@ import {
   STANDARD
 } from './rig.js';
 
-beforeEach(() => jest.useFakeTimers({ now: NOW }));
-afterEach(() => jest.clearAllTimers());
+runOnFakeClock();
 
 const stateFrame = (status) => resealed([0xbb, CODE.state, status, ...new Array(17).fill(0)]);
 

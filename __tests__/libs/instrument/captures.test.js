@@ -2,10 +2,9 @@ import { readFileSync } from 'node:fs';
 import { deltaE, spectrumToLab } from '../../../libs/color/index.js';
 import { measureReply } from '../../../libs/instrument/demo/replies.js';
 import { outsidePath, testWithOutsideData } from '../../support/outsideData.js';
-import { CODE, createDemoRig, fromHex, NOW, toHex } from './rig.js';
+import { CODE, createDemoRig, fromHex, runOnFakeClock, toHex } from './rig.js';
 
-beforeEach(() => jest.useFakeTimers({ now: NOW }));
-afterEach(() => jest.clearAllTimers());
+runOnFakeClock();
 
 const loadCaptures = () => JSON.parse(readFileSync(outsidePath('cr30-captures.json'), 'utf8'));
 

@@ -7,15 +7,14 @@ import {
   CODE,
   createDemoRig,
   fromHex,
-  NOW,
+  runOnFakeClock,
   ORANGE,
   pass,
   READY_FRAME,
   spectrumFrame
 } from './rig.js';
 
-beforeEach(() => jest.useFakeTimers({ now: NOW }));
-afterEach(() => jest.clearAllTimers());
+runOnFakeClock();
 
 function dE2000(...spectra) {
   const colors = spectra.map((reflectance) => {

@@ -5,7 +5,7 @@ import {
   CODE,
   createDemoRig,
   finish,
-  NOW,
+  runOnFakeClock,
   ORANGE,
   pass,
   READY_FRAME,
@@ -17,8 +17,7 @@ import {
   toHex
 } from './rig.js';
 
-beforeEach(() => jest.useFakeTimers({ now: NOW }));
-afterEach(() => jest.clearAllTimers());
+runOnFakeClock();
 
 const withBytes = (frame, changes) => resealed(Object.assign(frame, changes));
 

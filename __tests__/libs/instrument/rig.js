@@ -18,6 +18,11 @@ export const fromHex = (hex) => Uint8Array.from(Buffer.from(hex, 'hex'));
 export const toHex = (bytes) => Buffer.from(bytes).toString('hex');
 export const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 
+export function runOnFakeClock() {
+  beforeEach(() => jest.useFakeTimers({ now: NOW }));
+  afterEach(() => jest.clearAllTimers());
+}
+
 /** A copy of a frame with its checksum put right. */
 export function resealed(bytes) {
   const body = [...bytes].slice(0, -1);

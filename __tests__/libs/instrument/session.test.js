@@ -3,7 +3,7 @@ import {
   createDemoRig,
   createMemory,
   finish,
-  NOW,
+  runOnFakeClock,
   ORANGE,
   pass,
   PRO,
@@ -11,8 +11,7 @@ import {
   STANDARD
 } from './rig.js';
 
-beforeEach(() => jest.useFakeTimers({ now: NOW }));
-afterEach(() => jest.clearAllTimers());
+runOnFakeClock();
 
 test('finds both models, and scans once paired and calibrated', async () => {
   const { session, state, readings, pair, scan } = createDemoRig();

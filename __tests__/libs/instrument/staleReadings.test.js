@@ -3,7 +3,7 @@ import {
   CODE,
   finish,
   createDemoRig,
-  NOW,
+  runOnFakeClock,
   ORANGE,
   pass,
   READY_FRAME,
@@ -13,8 +13,7 @@ import {
   withBand
 } from './rig.js';
 
-beforeEach(() => jest.useFakeTimers({ now: NOW }));
-afterEach(() => jest.clearAllTimers());
+runOnFakeClock();
 
 describe('an earlier sample is not taken for the new one', () => {
   async function rigMovedToBlue() {
