@@ -5,12 +5,15 @@ import { ILLUMINANTS, OBSERVERS } from './conditions.js';
 
 const BANDS = WAVELENGTHS.length;
 
-/** Σ R(λ)·weight(λ) for each of three sets of weights, over the spectrum at `values[start]`. */
+/**
+ * Σ R(λ)·weight(λ) for each of three sets of weights, over the spectrum at `values[start]`.
+ * Always pass a Float64Array: a compiled loop that has seen other arrays runs at half the speed.
+ */
 export function sumBands(values, start, { x, y, z }) {
   let X = 0;
   let Y = 0;
   let Z = 0;
-  for (let band = 0, bands = BANDS; band < bands; band++) {
+  for (let band = 0, end = BANDS; band < end; band++) {
     const R = values[start + band];
     X += R * x[band];
     Y += R * y[band];
@@ -25,7 +28,7 @@ function buildWeights(illuminant, observer) {
   const k = 100 / y.reduce((sum, value, band) => sum + value * power[band], 0);
   const weigh = (matching) => matching.map((value, band) => k * power[band] * value);
   const weights = { x: weigh(x), y: weigh(y), z: weigh(z) };
-  return { ...weights, white: sumBands(new Array(BANDS).fill(1), 0, weights) };
+  return { ...weights, white: sumBands(new Float64Array(BANDS).fill(1), 0, weights) };
 }
 
 const WEIGHTS = new Map(
@@ -42,10 +45,13 @@ export function tristimulusWeights({ illuminant, observer }) {
   return weights;
 }
 
+const bands = new Float64Array(BANDS);
+
 /** 31 reflectances (0–1, 400–700 nm) to [X, Y, Z]. */
 export function spectrumToXyz(reflectance, conditions) {
   assertSpectrum(reflectance);
-  const xyz = sumBands(reflectance, 0, tristimulusWeights(conditions));
+  bands.set(reflectance);
+  const xyz = sumBands(bands, 0, tristimulusWeights(conditions));
   if (!xyz.every(Number.isFinite)) throw new RangeError('The spectrum is too large to sum');
   return xyz;
 }

@@ -1,3 +1,4 @@
+import { WAVELENGTHS } from '../../constants/cie.js';
 import { assertSpectrum } from '../color/checks.js';
 import { LIBRARY_CONDITIONS } from '../color/conditions.js';
 import { assertFormula, deltaE } from '../color/deltaE.js';
@@ -67,13 +68,15 @@ const SORTS = new Map([
  */
 export function createMatcher(libraries) {
   const selection = createSelection(libraries);
+  const scan = new Float64Array(WAVELENGTHS.length);
 
   function find(reflectance, { illuminant, observer, formula, sort = 'dE' }) {
     assertSpectrum(reflectance);
     assertFormula(formula);
     const rowsBy = SORTS.get(sort);
     if (!rowsBy) throw new RangeError(`Unknown sort "${sort}": use dE or spectral`);
-    return rowsBy(selection, reflectance, computedLab({ illuminant, observer }), formula);
+    scan.set(reflectance);
+    return rowsBy(selection, scan, computedLab({ illuminant, observer }), formula);
   }
 
   return { find };

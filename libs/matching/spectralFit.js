@@ -7,7 +7,7 @@ const BANDS = WAVELENGTHS.length;
 /** The RMS difference, in reflectance, between `scan` and the spectrum at `values[start]`. */
 export function rmsDifference(scan, values, start) {
   let sum = 0;
-  for (let band = 0, bands = BANDS; band < bands; band++) {
+  for (let band = 0, end = BANDS; band < end; band++) {
     const difference = values[start + band] - scan[band];
     sum += difference * difference;
   }
