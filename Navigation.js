@@ -2,11 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { material } from 'react-native-typography';
 import Icon from './components/Icon.js';
 import { Routes } from './constants/routes.js';
-import { Palette } from './constants/theme.js';
+import { Palette, Size } from './constants/theme.js';
 import { navigationRef } from './hooks/navigationRef.js';
 import { useIsBeingDeleted } from './hooks/useJobs.js';
 import { useSession, useUser } from './hooks/useSession.js';
@@ -49,12 +50,17 @@ const HEADER = {
   headerStyle: { backgroundColor: Palette.header },
   headerTintColor: Palette.onFill,
   // White on coral has enough contrast only as large, bold text.
-  headerTitleStyle: { fontSize: material.titleObject.fontSize, fontWeight: '700' },
+  headerTitleStyle: {
+    fontFamily: 'System',
+    fontSize: material.titleObject.fontSize,
+    fontWeight: '700'
+  },
   headerBackButtonDisplayMode: 'minimal'
 };
 
 function Tabs() {
   const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
   const tab = (name, component, title, icon) => (
     <Tab.Screen
       name={name}
@@ -67,7 +73,14 @@ function Tabs() {
     />
   );
   return (
-    <Tab.Navigator screenOptions={{ ...HEADER, tabBarInactiveTintColor: Palette.muted }}>
+    <Tab.Navigator
+      screenOptions={{
+        ...HEADER,
+        tabBarInactiveTintColor: Palette.muted,
+        tabBarLabelStyle: { fontFamily: 'System' },
+        tabBarStyle: { height: Size.tabBar + bottom }
+      }}
+    >
       {tab(Routes.scan, ScanScreen, t('Scan'), 'colorize')}
       {tab(Routes.history, HistoryScreen, t('History'), 'history')}
       {tab(Routes.saved, SavedScreen, t('Saved'), 'bookmark')}

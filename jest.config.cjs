@@ -44,6 +44,12 @@ module.exports = {
       testPathIgnorePatterns: ['\\.native\\.test\\.js$', '/__tests__/acceptance/']
     },
     phone('ios'),
-    phone('android')
+    phone('android'),
+    {
+      ...node,
+      displayName: 'acceptance',
+      testMatch: ['<rootDir>/__tests__/acceptance/*.test.js'],
+      globalSetup: '<rootDir>/__tests__/acceptance/support/buildApp.cjs'
+    }
   ]
 };

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Routes } from '../constants/routes.js';
 import { instrument, useInstrument } from '../hooks/useInstrument.js';
 import Button from './Button.js';
@@ -26,14 +27,16 @@ export default function BluetoothExplainer() {
       t('You can still use the demo instrument and compare Lab values, both under Settings.')
     ]
   }[adapter];
+  // iOS asks once, by itself; after that only its settings can change the answer.
+  const canAsk = adapter === 'unauthorized' && Platform.OS === 'android';
   return (
     <Card title={title}>
       <Txt>{advice}</Txt>
-      {adapter === 'unauthorized' && (
+      {canAsk && (
         <Button kind="filled" title={t('Allow Bluetooth')} onPress={instrument.requestAccess} />
       )}
       <Button
-        kind={adapter === 'unauthorized' ? 'text' : 'filled'}
+        kind={canAsk ? 'text' : 'filled'}
         title={t('Open settings')}
         onPress={() => (source === 'demo' ? navigation.navigate(Routes.demo) : openSettings())}
       />

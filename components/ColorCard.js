@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePreferences } from '../hooks/usePreferences.js';
 import { labToLch, spectrumToLab, spectrumToSwatch } from '../libs/color/index.js';
 import { formatFixed, formatHue, formatLab } from '../libs/text/numbers.js';
@@ -23,7 +23,7 @@ export default function ColorCard({ color, caption }) {
     clipped && t('Outside sRGB: the swatch and HEX are clipped')
   );
   return (
-    <Card>
+    <Card style={styles.card}>
       <Swatch large colors={[color]} />
       {details !== '' && <Txt variant="caption">{details}</Txt>}
       <View>
@@ -37,3 +37,5 @@ export default function ColorCard({ color, caption }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingBottom: 0 } });

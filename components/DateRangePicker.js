@@ -1,24 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ALL_DATES, isReversed, lastDays } from '../libs/text/dates.js';
+import { isReversed } from '../libs/text/dates.js';
 import DayField from './DayField';
 import Inline from './Inline.js';
 import Notice from './Notice.js';
 import Segmented from './Segmented.js';
 import Txt from './Txt.js';
 
-const PRESETS = {
-  all: () => ALL_DATES,
-  today: () => lastDays(1),
-  week: () => lastDays(7),
-  custom: () => lastDays(30)
-};
-
-/** Picks a range of days `{ from, to }`. It starts on all dates. */
-export default function DateRangePicker({ value, onChange }) {
+/** Picks a range of days for useDateRange, whose result is `dates`. */
+export default function DateRangePicker({ dates: { preset, setPreset, range, setCustom } }) {
   const { t } = useTranslation();
-  const [preset, setPreset] = useState('all');
   return (
     <>
       <Segmented
@@ -30,10 +21,7 @@ export default function DateRangePicker({ value, onChange }) {
           ['custom', t('Custom')]
         ]}
         value={preset}
-        onChange={(picked) => {
-          setPreset(picked);
-          onChange(PRESETS[picked]());
-        }}
+        onChange={setPreset}
       />
       {preset === 'custom' && (
         <Inline>
@@ -42,14 +30,14 @@ export default function DateRangePicker({ value, onChange }) {
               <Txt variant="caption">{label}</Txt>
               <DayField
                 label={label}
-                value={value[end]}
-                onChange={(day) => onChange({ ...value, [end]: day })}
+                value={range[end]}
+                onChange={(day) => setCustom({ ...range, [end]: day })}
               />
             </View>
           ))}
         </Inline>
       )}
-      {isReversed(value) && <Notice error>{t('The first day is after the last day.')}</Notice>}
+      {isReversed(range) && <Notice error>{t('The first day is after the last day.')}</Notice>}
     </>
   );
 }

@@ -80,7 +80,8 @@ function SpectrumChart({ first, firstTitle, second, secondTitle }) {
     { spectrum: second, title: secondTitle }
   ].filter(({ spectrum }) => spectrum);
   return (
-    <Card title={t('Reflectance by wavelength (nm)')}>
+    <Card>
+      <Txt variant="caption">{t('Reflectance by wavelength (nm)')}</Txt>
       <View
         role="img"
         aria-label={t('Spectral curve, 400 to 700 nm')}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Palette, Size, Space } from '../constants/theme.js';
@@ -11,15 +12,21 @@ function DeleteHint() {
   );
 }
 
-/** Calls `onDelete` when its child is swiped to the left. */
+/**
+ * Calls `onDelete` on a swipe to the left. `children(isSwiping)` must ignore presses meanwhile,
+ * because a drag with a mouse ends in a click.
+ */
 export default function SwipeToDelete({ onDelete, children }) {
+  const [isSwiping, setSwiping] = useState(false);
   return (
     <Swipeable
       renderRightActions={() => <DeleteHint />}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
       onSwipeableOpen={onDelete}
       containerStyle={styles.container}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }

@@ -1,26 +1,27 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import FlashMessage, { showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Palette, Size } from '../constants/theme.js';
+import { Palette, Size, Space } from '../constants/theme.js';
 
-const SHOW_MS = 3000;
+const SHOW_MS = 2500;
 
 export function showToast(message) {
   showMessage({ message, backgroundColor: Palette.snackbar, duration: SHOW_MS });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Draws toasts above the tab bar. Touches pass through them. */
+/** Draws toasts above the controls at the foot of a screen. Touches pass through them. */
 export default function Toasts() {
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.layer, { bottom: bottom + Size.tabBar }]} aria-live="polite">
-      <FlashMessage position="bottom" floating hideOnPress={false} />
+    <View style={[styles.layer, { bottom: bottom + Size.toastOffset }]} aria-live="polite">
+      <FlashMessage position="bottom" floating hideOnPress={false} style={styles.toast} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  toast: { alignSelf: 'center', minHeight: 0, paddingTop: Space.m, paddingBottom: Space.m },
   layer: {
     position: 'absolute',
     top: 0,

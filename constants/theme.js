@@ -33,10 +33,12 @@ export const Size = {
   swatch: 112,
   photo: 160,
   scanButton: 168,
-  chart: 190,
+  chart: 156,
   pageWidth: 640,
   dialogWidth: 360,
-  tabBar: 56
+  tabBar: 56,
+  // Clears the tab bar and a footer of two buttons.
+  toastOffset: 120
 };
 
 export const CARD_SHADOW = '0 1px 3px rgba(0, 0, 0, 0.16)';

@@ -8,10 +8,11 @@ import Notice from '../components/Notice.js';
 import Page from '../components/Page.js';
 import ProgressBar from '../components/ProgressBar.js';
 import Segmented from '../components/Segmented.js';
+import { useDateRange } from '../hooks/useDateRange.js';
 import { useExport } from '../hooks/useExport.js';
 import { usePreferences } from '../hooks/usePreferences.js';
 import { useSession } from '../hooks/useSession.js';
-import { ALL_DATES, isReversed } from '../libs/text/dates.js';
+import { isReversed } from '../libs/text/dates.js';
 import { formatCount } from '../libs/text/numbers.js';
 
 export default function ExportScreen({ route }) {
@@ -19,7 +20,8 @@ export default function ExportScreen({ route }) {
   // Also the user whose token has expired.
   const userId = useSession(({ user }) => user?.id);
   const [dataset, setDataset] = useState(route.params.dataset);
-  const [range, setRange] = useState(ALL_DATES);
+  const dates = useDateRange();
+  const { range } = dates;
   const [conditions, setConditions] = useState(usePreferences());
   const [format, setFormat] = useState('csv');
   const { run, progress, outcome } = useExport();
@@ -58,7 +60,7 @@ export default function ExportScreen({ route }) {
           value={dataset}
           onChange={setDataset}
         />
-        <DateRangePicker value={range} onChange={setRange} />
+        <DateRangePicker dates={dates} />
       </Card>
       <Card title={t('Lab values under')}>
         <ConditionsPicker value={conditions} onChange={setConditions} />

@@ -12,19 +12,20 @@ import SignInPrompt from '../components/SignInPrompt.js';
 import SwipeToDelete from '../components/SwipeToDelete.js';
 import UndoBar from '../components/UndoBar.js';
 import { Routes } from '../constants/routes.js';
+import { useDateRange } from '../hooks/useDateRange.js';
 import { useHeaderButton } from '../hooks/useHeaderButton.js';
 import { useTimeline } from '../hooks/useRecords.js';
 import { useScanTrash } from '../hooks/useScanTrash.js';
 import { useUser } from '../hooks/useSession.js';
 import { inspectionTimeline } from '../libs/database/inspections.js';
 import { scanTimeline } from '../libs/database/scans.js';
-import { ALL_DATES } from '../libs/text/dates.js';
 
 export default function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
   const [segment, setSegment] = useState('scans');
-  const [range, setRange] = useState(ALL_DATES);
+  const dates = useDateRange();
+  const { range } = dates;
   const [onlyInspected, setOnlyInspected] = useState(false);
   const trash = useScanTrash();
   const showsScans = segment === 'scans';
@@ -51,7 +52,7 @@ export default function HistoryScreen({ navigation }) {
     );
   }
 
-  const isFiltered = range !== ALL_DATES || (showsScans && onlyInspected);
+  const isFiltered = dates.preset !== 'all' || (showsScans && onlyInspected);
   const noRecords = showsScans
     ? noScans
     : t('No inspections yet – scan a sample and inspect it against a standard');
@@ -66,7 +67,7 @@ export default function HistoryScreen({ navigation }) {
         value={segment}
         onChange={setSegment}
       />
-      <DateRangePicker value={range} onChange={setRange} />
+      <DateRangePicker dates={dates} />
       {showsScans && (
         <Segmented
           label={t('Inspection filter')}
@@ -82,17 +83,21 @@ export default function HistoryScreen({ navigation }) {
   );
   const renderScan = (scan) => (
     <SwipeToDelete onDelete={() => trash.remove(scan)}>
-      <ScanRow
-        scan={scan}
-        onPress={() => navigation.navigate(Routes.result, { scan })}
-        action={
-          <IconButton
-            icon="delete-outline"
-            label={t('Delete scan')}
-            onPress={() => trash.remove(scan)}
-          />
-        }
-      />
+      {(isSwiping) => (
+        <ScanRow
+          disabled={isSwiping}
+          scan={scan}
+          onPress={() => navigation.navigate(Routes.result, { scan })}
+          action={
+            <IconButton
+              icon="delete-outline"
+              disabled={isSwiping}
+              label={t('Delete scan')}
+              onPress={() => trash.remove(scan)}
+            />
+          }
+        />
+      )}
     </SwipeToDelete>
   );
   const renderInspection = (inspection) => (

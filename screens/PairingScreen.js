@@ -42,7 +42,7 @@ export default function PairingScreen({ navigation }) {
       <Page footer={<Button kind="filled" title={t('Done')} onPress={navigation.goBack} />}>
         {problem && <Notice error>{problemLabel(problem)}</Notice>}
         <InstrumentCard title={t('Connected')} device={device} />
-        <Button title={t('Recalibrate on white tile')} onPress={instrument.calibrate} />
+        <Button title={t('Calibrate on white tile')} onPress={instrument.calibrate} />
         <Button title={t('Disconnect')} onPress={instrument.disconnect} />
       </Page>
     );

@@ -13,7 +13,10 @@ export const openDatabase = () =>
   inTurn(async () => {
     database = await openDatabaseAsync('companion.db');
     // secure_delete overwrites deleted records instead of leaving them in free pages.
-    await database.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    // Large pages mean fewer writes for a library, and each write is slow in the browser.
+    await database.execAsync(
+      'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA page_size = 32768'
+    );
     await migrate(database);
   });
 

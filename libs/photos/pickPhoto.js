@@ -1,6 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 
-const MAX_BYTES = 15 * 1000 * 1000;
+const MAX_BYTES = 15 * 2 ** 20;
+const SERVER_TAKES = /^image\/(jpe?g|png|webp|gif|tiff|heic|heif|avif)$/;
 const OPTIONS = {
   mediaTypes: ['images'],
   quality: 0.8,
@@ -24,7 +25,8 @@ export async function pickPhoto(source) {
   if (result.canceled) return { outcome: 'cancelled' };
   const [asset] = result.assets;
   if (asset.fileSize > MAX_BYTES) return { outcome: 'tooLarge' };
-  if (asset.type !== 'image' || asset.width === 0) return { outcome: 'notAnImage' };
+  if (asset.width === 0 || !SERVER_TAKES.test(asset.mimeType ?? 'image/jpeg'))
+    return { outcome: 'notAnImage' };
   return { outcome: 'picked', asset };
 }
 

@@ -1,0 +1,139 @@
+import { PASSWORD } from '../../scripts/browser/appDriver.js';
+import { withStoredDatabase } from '../../scripts/browser/storedDatabase.js';
+import { setUpBrowserTests } from './support/browser.js';
+import {
+  attachPhoto,
+  confirmAccountDeletion,
+  inspectBatch,
+  serverPhotoCount,
+  startWithStandard
+} from './support/steps.js';
+
+const browserTest = setUpBrowserTests();
+const API = /\/(auth\/|account|photos|libraries|health)/;
+
+function countRows(database) {
+  const tables = database
+    .prepare("SELECT name FROM sqlite_master WHERE type = 'table'")
+    .pluck()
+    .all();
+  return tables.reduce(
+    (sum, table) => sum + database.prepare(`SELECT count(*) FROM ${table}`).pluck().get(),
+    0
+  );
+}
+
+/** Restarts the app once the server has done a request, before its reply arrives. */
+async function killAppDuring(app, url, start) {
+  let served;
+  const isServed = new Promise((resolve) => (served = resolve));
+  await app.page.route(url, async (route) => served(await route.fetch()), { times: 1 });
+  await start();
+  await isServed;
+  await app.page.reload();
+}
+
+browserTest(
+  '12. Account deletion: signed out, the database empty, and a fresh start',
+  async (app, backend) => {
+    const photosBefore = serverPhotoCount(backend);
+    const email = await startWithStandard(app);
+    await inspectBatch(app, 0.5, 'Batch A');
+    await app.scan();
+    await Promise.all([app.page.waitForResponse('**/photos'), attachPhoto(app)]);
+    expect(serverPhotoCount(backend)).toBe(photosBefore + 1);
+    await app.back();
+    await app.openTab('Libraries');
+    await app.subscribe();
+    expect(await withStoredDatabase(app.page, countRows)).toBeGreaterThan(0);
+
+    await confirmAccountDeletion(app);
+    await app.see('Your account and data were deleted');
+    await app.button('Continue as guest').waitFor();
+    expect(serverPhotoCount(backend)).toBe(photosBefore);
+    expect(await app.page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+    expect(await withStoredDatabase(app.page, countRows)).toBe(0);
+
+    await app.signUp(email);
+    await app.openTab('History');
+    await app.see('No scans yet – connect your device and tap Scan');
+    await app.openTab('Saved');
+    await app.see('Save a scan to create your first color');
+  }
+);
+
+browserTest(
+  'with no backend a restarted app works on, and the queue catches up afterwards',
+  async (app, backend) => {
+    const photosBefore = serverPhotoCount(backend);
+    await startWithStandard(app);
+    await app.page.route(API, (route) => route.abort());
+    await app.page.reload();
+    await app.tap('Calibrate');
+    expect(await inspectBatch(app, 3, 'Offline batch')).toContain('FAIL');
+    await app.scan();
+    await attachPhoto(app);
+    await app.page.reload();
+    await app.openTab('History');
+    await app.tap('Export');
+    expect((await app.exportFile()).trim().split('\n')).toHaveLength(4);
+    await app.back();
+    await app.openTab('Settings');
+    await app.see('Photo uploads: 1');
+
+    await app.page.unroute(API);
+    await app.text('Photo uploads: 1').waitFor({ state: 'detached' });
+    expect(serverPhotoCount(backend)).toBe(photosBefore + 1);
+  },
+  { cutsNetwork: true }
+);
+
+browserTest(
+  'an app killed during a download and during a deletion finishes each after a restart',
+  async (app) => {
+    await app.signUp();
+    await app.openTab('Libraries');
+    await app.tap(/^Subscribe/);
+    await killAppDuring(app, '**/download', () => app.tap('Subscribe Monthly'));
+    await app.openTab('Libraries');
+    await app.marked('library-premium-atlas').getByText('Installed', { exact: true }).waitFor();
+
+    await killAppDuring(app, '**/account', () => confirmAccountDeletion(app));
+    await app.button('Continue as guest').waitFor();
+    expect(await withStoredDatabase(app.page, countRows)).toBe(0);
+  },
+  { cutsNetwork: true }
+);
+
+browserTest(
+  'sign-in offers a retry when the backend is unreachable, and shows a refusal',
+  async (app) => {
+    await app.page.route(API, (route) => route.abort());
+    await app.field('E-mail').fill('nobody@example.com');
+    await app.field('Password').fill(PASSWORD);
+    await app.tap('Sign in');
+    await app.see(/could not be reached/);
+    await app.page.unroute(API);
+    const [response] = await Promise.all([
+      app.page.waitForResponse('**/auth/login'),
+      app.tap('Retry')
+    ]);
+    await app.see((await response.json()).message);
+  },
+  { cutsNetwork: true }
+);
+
+browserTest(
+  'a token that cannot be refreshed returns to sign-in, which offers the export',
+  async (app) => {
+    await startWithStandard(app);
+    await app.page.evaluate(() => localStorage.setItem(localStorage.key(0), 'not-a-token'));
+    await app.openTab('Libraries');
+    await app.tap(/^Subscribe/);
+    await app.tap('Subscribe Monthly');
+    await app.tap('Export my records');
+    await app.radio('Saved colors').click();
+    expect(await app.exportFile()).toContain('Orange');
+  },
+  { cutsNetwork: true }
+);

@@ -1,0 +1,131 @@
+import { setUpBrowserTests } from './support/browser.js';
+
+const browserTest = setUpBrowserTests();
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+const premiumRows = (app) => app.marked('match-row').filter({ hasText: 'Premium Atlas' });
+const openPaywall = (app) =>
+  app.marked('library-premium-atlas').getByRole('button').first().click();
+
+async function subscribeAndScan(app) {
+  await app.signUp();
+  await app.openTab('Libraries');
+  await app.subscribe();
+  await app.openTab('Scan');
+  await app.prepareInstrument();
+  await app.scan();
+  await app.tap('Match');
+  await premiumRows(app).first().waitFor();
+}
+
+async function expectNoPremiumMatches(app) {
+  await premiumRows(app).first().waitFor({ state: 'detached' });
+  await app.marked('match-row').nth(9).waitFor();
+  expect(await premiumRows(app).count()).toBe(0);
+}
+
+async function onPaywall(app, change) {
+  await app.back();
+  await app.back();
+  await app.openTab('Libraries');
+  await openPaywall(app);
+  await change();
+  await app.back();
+  await app.openTab('Scan');
+  await app.marked('scan-row').click();
+  await app.tap('Match');
+}
+
+browserTest(
+  '9. Paywall: a sandbox purchase unlocks and downloads the premium library',
+  async (app) => {
+    await app.signUp();
+    await app.openTab('Libraries');
+    await openPaywall(app);
+    await app.see(/no money is charged/);
+    await app.tap('Restore');
+    await app.see('There is no current subscription to restore.');
+    for (const [behavior, message] of [
+      ['Cancel', /was cancelled/],
+      ['Fail', /could not complete/]
+    ]) {
+      await app.radio(behavior).click();
+      await app.tap('Subscribe Yearly');
+      await app.see(message);
+      await app.see('Locked: needs a subscription');
+    }
+    await app.radio('Succeed').click();
+    await app.back();
+    await app.subscribe();
+    const [, count] = (await app.marked('library-premium-atlas').innerText()).match(
+      /([\d,]+) colors/
+    );
+    expect(Number(count.replace(',', ''))).toBeGreaterThan(16500);
+  }
+);
+
+browserTest(
+  '10. Lapse: premium colors leave Matches, and a saved one keeps its spectrum',
+  async (app) => {
+    await subscribeAndScan(app);
+    await premiumRows(app).first().click();
+    await app.tap('Save library color');
+    await app.field('Name').fill('From the atlas');
+    await app.tap('Save');
+    await app.button('Save library color').waitFor();
+    await app.back();
+    await onPaywall(app, async () => {
+      await app.tap('Expire the subscription now');
+      await app.see('Locked: the subscription has expired');
+    });
+    await expectNoPremiumMatches(app);
+
+    await app.back();
+    await app.tap('Compare');
+    await app.tap(/^From the atlas/);
+    await app.see(/under each illuminant/);
+    await app.see('Computed');
+  }
+);
+
+browserTest(
+  '7 days without a check lock premium colors in the open app, until the next one',
+  async (app) => {
+    await app.page.clock.install();
+    await app.page.reload();
+    await subscribeAndScan(app);
+    await onPaywall(app, () => app.radio('Fail').click());
+    await premiumRows(app).first().waitFor();
+    await app.page.clock.fastForward(7 * DAY_MS);
+    await expectNoPremiumMatches(app);
+    await onPaywall(app, () => app.radio('Succeed').click());
+    await premiumRows(app).first().waitFor();
+  }
+);
+
+browserTest(
+  'a removed bundled library leaves Matches, and comes back with no backend',
+  async (app) => {
+    await app.page.route('**/libraries', (route) => route.abort());
+    await app.tap('Continue as guest');
+    await app.prepareInstrument();
+    await app.openTab('Libraries');
+    await app.see(/^Updates could not be checked/);
+    for (const [action, state, isMatched] of [
+      ['Remove', 'Not installed', false],
+      ['Download', 'Installed', true]
+    ]) {
+      await app.tap(`${action} Behr`);
+      await app.marked('library-behr').getByText(state, { exact: true }).waitFor();
+      await app.openTab('Scan');
+      await app.scan();
+      await app.tap('Match');
+      await app.marked('match-row').nth(9).waitFor();
+      expect((await app.text(/^Behr/).count()) > 0).toBe(isMatched);
+      await app.back();
+      await app.back();
+      await app.openTab('Libraries');
+    }
+  },
+  { cutsNetwork: true }
+);

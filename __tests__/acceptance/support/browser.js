@@ -1,0 +1,50 @@
+import { driveApp, PHONE_SIZE } from '../../../scripts/browser/appDriver.js';
+import { findChromium, launchChromium, NO_CHROMIUM } from '../../../scripts/browser/chromium.js';
+import { startBackend } from '../../support/backend.js';
+
+const canRun = Boolean(findChromium() || process.env.CI);
+const TEST_TIMEOUT_MS = 180000;
+
+/**
+ * Gives a file its own backend and browser, and returns its `test`. Each test gets a fresh app,
+ * and fails if the browser logs an error or calls any address but the backend's.
+ */
+export function setUpBrowserTests() {
+  let backend;
+  let browser;
+  if (!canRun) {
+    console.warn(`${NO_CHROMIUM} The acceptance checks are skipped.`);
+    return (name, run) => test.skip(name, run);
+  }
+  beforeAll(async () => {
+    backend = await startBackend({ web: true });
+    browser = await launchChromium();
+  }, TEST_TIMEOUT_MS);
+  afterAll(() => Promise.all([browser?.close(), backend?.stop()]));
+
+  async function runInFreshApp(run, { viewport = PHONE_SIZE, cutsNetwork = false }) {
+    const context = await browser.newContext({ viewport });
+    const faults = [];
+    context.on('weberror', (event) => faults.push(event.error().stack));
+    context.on('console', (message) => {
+      const isExpected = cutsNetwork && message.text().startsWith('Failed to load resource');
+      if (message.type() === 'error' && !isExpected) faults.push(message.text());
+    });
+    context.on('request', (request) => {
+      if (new URL(request.url()).origin !== backend.url) faults.push(`Called ${request.url()}`);
+    });
+    try {
+      const page = await context.newPage();
+      await page.goto(backend.url);
+      await run(driveApp(page), backend);
+      expect(faults).toEqual([]);
+    } finally {
+      await context.close();
+    }
+  }
+
+  return (name, run, options = {}) =>
+    test(name, () => runInFreshApp(run, options), TEST_TIMEOUT_MS);
+}
+
+export const numbersIn = (text) => text.match(/-?\d+\.\d+/g).map(Number);
