@@ -8,8 +8,8 @@ export function hueAngle(a, b) {
   // Without this, a = -0 would give 180°.
   if (a === 0 && b === 0) return 0;
   const degrees = Math.atan2(b, a) / RADIANS_PER_DEGREE;
-  if (degrees >= 0) return Math.abs(degrees);
-  // A hair below 0° rounds up to 360°.
+  if (degrees > 0) return degrees;
+  // 0° itself, or a hair below it, would come out as 360°.
   return degrees + 360 < 360 ? degrees + 360 : 0;
 }
 

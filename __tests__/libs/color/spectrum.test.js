@@ -1,6 +1,7 @@
 import { ILLUMINANT_TABLES, OBSERVER_TABLES, WAVELENGTHS } from '../../../constants/cie.js';
 import {
   labToXyz,
+  LIBRARY_CONDITIONS,
   sameConditions,
   spectrumToLab,
   spectrumToXyz,
@@ -105,6 +106,10 @@ test.each([
   { illuminant: 'D65', observer: '2' }
 ])('refuses the conditions %j', (conditions) => {
   expect(() => spectrumToLab(flat(0.5), conditions)).toThrow('Unknown conditions');
+});
+
+test('libraries state their Lab at D50/2°', () => {
+  expect(LIBRARY_CONDITIONS).toEqual({ illuminant: 'D50', observer: 2 });
 });
 
 test('conditions are the same only in both illuminant and observer', () => {

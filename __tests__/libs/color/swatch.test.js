@@ -25,13 +25,18 @@ test('every brand color comes back to its source hex within one level, unclipped
   expect(colors.filter(({ clipped }) => clipped)).toEqual([]);
 });
 
-test("culori's D50 Lab of an sRGB color comes back to that very color", () => {
-  const levels = ['00', '01', '05', '0A', '0B', '0E', '14', '40', '80', 'C0', 'FE', 'FF'];
-  const hexes = levels.flatMap((r) => levels.flatMap((g) => levels.map((b) => `#${r}${g}${b}`)));
-  const swatches = hexes
+test('agrees with culori to a tenth of a level across the sRGB cube', () => {
+  // Each level is at most a tenth short of rounding the other way.
+  const levels = [0.4, 0.6, 9.45, 9.55, 12.4, 12.6, 127.4, 127.6, 254.4, 254.6];
+  const colors = levels.flatMap((r) =>
+    levels.flatMap((g) => levels.map((b) => ({ mode: 'rgb', r: r / 255, g: g / 255, b: b / 255 })))
+  );
+  const swatches = colors
     .map(culoriLab)
     .map(({ l, a, b }) => labToSwatch([l, a, b], LIBRARY_CONDITIONS));
-  expect(swatches).toEqual(hexes.map((hex) => ({ hex, clipped: false })));
+  expect(swatches).toEqual(
+    colors.map((color) => ({ hex: formatHex(color).toUpperCase(), clipped: false }))
+  );
 });
 
 test("a spectrum's swatch is its D65/2° color, as culori shows it", () => {

@@ -1,5 +1,7 @@
 import { differenceCiede2000, differenceCmc } from 'culori';
+import { hueAngleDifference } from '../../../libs/color/angles.js';
 import { cmcWeights } from '../../../libs/color/cmc.js';
+import { dE2000Steps } from '../../../libs/color/dE2000.js';
 import {
   deltaE,
   deltaETerms,
@@ -37,7 +39,8 @@ describe('LCh and the signed differences', () => {
     });
   });
 
-  test('ΔH takes the short way across 0°', () => {
+  test('Δh and ΔH take the short way across 0°', () => {
+    expect([hueAngleDifference(330, 30), hueAngleDifference(30, 330)]).toEqual([60, -60]);
     expect(labDifferences(labAt(50, 10, 330), labAt(50, 10, 30)).dH).toEqual(near(10));
     expect(labDifferences(labAt(50, 10, 30), labAt(50, 10, 330)).dH).toEqual(near(-10));
   });
@@ -91,6 +94,10 @@ describe('terms', () => {
       (2 * Math.sqrt(Cp1 * Cp2) * Math.sin(((hp2 - hp1) * Math.PI) / 360)) / SH;
     expectWithin(0.002, blues, (row) => termsOf(row).hue - hueTerm(row));
   });
+});
+
+test('the mean of two hues that sum to exactly 360° is 0°, not 360°', () => {
+  expect(dE2000Steps([50, 40, 10], [50, 40, -10]).hbarp).toBe(0);
 });
 
 describe('parametric factors', () => {
