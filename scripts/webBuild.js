@@ -18,7 +18,7 @@ const APP_FOLDERS = [
 const ROOT_FILES = /\.(c?js|json)$|^\.env/;
 
 function exportWebApp(folder) {
-  console.log('Building the web app. This takes about a minute');
+  console.error('Building the web app. This takes about a minute');
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
   execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], {
     cwd: ROOT,
