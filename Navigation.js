@@ -3,7 +3,6 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { enableScreens } from 'react-native-screens';
 import { material } from 'react-native-typography';
 import Icon from './components/Icon.js';
 import { Routes } from './constants/routes.js';
@@ -35,9 +34,6 @@ import ScanNoteScreen from './screens/ScanNoteScreen.js';
 import ScanScreen from './screens/ScanScreen.js';
 import SettingsScreen from './screens/SettingsScreen.js';
 import SignInScreen from './screens/SignInScreen.js';
-
-// Off by default in the browser, where the keyboard would then reach the tabs that are hidden.
-enableScreens();
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();

@@ -1,10 +1,9 @@
 import { client } from './client.js';
-import { ServerError } from './errors.js';
+import { unreachable } from './errors.js';
 
 async function authenticate(path, body) {
   const { data } = await client.post(path, body);
-  // A Wi-Fi login page answers any address with a 200.
-  if (!data?.token || !data.user?.id) throw new ServerError('The server could not be reached.');
+  if (!data?.token || !data.user?.id) throw unreachable();
   return data;
 }
 

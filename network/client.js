@@ -1,6 +1,6 @@
 import { create } from 'axios';
 import { readToken, storeToken } from '../libs/account/tokenStore';
-import { ServerError, toServerError } from './errors.js';
+import { ServerError, toServerError, unreachable } from './errors.js';
 import { SERVER_ADDRESS } from './serverAddress';
 
 const TIMEOUT_MS = 10 * 1000;
@@ -23,6 +23,7 @@ async function renewToken(userId, refusedAuthorization) {
   if (bearer(token) !== refusedAuthorization) return;
   const headers = { Authorization: refusedAuthorization };
   const { data } = await client.post('/auth/refresh', {}, { headers });
+  if (!data?.token) throw unreachable();
   // Signing out meanwhile removed the token, and it must stay removed.
   if ((await readToken(userId)) === token) await storeToken(userId, data.token);
 }

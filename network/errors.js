@@ -6,6 +6,10 @@ export class ServerError extends Error {
   }
 }
 
+/** Also for a reply of the wrong shape: a Wi-Fi login page answers any address with a 200. */
+export const unreachable = () =>
+  new ServerError('The server could not be reached. Check your connection.');
+
 // A download asks for text, so its refusal arrives unparsed.
 function messageIn(body) {
   try {
@@ -23,5 +27,5 @@ export function toServerError(error) {
   if (['ECONNABORTED', 'ETIMEDOUT', 'ERR_CANCELED'].includes(error.code)) {
     return new ServerError('The server took too long to answer. Try again.');
   }
-  return new ServerError('The server could not be reached. Check your connection.');
+  return unreachable();
 }

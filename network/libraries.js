@@ -1,9 +1,9 @@
 import { client, transfer } from './client.js';
-import { ServerError } from './errors.js';
+import { unreachable } from './errors.js';
 
 export async function fetchCatalog() {
   const { data } = await client.get('/libraries');
-  if (!Array.isArray(data)) throw new ServerError('The server could not be reached.');
+  if (!Array.isArray(data)) throw unreachable();
   return data;
 }
 

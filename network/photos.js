@@ -1,5 +1,5 @@
 import { client, transfer } from './client.js';
-import { ServerError } from './errors.js';
+import { unreachable } from './errors.js';
 
 /** Uploads under the app's own id, so a repeat makes no duplicate. Resolves to the photoUrl. */
 export async function postPhoto(userId, photoId, filePart, onProgress) {
@@ -10,7 +10,7 @@ export async function postPhoto(userId, photoId, filePart, onProgress) {
     { method: 'post', url: '/photos', data: form, headers, userId },
     ({ progress }) => onProgress(progress ?? 0)
   );
-  if (!data?.photoUrl) throw new ServerError('The server could not be reached.');
+  if (!data?.photoUrl) throw unreachable();
   return data.photoUrl;
 }
 

@@ -1,11 +1,11 @@
 import { PASSWORD } from '../../scripts/browser/appDriver.js';
 import { withStoredDatabase } from '../../scripts/browser/storedDatabase.js';
+import { serverPhotoCount } from '../support/serverPhotos.js';
 import { setUpBrowserTests } from './support/browser.js';
 import {
   attachPhoto,
   confirmAccountDeletion,
   inspectBatch,
-  serverPhotoCount,
   startWithStandard
 } from './support/steps.js';
 

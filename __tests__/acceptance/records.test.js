@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
-import { readCsv, reflectanceOf } from '../support/readCsv.js';
+import { patch } from '../support/patches.js';
+import { reflectanceOf } from '../support/readCsv.js';
 import { setUpBrowserTests } from './support/browser.js';
 import { inspectBatch, startWithStandard } from './support/steps.js';
 
@@ -56,7 +57,7 @@ browserTest('8. Export: 3 scans give 3 rows and a header with R400 to R700', asy
   });
 
   const bands = Array.from({ length: 31 }, (_, band) => `R${400 + 10 * band}`);
-  const orange = reflectanceOf(readCsv('__tests__/data/reference/colorchecker.csv')[6]);
+  const orange = patch('orange');
   expect(meta.fields).toEqual([
     'id',
     'date',

@@ -1,17 +1,12 @@
 import { differenceCiede2000 } from 'culori';
+import { patchLab } from '../support/patches.js';
 import { readCsv } from '../support/readCsv.js';
 import { numbersIn, setUpBrowserTests } from './support/browser.js';
 
 const browserTest = setUpBrowserTests();
-const oracle = readCsv('__tests__/data/reference/oracle-lab.csv');
 
-/** colour-science's Lab for the patch that the demo instrument starts on. */
-function orangeLab(illuminant, observer) {
-  const { L, a, b } = oracle.find(
-    (row) => row.name === 'orange' && row.illuminant === illuminant && row.observer === observer
-  );
-  return [L, a, b];
-}
+// The demo instrument starts on this patch.
+const orangeLab = (illuminant, observer) => patchLab('orange', illuminant, observer);
 
 async function expectLab(app, illuminant, observer) {
   await app.see(`Lab ${illuminant}/${observer}°`);

@@ -27,7 +27,8 @@ export const formatBytes = (bytes) =>
  */
 export function parseTypedNumber(typed) {
   const text = typed
-    .normalize('NFKC')
+    // Full-width forms, as East Asian keyboards type them.
+    .replace(/[\uff0b-\uff19]/g, (character) => character.normalize('NFKC'))
     .trim()
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\s+/g, ' ')

@@ -1,6 +1,3 @@
-import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
-
 /** Signs up, scans the demo sample and saves it as the standard "Orange". Ends on the Scan tab. */
 export async function startWithStandard(app) {
   const email = await app.signUp();
@@ -42,8 +39,3 @@ export async function confirmAccountDeletion(app) {
   await app.field('Type DELETE to confirm').fill('DELETE');
   await app.tap('Delete my account and data');
 }
-
-export const serverPhotoCount = ({ dataDir }) =>
-  readdirSync(join(dataDir, 'photos'), { recursive: true, withFileTypes: true }).filter((entry) =>
-    entry.isFile()
-  ).length;

@@ -1,0 +1,153 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import App from '../App.js';
+import { Routes } from '../constants/routes.js';
+import { navigationRef } from '../hooks/navigationRef.js';
+import { client } from '../network/client.js';
+import { startBackend } from './support/backend.js';
+import { installFakeBle } from './support/fakeBle.js';
+import { startIdentityProvider } from './support/identityProvider.js';
+import {
+  androidPicker,
+  appleAuthentication,
+  googleSignIn,
+  imagePicker,
+  keychain
+} from './support/native/modules.js';
+import { pickedPhoto, resetPhone, rowCount, sharedText } from './support/native/phone.js';
+import { disk } from './support/native/sqlite.js';
+import { patchLab } from './support/patches.js';
+import { serverPhotoCount } from './support/serverPhotos.js';
+
+configure({ asyncUtilTimeout: 60000 });
+
+let backend;
+let provider;
+beforeAll(async () => {
+  provider = await startIdentityProvider();
+  backend = await startBackend({
+    env: {
+      APPLE_CLIENT_IDS: 'bundle-id',
+      APPLE_KEYS_URL: provider.keysUrl,
+      GOOGLE_CLIENT_IDS: 'web-client',
+      GOOGLE_KEYS_URL: provider.keysUrl
+    }
+  });
+  client.defaults.baseURL = backend.url;
+});
+afterAll(() => Promise.all([provider.close(), backend.stop()]));
+
+const see = (text) => screen.findByText(text);
+async function press(name, role = 'button') {
+  // The first, since iOS also calls a tab a button.
+  const [control] = await screen.findAllByRole(role, { name, disabled: false, busy: false });
+  await act(async () => void fireEvent.press(control));
+}
+const openTab = (name) => act(async () => fireEvent.press(screen.getAllByLabelText(name).at(-1)));
+
+async function signInWithThePhonesProvider() {
+  const email = 'colorist@example.com';
+  if (Platform.OS === 'ios') {
+    const identityToken = provider.issue({
+      iss: 'https://appleid.apple.com',
+      aud: 'bundle-id',
+      email
+    });
+    appleAuthentication.requestAsync
+      .mockRejectedValueOnce(
+        Object.assign(new Error('Cancelled'), { code: 'ERR_REQUEST_CANCELED' })
+      )
+      .mockResolvedValueOnce({ identityToken, authorizationCode: 'code', user: 'user' });
+  } else {
+    googleSignIn.signIn
+      .mockRejectedValueOnce(Object.assign(new Error('Cancelled'), { code: '12501' }))
+      .mockResolvedValueOnce({
+        idToken: provider.issue({ iss: 'https://accounts.google.com', aud: 'web-client', email })
+      });
+  }
+  const button = Platform.OS === 'ios' ? 'Sign in with Apple' : 'Sign in with Google';
+  await press(button);
+  expect(screen.queryByText('Sign-in did not complete.')).toBeNull();
+  await press(button);
+}
+
+async function pickFirstDay(date) {
+  const timestamp = date.getTime();
+  if (Platform.OS === 'ios') {
+    const [picker] = screen.UNSAFE_getAllByType('RNDateTimePicker');
+    fireEvent(picker, 'change', { nativeEvent: { timestamp, utcOffset: 0 } });
+  } else {
+    androidPicker.open.mockResolvedValueOnce({ action: 'dateSetAction', timestamp, utcOffset: 0 });
+    await press(/^From/);
+  }
+}
+
+test('a day on the phone: sign in, pair, scan, match, attach a photo and export', async () => {
+  resetPhone();
+  const ble = installFakeBle({ radio: 'PoweredOff' });
+  render(<App />);
+  await signInWithThePhonesProvider();
+
+  await see('Bluetooth is off');
+  expect(keychain.size).toBe(1);
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  act(() => ble.setRadio('PoweredOn'));
+  await press('Pair an instrument');
+  await press(/Pro ···2077/);
+  await see('64%');
+  expect(ble.isScanning()).toBe(false);
+  await press('Done');
+  await press('Calibrate');
+  await see(/Connected · Calibrated/);
+  await press('Scan');
+  await see(
+    patchLab('orange', 'D65', 10)
+      .map((value) => value.toFixed(2))
+      .join(', ')
+  );
+  expect(disk.database.prepare('SELECT origin FROM scans').pluck().all()).toEqual(['measured']);
+
+  await press(/Note and photo/);
+  expect(imagePicker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+  imagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await press('Take photo');
+  await see(/camera is not allowed/);
+  expect(screen.queryByText('Take photo')).toBeNull();
+  imagePicker.launchImageLibraryAsync.mockResolvedValueOnce({
+    canceled: false,
+    assets: [pickedPhoto()]
+  });
+  await press('Choose photo');
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Hall wall');
+
+  disk.failing = /UPDATE scans/;
+  await press('Save');
+  await see(/could not be saved/);
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Hall wall');
+  disk.failing = null;
+  await backend.kill();
+  await press('Save');
+
+  await press('Match');
+  const rows = await screen.findAllByTestId('match-row');
+  expect(rows).toHaveLength(10);
+  expect(rows[0]).toHaveTextContent(/orange.*CC07.*0\.00/);
+
+  await backend.restart();
+  act(() => NetInfo.addEventListener.mock.lastCall[0]({ isInternetReachable: true }));
+  await waitFor(() => expect(rowCount('jobs')).toBe(0));
+  expect(serverPhotoCount(backend)).toBe(1);
+
+  act(() => navigationRef.navigate(Routes.tabs, undefined, { pop: true }));
+  await openTab('History');
+  await press('Export');
+  await press('Custom', 'radio');
+  await pickFirstDay(new Date(2099, 0, 1));
+  await see('The first day is after the last day.');
+  await press('All dates', 'radio');
+  await press('Export');
+  await see('Exported 1 record');
+  expect(sharedText()).toContain(',Hall wall,');
+}, 300000);

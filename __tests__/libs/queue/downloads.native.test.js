@@ -1,0 +1,124 @@
+import { createHash } from 'node:crypto';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { cacheEntitlement } from '../../../libs/billing/entitlement.js';
+import { PHONE } from '../../../libs/database/connection.js';
+import { addJob, JobType } from '../../../libs/database/jobs.js';
+import {
+  deleteDownload,
+  listDownloadedLibraries,
+  readDownloadedColors
+} from '../../../libs/database/libraries.js';
+import { setUpConnectedPhone } from '../../support/connectedPhone.js';
+import { FAULTS } from '../../support/faultProxy.js';
+import { disk } from '../../support/native/sqlite.js';
+
+const world = setUpConnectedPhone({ SANDBOX_BILLING: '0' });
+const DOWNLOAD = 'GET /libraries/inks/download';
+const request = (subject, userId = PHONE) =>
+  addJob({ userId, type: JobType.downloadLibrary, subject });
+let release = 0;
+
+/** Publishes the next version of an owner's library. */
+function publish() {
+  const colors = Array.from({ length: 2500 }, (_, n) => ({
+    code: `${n}`,
+    name: `Encre n° ${n}`,
+    lab: [50, release, n / 100],
+    reflectance: null
+  }));
+  const version = `1.${++release}`;
+  const library = {
+    id: 'inks',
+    brand: 'Inks',
+    name: 'Inks',
+    version,
+    premium: false,
+    kind: 'reference',
+    origin: 'measured',
+    colors
+  };
+  const folder = join(world.backend.dataDir, 'libraries');
+  mkdirSync(folder, { recursive: true });
+  writeFileSync(join(folder, `inks-${version}.json`), JSON.stringify(library));
+  return library;
+}
+
+async function expectInstalled({ version, colors }) {
+  expect(await listDownloadedLibraries()).toMatchObject([{ id: 'inks', version }]);
+  expect(await readDownloadedColors('inks')).toEqual(colors);
+}
+
+async function installThenPublish() {
+  const installed = publish();
+  await request('inks');
+  await world.runQueue();
+  await request('inks');
+  return [installed, publish()];
+}
+
+async function killServerMidway(incoming, response, ask) {
+  const reply = await ask();
+  await world.backend.restart();
+  await FAULTS.cutOff(incoming, response, async () => reply);
+}
+
+test.each([
+  ['no network', FAULTS.offline],
+  ['a 500', FAULTS.serverError],
+  ['a server killed midway', killServerMidway],
+  ['one changed digit', FAULTS.corrupt]
+])(
+  'after %s the installed version is untouched, and the retry swaps it whole',
+  async (name, fault) => {
+    const [installed, update] = await installThenPublish();
+    world.proxy.failNext(DOWNLOAD, fault);
+    expect(await world.runQueue()).toMatchObject([{ attempts: 1, refused: false }]);
+    await expectInstalled(installed);
+    expect(await world.runQueue()).toEqual([]);
+    await expectInstalled(update);
+  }
+);
+
+test('a full disk during the swap leaves the installed version', async () => {
+  const [installed] = await installThenPublish();
+  disk.failing = /INTO libraryPages/;
+  expect(await world.runQueue()).toHaveLength(1);
+  await expectInstalled(installed);
+});
+
+test('a malformed library with a right checksum is refused for good', async () => {
+  const [installed, update] = await installThenPublish();
+  const text = JSON.stringify({ ...update, colors: [{ code: '1', name: 'Bad', lab: [50] }] });
+  const sha256 = createHash('sha256').update(text).digest('hex');
+  world.proxy.failNext('GET /libraries', (incoming, response) =>
+    response.end(JSON.stringify([{ ...update, colors: undefined, sha256 }]))
+  );
+  world.proxy.failNext(DOWNLOAD, (incoming, response) => response.end(text));
+  await world.runQueue();
+  expect(await world.runQueue()).toMatchObject([
+    { attempts: 1, refused: true, error: expect.stringMatching(/malformed/) }
+  ]);
+  await expectInstalled(installed);
+});
+
+test('a library removed while it downloads stays removed', async () => {
+  publish();
+  await request('inks');
+  world.proxy.failNext(DOWNLOAD, async (incoming, response, ask) => {
+    await deleteDownload('inks');
+    response.end((await ask()).body);
+  });
+  await world.runQueue();
+  expect(await listDownloadedLibraries()).toEqual([]);
+});
+
+test('a server without sandbox billing refuses the premium library with a reason, once', async () => {
+  await cacheEntitlement(world.user.id, { premium: true, expiresAt: '2099-01-01T00:00:00.000Z' });
+  await request('premium-atlas', world.user.id);
+  await world.runQueue();
+  expect(await world.runQueue()).toMatchObject([
+    { attempts: 1, refused: true, error: expect.stringMatching(/sandbox/i) }
+  ]);
+  expect(await listDownloadedLibraries()).toEqual([]);
+});

@@ -1,0 +1,74 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { readToken, storeToken } from '../../libs/account/tokenStore';
+import { putEntitlement } from '../../network/account.js';
+import { postLogin, postSignUp } from '../../network/auth.js';
+import { onTokenExpired } from '../../network/client.js';
+import { PASSWORD, setUpConnectedPhone } from '../support/connectedPhone.js';
+import { FAULTS } from '../support/faultProxy.js';
+
+const TOKEN_SECONDS = 4;
+const world = setUpConnectedPhone({ TOKEN_TTL_SECONDS: String(TOKEN_SECONDS) });
+const reportExpiry = jest.fn();
+const call = () => putEntitlement(world.user.id, { premium: false, expiresAt: null });
+const refreshCount = () => world.proxy.seen.filter((line) => line === 'POST /auth/refresh').length;
+const login = () => postLogin({ email: world.user.email, password: PASSWORD });
+const refuse = (request, response) => response.writeHead(401).end('{"message":"No"}');
+
+beforeEach(() => onTokenExpired(reportExpiry.mockClear()));
+
+test('calls that meet an expired token share one refresh, and then succeed', async () => {
+  const expired = await readToken(world.user.id);
+  await sleep(1000 * (TOKEN_SECONDS + 1));
+  await Promise.all([call(), call(), call()]);
+  expect(refreshCount()).toBe(1);
+  expect(await readToken(world.user.id)).not.toBe(expired);
+  expect(reportExpiry).not.toHaveBeenCalled();
+});
+
+test('a refused refresh reports the user', async () => {
+  await storeToken(world.user.id, 'not-a-token');
+  await expect(call()).rejects.toMatchObject({ status: 401 });
+  expect([refreshCount(), reportExpiry.mock.calls]).toEqual([1, [[world.user.id]]]);
+});
+
+test('a second 401 is not refreshed again', async () => {
+  world.proxy.failNext('PUT', refuse);
+  world.proxy.failNext('PUT', refuse);
+  await expect(call()).rejects.toMatchObject({ status: 401 });
+  expect([refreshCount(), reportExpiry.mock.calls.length]).toEqual([1, 1]);
+});
+
+test.each(['offline', 'serverError', 'lostReply', 'loginPage'])(
+  'a refresh that fails (%s) signs nobody out',
+  async (fault) => {
+    world.proxy.failNext('PUT', refuse);
+    world.proxy.failNext('POST /auth/refresh', FAULTS[fault]);
+    await expect(call()).rejects.toThrow(/server/);
+    await call();
+    expect(reportExpiry).not.toHaveBeenCalled();
+  }
+);
+
+test('a refusal carries the server’s message, and a wrong password refreshes nothing', async () => {
+  const { email } = world.user;
+  await expect(postSignUp({ email, password: PASSWORD })).rejects.toMatchObject({
+    status: 409,
+    message: expect.stringMatching(/already/)
+  });
+  await expect(postLogin({ email, password: 'wrong' })).rejects.toMatchObject({ status: 401 });
+  expect(refreshCount()).toBe(0);
+});
+
+test.each([
+  ['silent', /too long/],
+  ['offline', /could not be reached/],
+  ['loginPage', /could not be reached/],
+  ['serverError', /had a problem/]
+])(
+  'sign-in fails with a reason when the server is %s, and works on a retry',
+  async (fault, message) => {
+    world.proxy.failNext('POST /auth/login', FAULTS[fault]);
+    await expect(login()).rejects.toThrow(message);
+    expect((await login()).user.id).toBe(world.user.id);
+  }
+);
