@@ -5,6 +5,7 @@ import { advanceQueue } from './useJobs.js';
 import { signedInUser, useUser } from './useSession.js';
 
 const PAGE_SIZE = 30;
+const flattenPages = ({ pages }) => pages.flat();
 
 /** The signed-in user's `read(userId, ...args)`, read again after each change to the records. */
 export function useRecords(name, read, ...args) {
@@ -29,8 +30,6 @@ export function useTimeline(name, timeline, filter = {}) {
     enabled: Boolean(userId)
   });
 }
-
-const flattenPages = ({ pages }) => pages.flat();
 
 /** Runs `change(userId)`, then refreshes the lists on screen and starts any job that it queued. */
 export async function changeRecords(change) {

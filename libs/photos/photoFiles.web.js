@@ -1,29 +1,18 @@
-const settled = (request) =>
-  new Promise((resolve, reject) => {
-    request.onsuccess = () => resolve(request.result);
-    request.onerror = () => reject(request.error);
-  });
-
-async function inStore(request) {
-  const opening = indexedDB.open('photos');
-  opening.onupgradeneeded = () => opening.result.createObjectStore('files');
-  const database = await settled(opening);
-  return settled(request(database.transaction('files', 'readwrite').objectStore('files')));
-}
+import { del, get, set } from 'idb-keyval';
 
 export async function storePhotoFile(userId, id, asset) {
-  await inStore((store) => store.put(asset.file, [userId, id]));
-  return `indexeddb:photos/${id}`;
+  await set([userId, id], asset.file);
+  return `indexeddb:${id}`;
 }
 
-export const photoFormPart = (userId, id) => inStore((store) => store.get([userId, id]));
+export const photoFormPart = (userId, id) => get([userId, id]);
 
 export async function photoUri(userId, id) {
   const file = await photoFormPart(userId, id);
   return file ? URL.createObjectURL(file) : null;
 }
 
-export const removePhotoFile = (userId, id) => inStore((store) => store.delete([userId, id]));
+export const removePhotoFile = (userId, id) => del([userId, id]);
 
-export const removeAllPhotoFiles = (userId) =>
-  inStore((store) => store.delete(IDBKeyRange.bound([userId], [userId, []])));
+// An array sorts after every string, so this range holds all of a user's keys.
+export const removeAllPhotoFiles = (userId) => del(IDBKeyRange.bound([userId], [userId, []]));
