@@ -80,6 +80,15 @@ describe('matching equals a full scan', () => {
     expectExact([{ id: 'crowd', colors: labs.map(labOnly) }], [flat(0.3)]);
   });
 
+  test('for a scan in the open-ended outer ring of the grid', () => {
+    const scan = flat(0).fill(1.2, 9, 13);
+    const [L, a, b] = spectrumToLab(scan, LIBRARY_CONDITIONS);
+    const near = Array.from({ length: 10 }, (_, step) => labOnly([L + step / 10, a, b], step));
+    const decoys = near.map((_, step) => labOnly([L + step, 0.6 * a, 0.6 * b], step));
+    const grays = Array.from({ length: 500 }, (_, step) => labOnly([step / 5, 0, 0], step));
+    expectExact([{ id: 'greens', colors: [...grays, ...decoys, ...near] }], [scan]);
+  });
+
   test('when many different spectra share one broad shape', () => {
     // A difference this small is lost in the sums that give the shape, but not in the RMS.
     const spectrumAt = (step) => flat(0.5).fill(step * 1e-20, 30);
