@@ -49,6 +49,7 @@ test.each([
   ['name,L,a,b\nRed,50,5,60,1,40,2', 'Row 2 has more cells than there are columns'],
   ['name,L,a,b\nRed,500,60,40', 'Row 2 needs an L from 0 to 108'],
   ['name,L,a,b\n,50,60,40', 'Row 2 needs a name'],
+  ['name,L,a,b\nRed,50,60,40\nTotal,50,60,40', 'Row 3 is called "Total"'],
   ['name,L,a,b\n"Red,50,60,40', 'Row 2: Quoted field unterminated'],
   [flat(12.5), 'Row 2 needs 31 reflectances from 0 to 1.2 (fractions, not percent)'],
   [flat(0.5).replace('R550', 'R555'), 'The column "R550" is missing'],

@@ -7,6 +7,7 @@ import { colorFromSpectrum } from './libraryColor.js';
 const LAB_COLUMNS = ['L', 'a', 'b'];
 const SPECTRUM_COLUMNS = WAVELENGTHS.map((wavelength) => `R${wavelength}`);
 const NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+const SUMMARY = /^((grand |sub)?totals?|sum|average|mean):?$/i;
 
 // Instruments write L* for L, and 400 or "400 nm" for R400.
 const columnKey = (title) =>
@@ -61,6 +62,8 @@ function readColor(cells, { code, name, values, hasSpectra, width }) {
     throw new Error('has more cells than there are columns. Put text with a comma in quotes');
   }
   const label = { code: cells[code] ?? '', name: cells[name] || cells[code] };
+  const summary = [cells[code], cells[name]].find((cell) => SUMMARY.test(cell));
+  if (summary) throw new Error(`is called "${summary}", like a summary. Remove or rename it`);
   const numbers = values.map(({ title, index }) => readNumber(cells[index] ?? '', title));
   const color = hasSpectra
     ? colorFromSpectrum({ ...label, reflectance: numbers })
