@@ -8,7 +8,7 @@ import Segmented from './Segmented.js';
 export default function ConditionsPicker({ value: { illuminant, observer }, onChange, disabled }) {
   const { t } = useTranslation();
   return (
-    <Inline>
+    <Inline wrap>
       <Segmented
         label={t('Illuminant')}
         options={ILLUMINANTS.map((name) => [name, name])}
@@ -30,6 +30,6 @@ export default function ConditionsPicker({ value: { illuminant, observer }, onCh
 }
 
 const styles = StyleSheet.create({
-  illuminants: { flex: 2 },
-  observers: { flex: 1 }
+  illuminants: { flexGrow: 2 },
+  observers: { flexGrow: 1 }
 });

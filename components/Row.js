@@ -6,12 +6,20 @@ import Txt from './Txt.js';
  * A list row: `leading`, a title over lines of `details`, and `trailing`, pressed as one.
  * `action` is a control of its own at the end.
  */
-export default function Row({ leading, title, details = [], trailing, action, ...pressable }) {
+export default function Row({
+  leading,
+  title,
+  titleLines,
+  details = [],
+  trailing,
+  action,
+  ...pressable
+}) {
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <Txt variant="large" numberOfLines={2}>
+        <Txt variant="large" numberOfLines={titleLines}>
           {title}
         </Txt>
         {details.filter(Boolean).map((line, position) => (

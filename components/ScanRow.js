@@ -11,6 +11,13 @@ export default function ScanRow({ scan, ...row }) {
     scan.inspected && t('Inspected')
   );
   return (
-    <ColorRow color={scan} title={scanLabel(scan)} details={[details]} testID="scan-row" {...row} />
+    <ColorRow
+      color={scan}
+      title={scanLabel(scan)}
+      titleLines={2}
+      details={[details]}
+      testID="scan-row"
+      {...row}
+    />
   );
 }

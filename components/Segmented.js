@@ -22,11 +22,7 @@ export default function Segmented({ label, options, value, onChange, disabled = 
               pressed && styles.pressed
             ]}
           >
-            <Txt
-              variant={checked ? 'strong' : 'body'}
-              tone={checked ? 'onFill' : disabled ? 'outline' : 'ink'}
-              style={styles.title}
-            >
+            <Txt tone={checked ? 'onFill' : disabled ? 'outline' : 'ink'} style={styles.title}>
               {title}
             </Txt>
           </Pressable>
@@ -37,12 +33,18 @@ export default function Segmented({ label, options, value, onChange, disabled = 
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', borderRadius: Size.radius, backgroundColor: Palette.pressed },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: Size.radius,
+    backgroundColor: Palette.pressed
+  },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: Size.touch,
     minHeight: Size.touch,
     justifyContent: 'center',
-    paddingHorizontal: Space.xxs,
+    paddingHorizontal: Space.xs,
     borderRadius: Size.radius
   },
   checked: { backgroundColor: Palette.snackbar },

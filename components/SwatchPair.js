@@ -27,7 +27,7 @@ export default function SwatchPair({ sides, roles, labs, renderActions }) {
           return (
             <View key={roles[position]} style={styles.side}>
               <Txt variant="caption">{roles[position]}</Txt>
-              <Txt variant="strong" numberOfLines={3}>
+              <Txt variant="strong" numberOfLines={6}>
                 {side.name}
               </Txt>
               <Txt>{formatLab(labs[position])}</Txt>

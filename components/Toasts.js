@@ -1,5 +1,5 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import FlashMessage, { showMessage } from 'react-native-flash-message';
+import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Palette, Size, Space } from '../constants/theme.js';
 
@@ -9,6 +9,8 @@ export function showToast(message) {
   showMessage({ message, backgroundColor: Palette.snackbar, duration: SHOW_MS });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export const hideToast = () => hideMessage();
 
 /** Draws toasts above the controls at the foot of a screen. Touches pass through them. */
 export default function Toasts() {

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { problemLabel } from '../components/labels.js';
-import { showToast } from '../components/Toasts.js';
+import { hideToast, showToast } from '../components/Toasts.js';
 import { Routes } from '../constants/routes.js';
 import { instrumentMemory } from '../libs/database/instruments.js';
 import { createBluetoothTransport } from '../libs/instrument/bluetooth/transport';
@@ -22,6 +22,8 @@ export const instrument = createInstrumentSession({
   async onReading(reading) {
     // Sign-in and a pending deletion have no Result screen, and take no readings.
     if (!canNavigateTo(Routes.result)) return;
+    // "Inspection saved" must not linger over the next batch.
+    hideToast();
     navigationRef.navigate(Routes.result, { scan: await acceptReading(reading) });
   }
 });

@@ -16,11 +16,12 @@ export function useLibraryChoice() {
   return { usable, selected: usable.filter(({ id }) => selectedIds.includes(id)) };
 }
 
-/** Loads the selected libraries. Result calls it too, so that Match finds them ready. */
-export function useMatcher() {
+/** Loads the selected libraries. Scan and Result call it too, so that Match finds them ready. */
+export function useMatcher(enabled = true) {
   const { selected } = useLibraryChoice();
   return useQuery({
     queryKey: ['matcher', selected.map((row) => [row.id, row.installedVersion])],
+    enabled,
     async queryFn() {
       const libraries = await loadLibraries(selected);
       const sources = new Map(selected.map((row, at) => [row.id, [row, libraries[at]]]));

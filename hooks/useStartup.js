@@ -55,7 +55,8 @@ async function startApp() {
     instrument.stop,
     () => appState.remove(),
     onServerReachable(retryJobsNow),
-    useSession.subscribe(() => {
+    useSession.subscribe((session, before) => {
+      if (session.status === before.status && session.user?.id === before.user?.id) return;
       forgetLatestScan();
       resumeUser();
     })

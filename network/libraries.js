@@ -1,9 +1,13 @@
+import { validate } from 'compare-versions';
 import { client, transfer } from './client.js';
 import { unreachable } from './errors.js';
 
+// The catalog is kept and read at every start, so nothing else may pass for one.
+const isListing = (entry) => typeof entry?.name === 'string' && validate(entry.version);
+
 export async function fetchCatalog() {
   const { data } = await client.get('/libraries');
-  if (!Array.isArray(data)) throw unreachable();
+  if (!Array.isArray(data) || !data.every(isListing)) throw unreachable();
   return data;
 }
 

@@ -15,7 +15,7 @@ export default function LibrarySelectionScreen({ navigation }) {
   const groups = [
     ['house', t('House paint')],
     ['reference', t('Reference')],
-    ['hobby', t('Artist and hobby paint')]
+    ['hobby', t('Artist and hobby')]
   ]
     .map(([kind, title]) => [title, usable.filter((library) => library.kind === kind)])
     .filter(([, libraries]) => libraries.length > 0);
@@ -29,7 +29,12 @@ export default function LibrarySelectionScreen({ navigation }) {
     <Page footer={<Button kind="filled" title={t('Done')} onPress={navigation.goBack} />}>
       <Inline wrap>
         {[[t('All'), usable], [t('None'), []], ...groups].map(([title, libraries]) => (
-          <Button key={title} title={title} onPress={() => selectLibraries(libraries)} />
+          <Button
+            key={title}
+            kind="text"
+            title={title}
+            onPress={() => selectLibraries(libraries)}
+          />
         ))}
       </Inline>
       {groups.map(([title, libraries]) => (

@@ -14,6 +14,7 @@ import { Routes } from '../constants/routes.js';
 import { Size, Space } from '../constants/theme.js';
 import { instrument, useInstrument } from '../hooks/useInstrument.js';
 import { useLatestScan } from '../hooks/useLatestScan.js';
+import { useMatcher } from '../hooks/useMatches.js';
 import { useStoredScan } from '../hooks/useStoredScan.js';
 
 function LastResult({ latest, navigation }) {
@@ -32,6 +33,7 @@ export default function ScanScreen({ navigation }) {
   const { adapter, source, connection, calibrated, activity, problem } = useInstrument();
   const latest = useLatestScan((state) => state.scan);
   const isConnected = connection === 'connected';
+  useMatcher(isConnected);
   const openPairing = () => navigation.navigate(Routes.pairing);
 
   const problemNotice = problem && <Notice error>{problemLabel(problem)}</Notice>;
