@@ -1,0 +1,54 @@
+import { readFileSync } from 'node:fs';
+import { readEntitlement } from '../../../libs/billing/entitlement.js';
+import { PHONE } from '../../../libs/database/connection.js';
+import { inspectionTimeline } from '../../../libs/database/inspections.js';
+import { instrumentMemory } from '../../../libs/database/instruments.js';
+import { listJobs } from '../../../libs/database/jobs.js';
+import { readDownloadedColors } from '../../../libs/database/libraries.js';
+import { listSavedColors } from '../../../libs/database/savedColors.js';
+import { scanTimeline } from '../../../libs/database/scans.js';
+import { readSession } from '../../../libs/database/session.js';
+import { readSetting } from '../../../libs/database/settings.js';
+import { openFreshPhone } from '../../support/native/phone.js';
+import { patch } from '../../support/patches.js';
+
+// Written by the app itself, in a browser. Never regenerate it: add a folder for a new release.
+test('the database of release 0.1.0 opens whole', async () => {
+  await openFreshPhone(readFileSync('__tests__/data/releases/0.1.0/app.db'));
+  const { status, user } = await readSession();
+  const all = { userId: user.id, limit: 10 };
+  const [batch, standardScan] = await scanTimeline.page(all);
+
+  expect([status, user.email]).toEqual(['signedIn', 'fixture@example.com']);
+  expect(standardScan).toMatchObject({ reflectance: patch('orange'), origin: 'demo' });
+  expect(batch).toMatchObject({ inspected: true, photoId: expect.any(String) });
+  expect(await listSavedColors(user.id)).toMatchObject([
+    {
+      name: 'Orange',
+      folder: 'Façades',
+      note: 'Second coat',
+      isStandard: true,
+      toleranceDE: 1.2,
+      sourceScanId: standardScan.id,
+      reflectance: patch('orange')
+    }
+  ]);
+  expect(await inspectionTimeline.page(all)).toMatchObject([
+    {
+      batchLabel: 'Batch 7',
+      pass: false,
+      dE: expect.closeTo(1.5, 4),
+      reflectance: batch.reflectance
+    }
+  ]);
+  expect((await listJobs()).map(({ subject }) => subject).sort()).toEqual(
+    [batch.photoId, 'premium-atlas'].sort()
+  );
+  expect(await readDownloadedColors('spring')).toEqual([
+    { code: '007', name: 'Cream', lab: [90.5, 1.25, 12], reflectance: null }
+  ]);
+  expect(await readEntitlement(user.id)).toMatchObject({ premium: true });
+  expect(await readSetting(PHONE, 'preferences')).toMatchObject({ illuminant: 'A' });
+  expect(await readSetting(PHONE, 'removedLibraries')).toEqual(['ak']);
+  expect(await instrumentMemory.lastUsed()).toMatchObject({ serial: 'CM-DEMO-1042' });
+});
