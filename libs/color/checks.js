@@ -2,17 +2,21 @@ import { WAVELENGTHS } from '../../constants/cie.js';
 
 // Far beyond any color, yet small enough that nothing overflows: dE2000 takes a seventh power.
 const LAB_LIMIT = 1e6;
+const MAX_SQUARE = LAB_LIMIT ** 2;
 const FACTOR_LIMIT = 100;
 
 const BANDS = WAVELENGTHS.length;
 
-const isCoordinate = (value) =>
-  typeof value === 'number' && value >= -LAB_LIMIT && value <= LAB_LIMIT;
-
 /** Throws unless `lab` is [L, a, b]. `role` names it in the message. */
 export function assertLab(lab, role = 'color') {
-  if (lab?.length === 3 && isCoordinate(lab[0]) && isCoordinate(lab[1]) && isCoordinate(lab[2]))
-    return;
+  // Spelled out, with no loop or call, since it runs for every color of a library.
+  if (lab?.length === 3) {
+    const L = lab[0];
+    const a = lab[1];
+    const b = lab[2];
+    const numbers = typeof L === 'number' && typeof a === 'number' && typeof b === 'number';
+    if (numbers && L * L <= MAX_SQUARE && a * a <= MAX_SQUARE && b * b <= MAX_SQUARE) return;
+  }
   throw new TypeError(`The ${role} must be [L, a, b], three finite numbers within ±${LAB_LIMIT}`);
 }
 

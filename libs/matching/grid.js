@@ -14,9 +14,9 @@ export const STRIDE = 4;
 
 function layoutFor(size) {
   // About two cells to a point, so time and memory follow the size.
-  const rings = Math.ceil(1.1 * Math.cbrt(size)) + 1;
+  const rings = Math.ceil(0.85 * Math.cbrt(size)) + 1;
   const layers = rings;
-  const sectors = Math.ceil(1.5 * rings);
+  const sectors = 3 * rings;
   // Rings widen with chroma, where colors thin out and the formulas grow lenient.
   const ringScale = rings / Math.sqrt(SPAN_C);
   const layerScale = layers / SPAN_L;

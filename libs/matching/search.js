@@ -105,7 +105,7 @@ export function findNearest(probes, scale) {
   const size = occupied.reduce((sum, { grid }) => sum + grid.size, 0);
   const ranking = createRanking();
   // The first radius would hold about ten colors where they lie thickest. It affects only speed.
-  const radius = 50 / Math.cbrt(size) / scale;
+  const radius = 65 / Math.cbrt(size) / scale;
   const search = { number: ++searchCount, ranking, radius, limit: 0 };
   for (;;) {
     search.limit = limitOf(search);
