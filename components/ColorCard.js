@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePreferences } from '../hooks/usePreferences.js';
+import { useScreenPreferences } from '../hooks/usePreferences.js';
 import { labToLch, spectrumToLab, spectrumToSwatch } from '../libs/color/index.js';
 import { formatFixed, formatHue, formatLab } from '../libs/text/numbers.js';
 import Card from './Card.js';
@@ -12,7 +12,7 @@ import ValueRow from './ValueRow.js';
 /** A spectrum's swatch over its Lab, LCh and HEX, under the preferred conditions. */
 export default function ColorCard({ color, caption }) {
   const { t } = useTranslation();
-  const conditions = usePreferences();
+  const conditions = useScreenPreferences();
   const lab = spectrumToLab(color.reflectance, conditions);
   const [L, C, h] = labToLch(lab);
   const { hex, clipped } = spectrumToSwatch(color.reflectance);

@@ -1,11 +1,11 @@
-import { changePreferences, usePreferences } from '../hooks/usePreferences.js';
+import { changePreferences, useScreenPreferences } from '../hooks/usePreferences.js';
 import Card from './Card.js';
 import ConditionsPicker from './ConditionsPicker.js';
 import FormulaPicker from './FormulaPicker.js';
 
 /** The three pickers, bound to the preferences. `lock` holds the first two at other conditions. */
 export default function PreferencesCard({ title, lock, children }) {
-  const preferences = usePreferences();
+  const preferences = useScreenPreferences();
   return (
     <Card title={title}>
       <ConditionsPicker

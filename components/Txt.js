@@ -4,9 +4,13 @@ import { Palette } from '../constants/theme.js';
 
 /** Text in one of the type styles below, in the Palette color that `tone` names. */
 export default function Txt({ variant = 'body', tone, style, ...props }) {
-  const color = Palette[tone ?? (variant === 'caption' ? 'muted' : 'ink')];
-  return <Text style={[styles.figures, styles[variant], { color }, style]} {...props} />;
+  const color = tones[tone ?? (variant === 'caption' ? 'muted' : 'ink')];
+  return <Text style={[styles.figures, styles[variant], color, style]} {...props} />;
 }
+
+const tones = StyleSheet.create(
+  Object.fromEntries(Object.entries(Palette).map(([name, color]) => [name, { color }]))
+);
 
 const styles = StyleSheet.create({
   figures: { fontVariant: ['tabular-nums'] },

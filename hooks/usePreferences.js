@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { t } from 'i18next';
+import { useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 import { showToast } from '../components/Toasts.js';
 import { PHONE } from '../libs/database/connection.js';
@@ -13,6 +15,15 @@ const DEFAULTS = {
 };
 
 export const usePreferences = create(() => DEFAULTS);
+
+const ignoreChanges = () => () => {};
+
+/** The preferences for a screen, which is not drawn again while another covers it. */
+export const useScreenPreferences = () =>
+  useSyncExternalStore(
+    useIsFocused() ? usePreferences.subscribe : ignoreChanges,
+    usePreferences.getState
+  );
 
 export async function loadPreferences() {
   usePreferences.setState({ ...DEFAULTS, ...(await readSetting(PHONE, 'preferences')) });

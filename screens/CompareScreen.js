@@ -15,7 +15,7 @@ import SwatchPair from '../components/SwatchPair.js';
 import Txt from '../components/Txt.js';
 import { Routes } from '../constants/routes.js';
 import { useHeaderButton } from '../hooks/useHeaderButton.js';
-import { usePreferences } from '../hooks/usePreferences.js';
+import { useScreenPreferences } from '../hooks/usePreferences.js';
 import { useSignedInNavigation } from '../hooks/useSignedInNavigation.js';
 import { compareColors } from '../libs/compare/comparison.js';
 import { lockedConditions } from '../libs/compare/sides.js';
@@ -25,7 +25,7 @@ import { formatFixed } from '../libs/text/numbers.js';
 function Comparison({ sides, roles, onType }) {
   const { t } = useTranslation();
   const navigateSignedIn = useSignedInNavigation();
-  const comparison = compareColors(...sides, usePreferences());
+  const comparison = compareColors(...sides, useScreenPreferences());
   const { conditions, formula, byIlluminant } = comparison;
   const lock = lockedConditions(...sides);
   const savable = sides.find((side) => side.canBeSaved);
@@ -96,7 +96,7 @@ function Comparison({ sides, roles, onType }) {
 /** Takes `sides`, the reference and the sample. One that is null is typed in first. */
 export default function CompareScreen({ route }) {
   const { t } = useTranslation();
-  const preferences = usePreferences();
+  const preferences = useScreenPreferences();
   const [sides, setSides] = useState(route.params.sides);
   const [typingAt, setTypingAt] = useState(null);
   const typing = planTyping(sides, typingAt, preferences);

@@ -15,7 +15,7 @@ import { matchSide, scanSide } from '../components/sides.js';
 import Txt from '../components/Txt.js';
 import { Routes } from '../constants/routes.js';
 import { useLibraryChoice, useMatches } from '../hooks/useMatches.js';
-import { selectLibraries, usePreferences } from '../hooks/usePreferences.js';
+import { selectLibraries, useScreenPreferences } from '../hooks/usePreferences.js';
 import { LIBRARY_CONDITIONS, sameConditions } from '../libs/color/index.js';
 import { librariesWithSpectra } from '../libs/libraries/shelf.js';
 
@@ -23,7 +23,7 @@ export default function MatchesScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { scan } = route.params;
   const [sort, setSort] = useState('dE');
-  const preferences = usePreferences();
+  const preferences = useScreenPreferences();
   const { usable, selected } = useLibraryChoice();
   const { query, matches } = useMatches(scan.reflectance, sort);
 

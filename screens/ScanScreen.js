@@ -33,7 +33,8 @@ export default function ScanScreen({ navigation }) {
   const { adapter, source, connection, calibrated, activity, problem } = useInstrument();
   const latest = useLatestScan((state) => state.scan);
   const isConnected = connection === 'connected';
-  useMatcher(isConnected);
+  // The user is waiting for the instrument anyway.
+  useMatcher(activity !== 'idle');
   const openPairing = () => navigation.navigate(Routes.pairing);
 
   const problemNotice = problem && <Notice error>{problemLabel(problem)}</Notice>;

@@ -1,5 +1,5 @@
-import { read, write } from './connection.js';
-import { selectRecords } from './rows.js';
+import { write } from './connection.js';
+import { selectRecord, selectRecords } from './rows.js';
 
 // Short enough that the screen answers between pages.
 const COLORS_PER_PAGE = 1000;
@@ -27,16 +27,20 @@ export const installDownload = (jobId, description, colors) =>
     }
   });
 
-export const readDownloadedColors = (id) =>
-  read(async (db) => {
-    const colors = [];
-    const sql = 'SELECT colors FROM libraryPages WHERE libraryId = ? AND page = ?';
-    for (let page = 0; ; page++) {
-      const row = await db.getFirstAsync(sql, [id, page]);
-      if (!row) return colors;
-      colors.push(...JSON.parse(row.colors));
-    }
-  });
+/** Other reads go between the pages. Rejects if another version is swapped in meanwhile. */
+export async function readDownloadedColors({ id, version, colorCount }) {
+  const colors = [];
+  for (let page = 0; colors.length < colorCount; page++) {
+    const row = await selectRecord(
+      `SELECT colors FROM libraryPages JOIN libraries ON id = libraryId
+       WHERE id = ? AND json_extract(description, '$.version') = ? AND page = ?`,
+      [id, version, page]
+    );
+    if (!row) throw new Error(`Version ${version} of ${id} is not installed`);
+    colors.push(...JSON.parse(row.colors));
+  }
+  return colors;
+}
 
 /** Removes a library's download, and any that is waiting. */
 export const deleteDownload = (id) =>

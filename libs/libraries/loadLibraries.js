@@ -6,7 +6,7 @@ const loaded = new Map();
 
 async function load(row) {
   const colors = row.downloaded
-    ? await readDownloadedColors(row.id)
+    ? await readDownloadedColors(row)
     : (await row.load()).default.colors;
   return libraryFromColors(row.id, colors);
 }

@@ -16,7 +16,8 @@ export const formatHue = (degrees) => formatFixed(Number(degrees.toFixed(2)) % 3
 /** A tolerance with all its digits, and at least one decimal. */
 export const formatTolerance = (dE) => (Number.isInteger(dE) ? dE.toFixed(1) : String(dE));
 
-export const formatCount = (count) => count.toLocaleString('en-US');
+// toLocaleString would load Intl, the slowest part of drawing Matches for the first time.
+export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
 export const formatBytes = (bytes) =>
   bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${(bytes / 1e6).toFixed(1)} MB`;

@@ -4,7 +4,7 @@ import { PHONE } from '../../../libs/database/connection.js';
 import { inspectionTimeline } from '../../../libs/database/inspections.js';
 import { instrumentMemory } from '../../../libs/database/instruments.js';
 import { listJobs } from '../../../libs/database/jobs.js';
-import { readDownloadedColors } from '../../../libs/database/libraries.js';
+import { listDownloadedLibraries, readDownloadedColors } from '../../../libs/database/libraries.js';
 import { listSavedColors } from '../../../libs/database/savedColors.js';
 import { scanTimeline } from '../../../libs/database/scans.js';
 import { readSession } from '../../../libs/database/session.js';
@@ -44,7 +44,7 @@ test('the database of release 0.1.0 opens whole', async () => {
   expect((await listJobs()).map(({ subject }) => subject).sort()).toEqual(
     [batch.photoId, 'premium-atlas'].sort()
   );
-  expect(await readDownloadedColors('spring')).toEqual([
+  expect(await readDownloadedColors((await listDownloadedLibraries())[0])).toEqual([
     { code: '007', name: 'Cream', lab: [90.5, 1.25, 12], reflectance: null }
   ]);
   expect(await readEntitlement(user.id)).toMatchObject({ premium: true });

@@ -45,8 +45,9 @@ function publish() {
 }
 
 async function expectInstalled({ version, colors }) {
-  expect(await listDownloadedLibraries()).toMatchObject([{ id: 'inks', version }]);
-  expect(await readDownloadedColors('inks')).toEqual(colors);
+  const libraries = await listDownloadedLibraries();
+  expect(libraries).toMatchObject([{ id: 'inks', version }]);
+  expect(await readDownloadedColors(libraries[0])).toEqual(colors);
 }
 
 async function installThenPublish() {
@@ -79,6 +80,13 @@ test.each([
     await expectInstalled(update);
   }
 );
+
+test('a read of the old version never gets pages of the new one', async () => {
+  await installThenPublish();
+  const [old] = await listDownloadedLibraries();
+  await world.runQueue();
+  await expect(readDownloadedColors(old)).rejects.toThrow(/not installed/);
+});
 
 test('a full disk during the swap leaves the installed version', async () => {
   const [installed] = await installThenPublish();

@@ -1,4 +1,5 @@
 import {
+  formatCount,
   formatFixed,
   formatHue,
   formatSigned,
@@ -47,4 +48,8 @@ test('a value that rounds to zero has no sign', () => {
 
 test('a hue never reads 360', () => {
   expect([formatHue(359.996), formatHue(359.99)]).toEqual(['0.00', '359.99']);
+});
+
+test('counts are grouped in thousands', () => {
+  expect([999, 1000, 1234567].map(formatCount)).toEqual(['999', '1,000', '1,234,567']);
 });
