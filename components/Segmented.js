@@ -1,33 +1,46 @@
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Palette, PRESSED_OPACITY, Size, Space } from '../constants/theme.js';
+import { useSteadyHandler } from '../hooks/useSteadyHandler.js';
 import Txt from './Txt.js';
+
+const Segment = memo(function Segment({ option, title, checked, disabled, onPick }) {
+  const idleTone = disabled ? 'outline' : 'ink';
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={checked}
+      aria-label={title}
+      disabled={disabled}
+      onPress={() => onPick(option)}
+      style={({ pressed }) => [
+        styles.option,
+        checked && (disabled ? styles.locked : styles.checked),
+        pressed && styles.pressed
+      ]}
+    >
+      <Txt tone={checked ? 'onFill' : idleTone} style={styles.title}>
+        {title}
+      </Txt>
+    </Pressable>
+  );
+});
 
 /** One choice of a few. `options` are `[value, title]` pairs. */
 export default function Segmented({ label, options, value, onChange, disabled = false, style }) {
+  const pick = useSteadyHandler(onChange);
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
-      {options.map(([option, title]) => {
-        const checked = option === value;
-        return (
-          <Pressable
-            key={option}
-            role="radio"
-            aria-checked={checked}
-            aria-label={title}
-            disabled={disabled}
-            onPress={() => onChange(option)}
-            style={({ pressed }) => [
-              styles.option,
-              checked && (disabled ? styles.locked : styles.checked),
-              pressed && styles.pressed
-            ]}
-          >
-            <Txt tone={checked ? 'onFill' : disabled ? 'outline' : 'ink'} style={styles.title}>
-              {title}
-            </Txt>
-          </Pressable>
-        );
-      })}
+      {options.map(([option, title]) => (
+        <Segment
+          key={option}
+          option={option}
+          title={title}
+          checked={option === value}
+          disabled={disabled}
+          onPick={pick}
+        />
+      ))}
     </View>
   );
 }

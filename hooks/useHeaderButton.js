@@ -1,22 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect } from 'react';
 import IconButton from '../components/IconButton.js';
+import { useSteadyHandler } from './useSteadyHandler.js';
 
 /** Shows `{ icon, label, onPress }` at the right of the screen's header; a falsy value shows none. */
 export function useHeaderButton(button) {
   const navigation = useNavigation();
   const { icon, label, onPress } = button || {};
-  // Setting options draws the screen again, so a new handler must not set them.
-  const handler = useRef(onPress);
-  useLayoutEffect(() => {
-    handler.current = onPress;
-  });
+  const press = useSteadyHandler(onPress);
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () =>
-        icon && (
-          <IconButton icon={icon} label={label} tone="onFill" onPress={() => handler.current()} />
-        )
+        icon && <IconButton icon={icon} label={label} tone="onFill" onPress={press} />
     });
-  }, [navigation, icon, label]);
+  }, [navigation, icon, label, press]);
 }

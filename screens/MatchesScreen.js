@@ -1,21 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Card from '../components/Card.js';
 import ColorRow from '../components/ColorRow.js';
 import EmptyState from '../components/EmptyState.js';
 import Icon from '../components/Icon.js';
 import { colorCountLabel, joinDetails } from '../components/labels.js';
-import MatchRow from '../components/MatchRow.js';
+import MatchList from '../components/MatchList.js';
 import Notice from '../components/Notice.js';
 import Page from '../components/Page.js';
 import PreferencesCard from '../components/PreferencesCard.js';
-import QueryState from '../components/QueryState.js';
 import Segmented from '../components/Segmented.js';
 import { matchSide, scanSide } from '../components/sides.js';
-import Txt from '../components/Txt.js';
 import { Routes } from '../constants/routes.js';
-import { useLibraryChoice, useMatches } from '../hooks/useMatches.js';
-import { selectLibraries, useScreenPreferences } from '../hooks/usePreferences.js';
+import { useLibraryChoice } from '../hooks/useMatches.js';
+import { selectLibraries, usePreferences } from '../hooks/usePreferences.js';
 import { LIBRARY_CONDITIONS, sameConditions } from '../libs/color/index.js';
 import { librariesWithSpectra } from '../libs/libraries/shelf.js';
 
@@ -23,9 +20,8 @@ export default function MatchesScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { scan } = route.params;
   const [sort, setSort] = useState('dE');
-  const preferences = useScreenPreferences();
+  const isAtLibraryConditions = usePreferences((now) => sameConditions(now, LIBRARY_CONDITIONS));
   const { usable, selected } = useLibraryChoice();
-  const { query, matches } = useMatches(scan.reflectance, sort);
 
   const hasLabOnly = selected.some((library) => !library.hasSpectra);
   const colorCount = selected.reduce((sum, library) => sum + library.colorCount, 0);
@@ -60,26 +56,18 @@ export default function MatchesScreen({ navigation, route }) {
           value={sort}
           onChange={setSort}
         />
-        {hasLabOnly && sort === 'dE' && !sameConditions(preferences, LIBRARY_CONDITIONS) && (
+        {hasLabOnly && sort === 'dE' && !isAtLibraryConditions && (
           <Notice action={spectraOnly}>{t('Lab-only library: shown at D50/2°')}</Notice>
         )}
         {hasLabOnly && sort === 'spectral' && (
           <Notice>{t('Lab-only libraries have no spectra, and are left out.')}</Notice>
         )}
       </PreferencesCard>
-      <QueryState query={query}>
-        {matches?.length > 0 ? (
-          <Card flush>
-            {matches.map((match, rank) => (
-              <MatchRow
-                key={rank}
-                match={match}
-                showFit={sort === 'spectral'}
-                onPress={() => compareWith(match)}
-              />
-            ))}
-          </Card>
-        ) : (
+      <MatchList
+        reflectance={scan.reflectance}
+        sort={sort}
+        onPick={compareWith}
+        empty={
           <EmptyState
             icon="search-off"
             message={
@@ -89,15 +77,8 @@ export default function MatchesScreen({ navigation, route }) {
             }
             action={{ title: t('Choose libraries'), onPress: chooseLibraries }}
           />
-        )}
-      </QueryState>
-      {matches?.some(({ library }) => library.origin === 'srgb') && (
-        <Txt variant="caption">
-          {t(
-            'Paint values are converted from published sRGB, not measured. Check a real chip before you order.'
-          )}
-        </Txt>
-      )}
+        }
+      />
     </Page>
   );
 }
