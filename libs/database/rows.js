@@ -5,7 +5,7 @@ const SPECTRUM_COLUMNS = ['reflectance', 'standardReflectance'];
 const BOOLEAN_COLUMNS = ['inspected', 'trashed', 'isStandard', 'pass', 'refused'];
 
 /** A row with its spectra as arrays and its flags as booleans; null stays null. */
-export function toRecord(row) {
+function toRecord(row) {
   if (!row) return null;
   const record = { ...row };
   for (const name of SPECTRUM_COLUMNS) if (name in row) record[name] = JSON.parse(row[name]);

@@ -14,7 +14,7 @@ const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 5 * 60 * 1000;
 
 /** The wait in ms before the next try, after `attempts` earlier failures. */
-export const retryDelay = (attempts) => Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** attempts);
+const retryDelay = (attempts) => Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** attempts);
 
 /**
  * Works through the jobs table. `handlers[type]` is `{ run(job, onProgress), isRefusal?(error) }`;

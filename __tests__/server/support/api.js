@@ -9,7 +9,7 @@ import sharp from 'sharp';
 import { startBackend } from '../../support/backend.js';
 
 export const PASSWORD = 'cadmium red deep';
-export const DAY_MS = 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
 export const newEmail = () => `${randomUUID()}@example.com`;
 export const inDays = (days) => new Date(Date.now() + days * DAY_MS).toISOString();
 

@@ -6,7 +6,7 @@ export const GATT = {
 };
 
 export const FRAME_START = 0xbb;
-export const FRAME_END = 0xff;
+const FRAME_END = 0xff;
 export const WAKE_BYTE = 0xf0;
 export const COMMAND_LENGTH = 10;
 
@@ -22,7 +22,7 @@ const COMMANDS = [MEASURE, READ_SPECTRUM, CALIBRATE_WHITE, INFORMATION, CALIBRAT
 /** Offsets into the replies. */
 export const AT = { status: 2, noSpectrum: 3, axis: 4, bands: 8, lab: 184 };
 export const TEXT_AT = { model: 37, serial: 67, firmware: 97 };
-export const TEXT_LENGTH = 30;
+const TEXT_LENGTH = 30;
 
 /** First wavelength 400 nm (u16, big-endian), step 10 nm, 31 bands. */
 export const AXIS = [0x01, 0x90, 10, 31];
