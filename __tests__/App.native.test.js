@@ -2,7 +2,6 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import App from '../App.js';
-import { Routes } from '../constants/routes.js';
 import { navigationRef } from '../hooks/navigationRef.js';
 import { client } from '../network/client.js';
 import { startBackend } from './support/backend.js';
@@ -83,7 +82,7 @@ async function pickFirstDay(date) {
   }
 }
 
-test('a day on the phone: sign in, pair, scan, match, attach a photo and export', async () => {
+test('a day on the phone: sign in, pair, scan, match, attach a photo, inspect and export', async () => {
   resetPhone();
   const ble = installFakeBle({ radio: 'PoweredOff' });
   render(<App />);
@@ -92,7 +91,7 @@ test('a day on the phone: sign in, pair, scan, match, attach a photo and export'
   await see('Bluetooth is off');
   expect(keychain.size).toBe(1);
   await press('Open settings');
-  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(Platform.OS === 'ios' ? Linking.openSettings : Linking.sendIntent).toHaveBeenCalled();
   act(() => ble.setRadio('PoweredOn'));
   await press('Pair an instrument');
   await press(/Pro ···2077/);
@@ -140,7 +139,21 @@ test('a day on the phone: sign in, pair, scan, match, attach a photo and export'
   await waitFor(() => expect(rowCount('jobs')).toBe(0));
   expect(serverPhotoCount(backend)).toBe(1);
 
-  act(() => navigationRef.navigate(Routes.tabs, undefined, { pop: true }));
+  act(() => navigationRef.goBack());
+  await press('Save as color');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Hall');
+  await press('Use as a standard', 'checkbox');
+  await press('Save');
+  await press('Inspect against standard');
+  fireEvent.changeText(await screen.findByLabelText('Batch label'), 'Abandoned');
+  act(() => ble.panel.pressButton());
+  await press('Inspect against standard');
+  await see('PASS');
+  await press('Save inspection');
+  await see('Discard changes?');
+  expect(screen.getByLabelText('Batch label')).toHaveDisplayValue('Abandoned');
+  await press('Discard');
+
   await openTab('History');
   await press('Export');
   await press('Custom', 'radio');
@@ -148,6 +161,6 @@ test('a day on the phone: sign in, pair, scan, match, attach a photo and export'
   await see('The first day is after the last day.');
   await press('All dates', 'radio');
   await press('Export');
-  await see('Exported 1 record');
+  await see('Exported 2 records');
   expect(sharedText()).toContain(',Hall wall,');
 }, 300000);

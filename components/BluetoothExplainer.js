@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { openSettings } from 'expo-linking';
+import { openSettings, sendIntent } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Routes } from '../constants/routes.js';
@@ -29,6 +29,15 @@ export default function BluetoothExplainer() {
   }[adapter];
   // iOS asks once, by itself; after that only its settings can change the answer.
   const canAsk = adapter === 'unauthorized' && Platform.OS === 'android';
+
+  function openBluetoothSettings() {
+    if (source === 'demo') return navigation.navigate(Routes.demo);
+    // The app's own page in Android's settings has no Bluetooth switch.
+    if (adapter === 'off' && Platform.OS === 'android')
+      return sendIntent('android.settings.BLUETOOTH_SETTINGS');
+    return openSettings();
+  }
+
   return (
     <Card title={title}>
       <Txt>{advice}</Txt>
@@ -38,7 +47,7 @@ export default function BluetoothExplainer() {
       <Button
         kind={canAsk ? 'text' : 'filled'}
         title={t('Open settings')}
-        onPress={() => (source === 'demo' ? navigation.navigate(Routes.demo) : openSettings())}
+        onPress={openBluetoothSettings}
       />
     </Card>
   );

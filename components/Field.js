@@ -26,6 +26,8 @@ export default function Field({ control, name, label, spokenLabel = label, style
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
+        // iOS moves a multiline field clear of the keyboard only if it grows instead of scrolling.
+        scrollEnabled={!input.multiline}
         style={[styles.input, input.multiline && styles.multiline, error && styles.invalid]}
         {...input}
       />

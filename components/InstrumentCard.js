@@ -6,7 +6,7 @@ import { batteryLabel, joinDetails, modelLabel } from './labels.js';
 import ValueRow from './ValueRow.js';
 
 /** What a Device says of itself. */
-export default function InstrumentCard({ title, device, children }) {
+export default function InstrumentCard({ title, device }) {
   const { t } = useTranslation();
   const { lastCalibratedAt } = device;
   return (
@@ -24,7 +24,6 @@ export default function InstrumentCard({ title, device, children }) {
           value={lastCalibratedAt ? formatMoment(lastCalibratedAt) : t('None on this phone')}
         />
       </View>
-      {children}
     </Card>
   );
 }

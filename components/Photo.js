@@ -13,6 +13,7 @@ export default function Photo({ id, asset }) {
   if (!uri) return null;
   return (
     <Image
+      accessible
       source={{ uri }}
       aria-label={t('Attached photo')}
       resizeMode="contain"

@@ -83,6 +83,7 @@ function SpectrumChart({ first, firstTitle, second, secondTitle }) {
     <Card>
       <Txt variant="caption">{t('Reflectance by wavelength (nm)')}</Txt>
       <View
+        accessible
         role="img"
         aria-label={t('Spectral curve, 400 to 700 nm')}
         onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}

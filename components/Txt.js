@@ -15,7 +15,6 @@ const tones = StyleSheet.create(
 const styles = StyleSheet.create({
   figures: { fontVariant: ['tabular-nums'] },
   display: { ...material.display1Object, fontWeight: '700' },
-  title: material.titleObject,
   heading: { ...material.subheadingObject, fontWeight: '700' },
   large: material.subheadingObject,
   body: material.body1Object,

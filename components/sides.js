@@ -17,9 +17,13 @@ export const savedColorSide = ({ name, folder, reflectance, origin }) => ({
   origin
 });
 
-/** The library and code of one of useMatches' rows. */
+/** The brand, library and code of one of useMatches' rows. */
 export const matchSource = ({ library, code, name }) =>
-  joinDetails(library.name, code !== name && code);
+  joinDetails(
+    !library.name.includes(library.brand) && library.brand,
+    library.name,
+    code !== name && code
+  );
 
 export const matchSide = (match) => ({
   ...match.side,

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { exportRecords } from '../libs/export/exportRecords.js';
 
-/** `run(request)` exports; `outcome` is null, `{ count }` or `{ failed }`. Leaving cancels it. */
+/** `run(request)` exports; `outcome` is null, its result or `{ failed }`. Leaving cancels it. */
 export function useExport() {
   const [progress, setProgress] = useState(null);
   const [outcome, setOutcome] = useState(null);
@@ -13,12 +13,12 @@ export function useExport() {
     setOutcome(null);
     setProgress(0);
     try {
-      const count = await exportRecords(request, {
+      const result = await exportRecords(request, {
         signal: running.current.signal,
         // Whole percents, so that a long export draws a hundred times at most.
         onProgress: (fraction) => setProgress(Math.floor(fraction * 100) / 100)
       });
-      setOutcome({ count });
+      setOutcome(result);
     } catch {
       setOutcome({ failed: true });
     }

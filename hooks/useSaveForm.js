@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -9,14 +9,19 @@ import { useForm } from 'react-hook-form';
  */
 export function useSaveForm({ schema, defaultValues, save, onSaved }) {
   const navigation = useNavigation();
+  const route = useRoute();
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const [failed, setFailed] = useState(false);
   const [heldExit, setHeldExit] = useState(null);
   const isFinished = useRef(false);
 
   usePreventRemove(form.formState.isDirty, ({ data }) => {
-    if (isFinished.current) navigation.dispatch(data.action);
-    else setHeldExit(data.action);
+    if (isFinished.current) return navigation.dispatch(data.action);
+    // The instrument's button can open a new scan on top of a form, where no question would show.
+    const { routes } = navigation.getState();
+    const screensAbove = routes.length - 1 - routes.findIndex(({ key }) => key === route.key);
+    if (screensAbove > 0) navigation.pop(screensAbove);
+    setHeldExit(data.action);
   });
 
   /** Runs `exit` without asking about changes. */
@@ -39,6 +44,7 @@ export function useSaveForm({ schema, defaultValues, save, onSaved }) {
 
   return {
     control: form.control,
+    resetField: form.resetField,
     submit: () => form.handleSubmit(saveOnce)(),
     finish,
     failed,

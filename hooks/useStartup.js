@@ -15,14 +15,17 @@ import { checkPremium, stopPremiumChecks } from './usePremium.js';
 import { expireSession, loadSession, signedInUser, useSession } from './useSession.js';
 import { loadShelf, shelveLibrary } from './useShelf.js';
 
-const loadStores = () => Promise.all([loadSession(), loadPreferences(), loadShelf()]);
+async function afterDeletion(userId) {
+  await Promise.all([loadPreferences(), loadShelf()]);
+  // A deletion can finish long after its user has left. Whoever has the phone by then carries on.
+  if (useSession.getState().user?.id !== userId) return;
+  await loadSession();
+  showToast(t('Your account and data were deleted'));
+}
 
-async function afterJob({ type, subject }) {
+async function afterJob({ type, subject, userId }) {
   if (type === JobType.downloadLibrary) await shelveLibrary(subject);
-  if (type === JobType.deleteAccount) {
-    await loadStores();
-    showToast(t('Your account and data were deleted'));
-  }
+  if (type === JobType.deleteAccount) await afterDeletion(userId);
 }
 
 async function resumeUser() {
@@ -42,7 +45,7 @@ function onAppState(state) {
 /** Loads the stores and starts the background work. Resolves to a function that stops it. */
 async function startApp() {
   await openDatabase();
-  await loadStores();
+  await Promise.all([loadSession(), loadPreferences(), loadShelf()]);
   onTokenExpired(expireSession);
   const queue = startQueue(afterJob);
   await resumeUser();

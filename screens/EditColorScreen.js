@@ -13,27 +13,36 @@ import { changeRecords, useRecords } from '../hooks/useRecords.js';
 import { countInspectionsOf } from '../libs/database/inspections.js';
 import { deleteSavedColor, setStandard } from '../libs/database/savedColors.js';
 
-function DeleteDialog({ color, onDone, onCancel }) {
+function DeleteDialog({ color, onDeleted, onArchived, onClose }) {
   const { t } = useTranslation();
   const { data: count, isLoading } = useRecords('inspectionCount', countInspectionsOf, color.id);
-  const act = (change, toast) => async () => {
+  const act = (change, toast, onDone) => async () => {
     await changeRecords(change);
     showToast(toast);
+    onClose();
     onDone();
   };
   if (isLoading) return null;
   if (!count) {
-    const remove = act((userId) => deleteSavedColor(userId, color.id), t('Color deleted'));
+    const remove = act(
+      (userId) => deleteSavedColor(userId, color.id),
+      t('Color deleted'),
+      onDeleted
+    );
     return (
       <Dialog
         title={t('Delete this color?')}
         message={t('“{{name}}” will be deleted, with its note and photo.', { name: color.name })}
         confirm={{ title: t('Delete'), onPress: remove }}
-        onCancel={onCancel}
+        onCancel={onClose}
       />
     );
   }
-  const archive = act((userId) => setStandard(userId, color.id, false), t('Standard archived'));
+  const archive = act(
+    (userId) => setStandard(userId, color.id, false),
+    t('Standard archived'),
+    onArchived
+  );
   const advice = color.isStandard
     ? t('Archive it instead: it stays in Saved, but is no longer offered as a standard.')
     : t('It is already archived.');
@@ -42,7 +51,7 @@ function DeleteDialog({ color, onDone, onCancel }) {
       title={t('This color cannot be deleted')}
       message={`${t('{{count}} inspections refer to it.', { count })} ${advice}`}
       confirm={color.isStandard && { title: t('Archive'), onPress: archive }}
-      onCancel={onCancel}
+      onCancel={onClose}
     />
   );
 }
@@ -54,9 +63,10 @@ export default function EditColorScreen({ navigation, route }) {
   const [isDeleting, setDeleting] = useState(false);
   useHeaderButton({ icon: 'delete', label: t('Delete color'), onPress: () => setDeleting(true) });
 
-  function leave() {
-    setDeleting(false);
-    form.finish(navigation.goBack);
+  // Other edits are still unsaved, so leaving asks about them.
+  function leaveArchived() {
+    form.resetField('isStandard', { defaultValue: false });
+    navigation.goBack();
   }
 
   return (
@@ -65,7 +75,12 @@ export default function EditColorScreen({ navigation, route }) {
       <SavedColorFields control={form.control} />
       <SpectrumChart first={color.reflectance} />
       {isDeleting && (
-        <DeleteDialog color={color} onDone={leave} onCancel={() => setDeleting(false)} />
+        <DeleteDialog
+          color={color}
+          onDeleted={() => form.finish(navigation.goBack)}
+          onArchived={leaveArchived}
+          onClose={() => setDeleting(false)}
+        />
       )}
     </Page>
   );

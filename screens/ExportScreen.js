@@ -36,7 +36,12 @@ export default function ExportScreen({ route }) {
         </Notice>
       )}
       {count === 0 && <Notice>{t('Nothing to export')}</Notice>}
-      {count > 0 && (
+      {count > 0 && !outcome.shared && (
+        <Notice>
+          {t('The share sheet was closed. Unless you saved or sent the file, export again.')}
+        </Notice>
+      )}
+      {outcome?.shared && (
         <Notice>{t('Exported {{shown}} records', { count, shown: formatCount(count) })}</Notice>
       )}
       <Button

@@ -106,6 +106,26 @@ browserTest(
 );
 
 browserTest(
+  'a deletion that waited for the backend does not disturb the guest who came next',
+  async (app) => {
+    await app.signUp();
+    await app.page.route(API, (route) => route.abort());
+    await confirmAccountDeletion(app);
+    await app.see(/^Waiting to try again/);
+    await app.tap('Sign out');
+    await app.tap('Continue as guest');
+    await app.prepareInstrument();
+    await app.scan();
+    await app.page.unroute(API);
+    await app.page.waitForFunction(() => localStorage.length === 0, null, { timeout: 90000 });
+    await app.tap('Match');
+    await app.marked('match-row').first().waitFor();
+    expect(await app.text(/were deleted/).count()).toBe(0);
+  },
+  { cutsNetwork: true }
+);
+
+browserTest(
   'sign-in offers a retry when the backend is unreachable, and shows a refusal',
   async (app) => {
     await app.page.route(API, (route) => route.abort());

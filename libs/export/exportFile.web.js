@@ -11,6 +11,7 @@ export function createExportFile(userId, name, mediaType) {
       link.download = name;
       link.click();
       setTimeout(() => URL.revokeObjectURL(link.href), KEEP_ADDRESS_MS);
+      return true;
     }
   };
 }

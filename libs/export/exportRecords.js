@@ -5,18 +5,19 @@ import { FORMATS } from './formats.js';
 
 // Each page waits for the database, which lets the screen draw in between.
 const RECORDS_PER_PAGE = 200;
+const NOTHING = { count: 0, shared: false };
 
 /**
  * Writes a user's records to a file, newest first, and opens the share sheet. `dataset` and
- * `format` are keys of DATASETS and FORMATS. `onProgress` gets 0–1. Resolves to the number of
- * records; with none, or once `signal` is aborted, it shares nothing and resolves to 0.
+ * `format` are keys of DATASETS and FORMATS. `onProgress` gets 0–1. Resolves to
+ * `{ count, shared }`; with no records, or once `signal` is aborted, the count is 0.
  */
 export async function exportRecords(request, { onProgress, signal } = {}) {
   const { userId, range, conditions } = request;
   const dataset = DATASETS[request.dataset];
   const format = FORMATS[request.format];
   const total = await dataset.timeline.count({ userId, range });
-  if (total === 0) return 0;
+  if (total === 0) return NOTHING;
 
   const name = `${dataset.fileName}-${dayOf(new Date())}.${request.format}`;
   const file = createExportFile(userId, name, format.mediaType);
@@ -24,7 +25,7 @@ export async function exportRecords(request, { onProgress, signal } = {}) {
   let after;
   for (;;) {
     const records = await dataset.timeline.page({ userId, range, after, limit: RECORDS_PER_PAGE });
-    if (signal?.aborted) return 0;
+    if (signal?.aborted) return NOTHING;
     if (records.length === 0) break;
     const rows = records.map((record) => toExportRow(dataset, record, conditions));
     file.append(format.page(rows, written === 0));
@@ -33,6 +34,5 @@ export async function exportRecords(request, { onProgress, signal } = {}) {
     onProgress?.(Math.min(1, written / total));
   }
   file.append(format.end);
-  await file.share();
-  return written;
+  return { count: written, shared: await file.share() };
 }

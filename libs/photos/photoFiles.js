@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 const folderOf = (userId) => new Directory(Paths.document, 'photos', userId);
+const pickerCache = () => new Directory(Paths.cache, 'ImagePicker');
 
 // The path is rebuilt from the id, since iOS moves the app's folder on an update. Readers go by
 // content, but React Native on iOS appends .png to a path that has no extension.
@@ -31,4 +32,12 @@ function removeIfPresent(entry) {
 }
 
 export const removePhotoFile = async (userId, id) => removeIfPresent(fileOf(userId, id));
-export const removeAllPhotoFiles = async (userId) => removeIfPresent(folderOf(userId));
+
+export async function removeAllPhotoFiles(userId) {
+  [folderOf(userId), pickerCache()].forEach(removeIfPresent);
+}
+
+/** Removes the picker's own copy of an asset, and never the user's original. */
+export async function removePickedCopy({ uri }) {
+  if (uri.startsWith(Paths.cache.uri)) removeIfPresent(new File(uri));
+}

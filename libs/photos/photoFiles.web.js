@@ -16,3 +16,6 @@ export const removePhotoFile = (userId, id) => del([userId, id]);
 
 // An array sorts after every string, so this range holds all of a user's keys.
 export const removeAllPhotoFiles = (userId) => del(IDBKeyRange.bound([userId], [userId, []]));
+
+// A browser's picker makes no copy.
+export async function removePickedCopy() {}

@@ -1,5 +1,5 @@
 import { v4 as uuid } from 'uuid';
-import { removePhotoFile, storePhotoFile } from './photoFiles';
+import { removePhotoFile, removePickedCopy, storePhotoFile } from './photoFiles';
 
 /**
  * Calls `save(photo)` with what linkPhoto takes for a form's photo field: null for none,
@@ -9,9 +9,11 @@ export async function saveWithPhoto(userId, field, save) {
   if (!field?.asset) return save(field ? undefined : null);
   const id = uuid();
   try {
-    return await save({ id, uri: await storePhotoFile(userId, id, field.asset) });
+    await save({ id, uri: await storePhotoFile(userId, id, field.asset) });
   } catch (error) {
     await removePhotoFile(userId, id);
     throw error;
   }
+  // The save stands even if this fails; the system clears its cache in time.
+  await removePickedCopy(field.asset).catch(() => {});
 }

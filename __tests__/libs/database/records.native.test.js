@@ -82,7 +82,9 @@ test('an inspected color cannot be deleted, archived or not', async () => {
   const standard = await addColor(ME);
   await addInspection(ME, await addScan(ME), standard);
   await setStandard(ME, standard.id, false);
-  await expect(deleteSavedColor(ME, standard.id)).rejects.toThrow(/FOREIGN KEY/);
+  await expect(deleteSavedColor(ME, standard.id)).rejects.toMatchObject({
+    message: expect.stringContaining('FOREIGN KEY')
+  });
   expect(rowCount('savedColors')).toBe(1);
 });
 

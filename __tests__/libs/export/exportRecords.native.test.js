@@ -99,8 +99,15 @@ test('a scan is named by its note, and a demo scan always says that it is one', 
 });
 
 test('an empty or cancelled export shares nothing', async () => {
-  expect(await run('scans', 'csv')).toBe(0);
+  expect((await run('scans', 'csv')).count).toBe(0);
   await addScan(ME);
-  expect(await run('scans', 'csv', { signal: { aborted: true } })).toBe(0);
+  expect((await run('scans', 'csv', { signal: { aborted: true } })).count).toBe(0);
   expect(share.open).not.toHaveBeenCalled();
+});
+
+test('a share sheet that is dismissed does not count as shared', async () => {
+  await addScan(ME);
+  share.open.mockResolvedValueOnce({ success: false, message: 'CANCELED' });
+  expect(await run('scans', 'csv')).toEqual({ count: 1, shared: false });
+  expect(await run('scans', 'csv')).toEqual({ count: 1, shared: true });
 });

@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { readToken, storeToken } from '../../../libs/account/tokenStore';
 import { PHONE } from '../../../libs/database/connection.js';
 import { addJob, JobType } from '../../../libs/database/jobs.js';
@@ -47,6 +47,7 @@ test.each([
 ])('after %s nothing is wiped, and the retry wipes everything', async (name, fault) => {
   const { id, email } = world.user;
   const scan = await requestDeletion();
+  const neverSaved = new File(pickedPhoto().uri);
   world.proxy.failNext('DELETE /account', fault);
   expect(await world.runQueue()).toHaveLength(1);
   expect(await findScan(id, scan.id)).not.toBeNull();
@@ -56,6 +57,7 @@ test.each([
   expect(TABLES.map(rowCount)).toEqual([0, 0, 0, 0, 0]);
   expect([await photoUri(id, scan.photoId), await readToken(id)]).toEqual([null, null]);
   expect(new Directory(Paths.cache, 'exports', id).exists).toBe(false);
+  expect(neverSaved.exists).toBe(false);
   await expect(postLogin({ email, password: PASSWORD })).rejects.toMatchObject({ status: 401 });
 });
 

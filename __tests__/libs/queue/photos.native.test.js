@@ -25,7 +25,7 @@ async function attach() {
   const { id } = world.user;
   const asset = pickedPhoto();
   await saveWithPhoto(id, { asset }, (link) => annotateScan(id, scan.id, '', link));
-  new File(asset.uri).delete();
+  expect(new File(asset.uri).exists).toBe(false);
   return stored();
 }
 

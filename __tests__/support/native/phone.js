@@ -22,8 +22,8 @@ export async function openFreshPhone(database) {
 
 /** An image picker's asset: a real PNG in the picker's cache. */
 export function pickedPhoto() {
-  const file = new File(Paths.cache, 'picked.png');
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, 'ImagePicker', 'picked.png');
+  file.create({ intermediates: true, overwrite: true });
   file.write(new Uint8Array(readFileSync('assets/icon.png')));
   return { uri: file.uri, type: 'image', mimeType: 'image/png', width: 1024, fileSize: file.size };
 }
