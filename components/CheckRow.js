@@ -1,4 +1,5 @@
 import Icon from './Icon.js';
+import { pressOnSpace } from './pressOnSpace.js';
 import Row from './Row.js';
 
 export default function CheckRow({ checked, onChange, title, ...props }) {
@@ -15,6 +16,7 @@ export default function CheckRow({ checked, onChange, title, ...props }) {
         />
       }
       onPress={() => onChange(!checked)}
+      {...pressOnSpace(() => onChange(!checked))}
       {...props}
     />
   );

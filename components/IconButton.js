@@ -2,6 +2,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { PRESSED_OPACITY, Size } from '../constants/theme.js';
 import { useBusyPress } from '../hooks/useBusyPress.js';
 import Icon from './Icon.js';
+import { pressOnSpace } from './pressOnSpace.js';
 
 export default function IconButton({ icon, label, tone, onPress, ...props }) {
   const [press] = useBusyPress(onPress);
@@ -11,6 +12,7 @@ export default function IconButton({ icon, label, tone, onPress, ...props }) {
       aria-label={label}
       onPress={press}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      {...(props.role === 'checkbox' && pressOnSpace(press))}
       {...props}
     >
       <Icon name={icon} tone={tone} />

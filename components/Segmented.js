@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Palette, PRESSED_OPACITY, Size, Space } from '../constants/theme.js';
 import { useSteadyHandler } from '../hooks/useSteadyHandler.js';
+import { pressOnSpace } from './pressOnSpace.js';
 import Txt from './Txt.js';
 
 const Segment = memo(function Segment({ option, title, checked, disabled, onPick }) {
@@ -13,6 +14,7 @@ const Segment = memo(function Segment({ option, title, checked, disabled, onPick
       aria-label={title}
       disabled={disabled}
       onPress={() => onPick(option)}
+      {...pressOnSpace(() => onPick(option))}
       style={({ pressed }) => [
         styles.option,
         checked && (disabled ? styles.locked : styles.checked),

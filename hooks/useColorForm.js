@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
+import { useState } from 'react';
 import { photoFieldOf } from '../components/PhotoField.js';
 import { showToast } from '../components/Toasts.js';
 import { storeSavedColor } from '../libs/database/savedColors.js';
 import { savedColorSchema } from '../libs/records/schemas.js';
 import { formatTolerance } from '../libs/text/numbers.js';
+import { usePreferences } from './usePreferences.js';
 import { changeRecordWithPhoto } from './useRecords.js';
 import { useSaveForm } from './useSaveForm.js';
 
 /** The useSaveForm that creates or edits a saved color, for SavedColorFields. */
 export function useColorForm(color) {
   const navigation = useNavigation();
-  const { name, folder, note, isStandard, toleranceFormula } = color;
+  const [currentFormula] = useState(usePreferences.getState().formula);
+  const { name, folder, note, isStandard } = color;
+  const toleranceFormula = color.formulaChosen ? color.toleranceFormula : currentFormula;
   return useSaveForm({
     schema: savedColorSchema,
     defaultValues: {
@@ -23,10 +27,12 @@ export function useColorForm(color) {
       toleranceDE: formatTolerance(color.toleranceDE),
       photo: photoFieldOf(color)
     },
-    save: ({ photo, ...fields }) =>
-      changeRecordWithPhoto(photo, (userId, link) =>
-        storeSavedColor(userId, { ...color, ...fields }, link)
-      ),
+    save({ photo, ...fields }) {
+      const formulaChosen = color.formulaChosen || fields.toleranceFormula !== toleranceFormula;
+      return changeRecordWithPhoto(photo, (userId, link) =>
+        storeSavedColor(userId, { ...color, ...fields, formulaChosen }, link)
+      );
+    },
     onSaved() {
       showToast(t('Color saved'));
       navigation.goBack();

@@ -28,12 +28,12 @@ export const instrument = createInstrumentSession({
   }
 });
 
-// Scan and Pairing show a problem themselves. Elsewhere, a failed press of the instrument's button
-// must not leave the old result looking like the new one.
-instrument.store.subscribe(({ problem }, before) => {
+// Scan and Pairing show a problem themselves while Bluetooth is on. Elsewhere, a failed press of the
+// instrument's button must not leave the old result looking like the new one.
+instrument.store.subscribe(({ problem, adapter }, before) => {
   if (!problem || problem === before.problem || !navigationRef.isReady()) return;
   const showsProblems = [Routes.scan, Routes.pairing];
-  if (!showsProblems.includes(navigationRef.getCurrentRoute().name)) {
+  if (adapter !== 'on' || !showsProblems.includes(navigationRef.getCurrentRoute().name)) {
     showToast(problemLabel(problem));
   }
 });

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { PHONE } from '../libs/database/connection.js';
-import { addJob, isBeingDeleted, JobType, removeJob } from '../libs/database/jobs.js';
+import { addJob, isBeingDeleted, removeJob } from '../libs/database/jobs.js';
 import { JOB_HANDLERS } from '../libs/queue/handlers.js';
 import { createQueue } from '../libs/queue/runner.js';
 import { signedInUser, useUser } from './useSession.js';
@@ -30,9 +30,6 @@ export const retryJobsNow = () => queue.wake();
 
 export const enqueue = (job) => addJob(job).then(advanceQueue);
 export const withdrawJob = (job) => removeJob(job.id).then(advanceQueue);
-
-export const requestAccountDeletion = () =>
-  enqueue({ userId: signedInUser().id, type: JobType.deleteAccount, subject: signedInUser().id });
 
 /** The waiting jobs of the signed-in user and of the phone. */
 export function useJobs() {

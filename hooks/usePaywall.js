@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useRef, useState } from 'react';
 import { showToast } from '../components/Toasts.js';
+import { DOUBLE_TAP_MS } from '../constants/timing.js';
 import { PurchaseCancelledError } from '../libs/billing/localBilling.js';
 import { acceptEntitlement, billingService } from './usePremium.js';
 
@@ -14,7 +15,7 @@ export function usePaywall() {
   const isUnlocked = useRef(false);
 
   async function unlockWith(request) {
-    // A second tap while the screen slides away must not buy again.
+    // A second tap must not buy again.
     if (isUnlocked.current) return;
     setProblem(null);
     try {
@@ -32,7 +33,9 @@ export function usePaywall() {
       return;
     }
     showToast(t('Premium library unlocked'));
-    navigation.goBack();
+    // Otherwise the second tap of a double tap would land on a library's Remove button.
+    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return {

@@ -1,15 +1,20 @@
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { showToast } from '../components/Toasts.js';
+import { DOUBLE_TAP_MS } from '../constants/timing.js';
 import { emptyTrash, setScanTrashed } from '../libs/database/scans.js';
 import { forgetLatestScan, useLatestScan } from './useLatestScan.js';
 import { changeRecords } from './useRecords.js';
 
 const UNDO_MS = 8000;
 
-/** Deletes scans. `count` of them can be undone, until none has been deleted for a while. */
+/**
+ * Deletes scans. `count` of them can be undone, until none has been deleted for a while.
+ * While `isSettling`, the next row is moving up under the finger and must ignore a tap.
+ */
 export function useScanTrash() {
   const [ids, setIds] = useState([]);
+  const [isSettling, setSettling] = useState(false);
 
   useEffect(() => {
     if (ids.length === 0) return undefined;
@@ -36,7 +41,12 @@ export function useScanTrash() {
 
   return {
     count: ids.length,
-    remove: (scan) => setTrashed([scan.id], true),
+    isSettling,
+    remove(scan) {
+      setSettling(true);
+      setTimeout(() => setSettling(false), DOUBLE_TAP_MS);
+      return setTrashed([scan.id], true);
+    },
     undo: () => setTrashed(ids, false)
   };
 }

@@ -6,7 +6,7 @@ import Card from '../components/Card.js';
 import Field from '../components/Field.js';
 import Page from '../components/Page.js';
 import Txt from '../components/Txt.js';
-import { requestAccountDeletion } from '../hooks/useJobs.js';
+import { requestAccountDeletion } from '../hooks/requestAccountDeletion.js';
 import { deletionSchema } from '../libs/records/schemas.js';
 
 export default function DeleteAccountScreen() {

@@ -11,7 +11,7 @@ import { useColorForm } from '../hooks/useColorForm.js';
 import { useHeaderButton } from '../hooks/useHeaderButton.js';
 import { changeRecords, useRecords } from '../hooks/useRecords.js';
 import { countInspectionsOf } from '../libs/database/inspections.js';
-import { deleteSavedColor, setStandard } from '../libs/database/savedColors.js';
+import { archiveStandard, deleteSavedColor } from '../libs/database/savedColors.js';
 
 function DeleteDialog({ color, onDeleted, onArchived, onClose }) {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ function DeleteDialog({ color, onDeleted, onArchived, onClose }) {
     );
   }
   const archive = act(
-    (userId) => setStandard(userId, color.id, false),
+    (userId) => archiveStandard(userId, color.id),
     t('Standard archived'),
     onArchived
   );

@@ -24,7 +24,7 @@ export default function ExportScreen({ route }) {
   const { range } = dates;
   const [conditions, setConditions] = useState(usePreferences());
   const [format, setFormat] = useState('csv');
-  const { run, progress, outcome } = useExport();
+  const { run, progress, outcome } = useExport({ userId, dataset, range, conditions, format });
   const count = outcome?.count;
 
   const footer = (
@@ -44,12 +44,7 @@ export default function ExportScreen({ route }) {
       {outcome?.shared && (
         <Notice>{t('Exported {{shown}} records', { count, shown: formatCount(count) })}</Notice>
       )}
-      <Button
-        kind="filled"
-        title={t('Export')}
-        disabled={isReversed(range)}
-        onPress={() => run({ userId, dataset, range, conditions, format })}
-      />
+      <Button kind="filled" title={t('Export')} disabled={isReversed(range)} onPress={run} />
     </>
   );
   return (

@@ -85,13 +85,13 @@ export default function HistoryScreen({ navigation }) {
     <SwipeToDelete onDelete={() => trash.remove(scan)}>
       {(isSwiping) => (
         <ScanRow
-          disabled={isSwiping}
+          disabled={isSwiping || trash.isSettling}
           scan={scan}
           onPress={() => navigation.navigate(Routes.result, { scan })}
           action={
             <IconButton
               icon="delete-outline"
-              disabled={isSwiping}
+              disabled={isSwiping || trash.isSettling}
               label={t('Delete scan')}
               onPress={() => trash.remove(scan)}
             />

@@ -46,8 +46,9 @@ export default function InspectionScreen({ navigation, route }) {
               message={t('You have no standard yet')}
               detail={t('Save a scan as a color and use it as a standard, or star a saved color.')}
               action={{
-                title: t('Save this scan as a color'),
-                onPress: () => navigation.replace(Routes.saveColor, route.params)
+                title: t('Make this scan a standard'),
+                onPress: () =>
+                  navigation.replace(Routes.saveColor, { ...route.params, isStandard: true })
               }}
             />
           }

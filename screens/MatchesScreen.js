@@ -14,21 +14,21 @@ import { Routes } from '../constants/routes.js';
 import { useLibraryChoice } from '../hooks/useMatches.js';
 import { selectLibraries, usePreferences } from '../hooks/usePreferences.js';
 import { LIBRARY_CONDITIONS, sameConditions } from '../libs/color/index.js';
-import { librariesWithSpectra } from '../libs/libraries/shelf.js';
 
 export default function MatchesScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { scan } = route.params;
   const [sort, setSort] = useState('dE');
   const isAtLibraryConditions = usePreferences((now) => sameConditions(now, LIBRARY_CONDITIONS));
-  const { usable, selected } = useLibraryChoice();
+  const { selected } = useLibraryChoice();
 
-  const hasLabOnly = selected.some((library) => !library.hasSpectra);
+  const withSpectra = selected.filter((library) => library.hasSpectra);
+  const hasLabOnly = withSpectra.length < selected.length;
   const colorCount = selected.reduce((sum, library) => sum + library.colorCount, 0);
   const chooseLibraries = () => navigation.navigate(Routes.librarySelection);
-  const spectraOnly = {
+  const spectraOnly = withSpectra.length > 0 && {
     title: t('Only libraries with spectra'),
-    onPress: () => selectLibraries(librariesWithSpectra(selected, usable))
+    onPress: () => selectLibraries(withSpectra)
   };
   const compareWith = (match) =>
     navigation.navigate(Routes.compare, { sides: [scanSide(scan), matchSide(match)] });

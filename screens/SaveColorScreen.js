@@ -6,12 +6,10 @@ import Page from '../components/Page.js';
 import SavedColorFields from '../components/SavedColorFields.js';
 import Swatch from '../components/Swatch.js';
 import { useColorForm } from '../hooks/useColorForm.js';
-import { usePreferences } from '../hooks/usePreferences.js';
 import { draftColor } from '../libs/records/newColor.js';
 
 export default function SaveColorScreen({ route }) {
-  const { formula } = usePreferences();
-  const [color] = useState(() => ({ ...draftColor(route.params, formula), id: uuid() }));
+  const [color] = useState(() => ({ ...draftColor(route.params), id: uuid() }));
   const form = useColorForm(color);
   return (
     <Page footer={<FormFooter form={form} />}>

@@ -9,9 +9,17 @@ import Txt from '../components/Txt.js';
 import { Routes } from '../constants/routes.js';
 import { Space } from '../constants/theme.js';
 import { useHeaderButton } from '../hooks/useHeaderButton.js';
+import { usePreferences } from '../hooks/usePreferences.js';
 import { changeRecords, useRecords } from '../hooks/useRecords.js';
 import { useUser } from '../hooks/useSession.js';
-import { listSavedColors, setStandard } from '../libs/database/savedColors.js';
+import { archiveStandard, listSavedColors, makeStandard } from '../libs/database/savedColors.js';
+
+const toggleStandard = ({ id, isStandard }) =>
+  changeRecords((userId) =>
+    isStandard
+      ? archiveStandard(userId, id)
+      : makeStandard(userId, id, usePreferences.getState().formula)
+  );
 
 export default function SavedScreen({ navigation }) {
   const { t } = useTranslation();
@@ -46,9 +54,7 @@ export default function SavedScreen({ navigation }) {
             label={t('Standard: {{name}}', { name: color.name })}
             icon={color.isStandard ? 'star' : 'star-border'}
             tone={color.isStandard ? 'action' : 'muted'}
-            onPress={() =>
-              changeRecords((userId) => setStandard(userId, color.id, !color.isStandard))
-            }
+            onPress={() => toggleStandard(color)}
           />
         }
       />

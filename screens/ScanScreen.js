@@ -37,7 +37,6 @@ export default function ScanScreen({ navigation }) {
   useMatcher(activity !== 'idle');
   const openPairing = () => navigation.navigate(Routes.pairing);
 
-  const problemNotice = problem && <Notice error>{problemLabel(problem)}</Notice>;
   const scanButton = (
     <View style={styles.stage}>
       <Button
@@ -56,7 +55,6 @@ export default function ScanScreen({ navigation }) {
     return (
       <Page>
         <BluetoothExplainer />
-        {problemNotice}
         {scanButton}
       </Page>
     );
@@ -64,7 +62,7 @@ export default function ScanScreen({ navigation }) {
   return (
     <Page>
       <ConnectionChip onPress={openPairing} />
-      {problemNotice}
+      {problem && <Notice error>{problemLabel(problem)}</Notice>}
       {!isConnected && (
         <Button kind="filled" title={t('Pair an instrument')} onPress={openPairing} />
       )}

@@ -12,15 +12,12 @@ import {
 const browserTest = setUpBrowserTests();
 const API = /\/(auth\/|account|photos|libraries|health)/;
 
-function countRows(database) {
+function tablesWithRows(database) {
   const tables = database
     .prepare("SELECT name FROM sqlite_master WHERE type = 'table'")
     .pluck()
     .all();
-  return tables.reduce(
-    (sum, table) => sum + database.prepare(`SELECT count(*) FROM ${table}`).pluck().get(),
-    0
-  );
+  return tables.filter((table) => database.prepare(`SELECT 1 FROM ${table}`).get());
 }
 
 /** Restarts the app once the server has done a request, before its reply arrives. */
@@ -45,14 +42,14 @@ browserTest(
     await app.back();
     await app.openTab('Libraries');
     await app.subscribe();
-    expect(await withStoredDatabase(app.page, countRows)).toBeGreaterThan(0);
+    expect(await withStoredDatabase(app.page, tablesWithRows)).toContain('inspections');
 
     await confirmAccountDeletion(app);
     await app.see('Your account and data were deleted');
     await app.button('Continue as guest').waitFor();
     expect(serverPhotoCount(backend)).toBe(photosBefore);
     expect(await app.page.evaluate(() => Object.keys(localStorage))).toEqual([]);
-    expect(await withStoredDatabase(app.page, countRows)).toBe(0);
+    expect(await withStoredDatabase(app.page, tablesWithRows)).toEqual([]);
 
     await app.signUp(email);
     await app.openTab('History');
@@ -100,7 +97,7 @@ browserTest(
 
     await killAppDuring(app, '**/account', () => confirmAccountDeletion(app));
     await app.button('Continue as guest').waitFor();
-    expect(await withStoredDatabase(app.page, countRows)).toBe(0);
+    expect(await withStoredDatabase(app.page, tablesWithRows)).toEqual([]);
   },
   { cutsNetwork: true }
 );

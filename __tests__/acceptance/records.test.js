@@ -130,6 +130,20 @@ browserTest('a swipe deletes a scan, undo brings it back, and a deletion lasts',
   await app.see(empty);
 });
 
+browserTest(
+  'a double tap on a bin deletes one scan, and the space bar works a filter',
+  async (app) => {
+    await startWithStandard(app);
+    await inspectBatch(app, 0.5, 'Batch A');
+    await app.openTab('History');
+    await app.button('Delete scan').first().dblclick({ delay: 50 });
+    await app.see('Scan deleted');
+    await countOf(app, 'scan-row', 1);
+    await app.radio('Has inspection').press('Space');
+    await app.see('Nothing matches these filters');
+  }
+);
+
 browserTest('two users on one phone never see each other’s records', async (app) => {
   const signOut = async () => {
     await app.openTab('Settings');

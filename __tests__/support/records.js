@@ -29,6 +29,7 @@ export async function addColor(userId, fields, photo) {
     isStandard: true,
     toleranceDE: 1,
     toleranceFormula: 'dE2000',
+    formulaChosen: false,
     sourceScanId: null,
     note: '',
     ...fields

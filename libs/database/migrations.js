@@ -20,8 +20,8 @@ const MIGRATIONS = [
    CREATE TABLE savedColors (
      id TEXT PRIMARY KEY, userId TEXT NOT NULL, name TEXT NOT NULL, folder TEXT NOT NULL,
      reflectance TEXT NOT NULL, origin TEXT NOT NULL, isStandard INTEGER NOT NULL,
-     toleranceDE REAL NOT NULL, toleranceFormula TEXT NOT NULL, sourceScanId TEXT,
-     note TEXT NOT NULL, photoId TEXT, photoUrl TEXT, updatedAt TEXT NOT NULL
+     toleranceDE REAL NOT NULL, toleranceFormula TEXT NOT NULL, formulaChosen INTEGER NOT NULL,
+     sourceScanId TEXT, note TEXT NOT NULL, photoId TEXT, photoUrl TEXT, updatedAt TEXT NOT NULL
    );
    CREATE INDEX savedColorsByTime ON savedColors (userId, updatedAt, id);
    CREATE TABLE inspections (

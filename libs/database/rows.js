@@ -2,7 +2,7 @@ import { ALL_DATES, rangeBounds } from '../text/dates.js';
 import { read } from './connection.js';
 
 const SPECTRUM_COLUMNS = ['reflectance', 'standardReflectance'];
-const BOOLEAN_COLUMNS = ['inspected', 'trashed', 'isStandard', 'pass', 'refused'];
+const BOOLEAN_COLUMNS = ['inspected', 'trashed', 'isStandard', 'formulaChosen', 'pass', 'refused'];
 
 /** A row with its spectra as arrays and its flags as booleans; null stays null. */
 function toRecord(row) {

@@ -33,6 +33,7 @@ export const storeSavedColor = (userId, color, photo) =>
       isStandard: color.isStandard,
       toleranceDE: color.toleranceDE,
       toleranceFormula: color.toleranceFormula,
+      formulaChosen: color.formulaChosen || color.isStandard,
       sourceScanId: color.sourceScanId,
       note: color.note,
       updatedAt: new Date().toISOString()
@@ -40,11 +41,21 @@ export const storeSavedColor = (userId, color, photo) =>
     await linkPhoto(db, 'savedColors', { id: color.id, userId }, photo);
   });
 
-export const setStandard = (userId, id, isStandard) =>
+/** A color that has no formula of its own yet takes `formula` on becoming a standard. */
+export const makeStandard = (userId, id, formula) =>
   write((db) =>
     db.runAsync(
-      'UPDATE savedColors SET isStandard = ?, updatedAt = ? WHERE id = ? AND userId = ?',
-      [isStandard, new Date().toISOString(), id, userId]
+      `UPDATE savedColors SET isStandard = 1, updatedAt = ?, formulaChosen = 1,
+       toleranceFormula = iif(formulaChosen, toleranceFormula, ?) WHERE id = ? AND userId = ?`,
+      [new Date().toISOString(), formula, id, userId]
+    )
+  );
+
+export const archiveStandard = (userId, id) =>
+  write((db) =>
+    db.runAsync(
+      'UPDATE savedColors SET isStandard = 0, updatedAt = ? WHERE id = ? AND userId = ?',
+      [new Date().toISOString(), id, userId]
     )
   );
 

@@ -47,9 +47,3 @@ export const usableLibraries = (shelf, hasPremium) =>
 export const DEFAULT_SELECTION = BUNDLED_LIBRARIES.filter(
   (library) => library.kind === 'house' || library.hasSpectra
 ).map(({ id }) => id);
-
-/** The selected libraries that have spectra or, if none has, all the usable ones that do. */
-export function librariesWithSpectra(selected, usable) {
-  const hasSpectra = (library) => library.hasSpectra;
-  return (selected.some(hasSpectra) ? selected : usable).filter(hasSpectra);
-}

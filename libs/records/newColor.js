@@ -1,14 +1,14 @@
 import { DEFAULT_TOLERANCE } from './schemas.js';
 
 /** The starting values of a saved color, from a `scan` or from a library color's `side`. */
-export const draftColor = ({ scan, side }, formula) => ({
+export const draftColor = ({ scan, side, isStandard = false }) => ({
   reflectance: (scan ?? side).reflectance,
   origin: (scan ?? side).origin,
   sourceScanId: scan?.id ?? null,
   name: side?.name ?? '',
   folder: '',
   note: side?.detail ?? '',
-  isStandard: false,
+  isStandard,
   toleranceDE: DEFAULT_TOLERANCE,
-  toleranceFormula: formula
+  formulaChosen: false
 });

@@ -2,9 +2,10 @@ import { openDatabase } from '../../../libs/database/connection.js';
 import { inspectionTimeline, listStandards } from '../../../libs/database/inspections.js';
 import { NewerDatabaseError } from '../../../libs/database/migrations.js';
 import {
+  archiveStandard,
   deleteSavedColor,
   listSavedColors,
-  setStandard
+  makeStandard
 } from '../../../libs/database/savedColors.js';
 import {
   annotateScan,
@@ -57,7 +58,7 @@ test('one user can neither read nor change another’s records', async () => {
   const color = await addColor(OTHER);
   await addInspection(OTHER, scan, color);
   await setScanTrashed(ME, scan.id, true);
-  await setStandard(ME, color.id, false);
+  await archiveStandard(ME, color.id);
 
   expect(await scansOf()).toEqual([]);
   expect(await findScan(ME, scan.id)).toBeNull();
@@ -81,7 +82,7 @@ test('an inspection outlives edits to its standard and the deletion of its scan'
 test('an inspected color cannot be deleted, archived or not', async () => {
   const standard = await addColor(ME);
   await addInspection(ME, await addScan(ME), standard);
-  await setStandard(ME, standard.id, false);
+  await archiveStandard(ME, standard.id);
   await expect(deleteSavedColor(ME, standard.id)).rejects.toMatchObject({
     message: expect.stringContaining('FOREIGN KEY')
   });
@@ -98,6 +99,14 @@ test('a standard carries the conditions of its last inspection', async () => {
     { id: standard.id, lastIlluminant: 'A', lastObserver: 2 },
     { name: 'Another', lastIlluminant: null }
   ]);
+});
+
+test('a new standard takes the current formula, and keeps it through archiving', async () => {
+  const { id } = await addColor(ME, { isStandard: false, toleranceFormula: 'dE2000' });
+  await makeStandard(ME, id, 'CMC21');
+  await archiveStandard(ME, id);
+  await makeStandard(ME, id, 'dE76');
+  expect(await listStandards(ME)).toMatchObject([{ toleranceFormula: 'CMC21' }]);
 });
 
 test('a folder typed in another case joins the existing one', async () => {

@@ -1,0 +1,11 @@
+import { JobType } from '../libs/database/jobs.js';
+import { instrument } from './useInstrument.js';
+import { enqueue } from './useJobs.js';
+import { signedInUser } from './useSession.js';
+
+export async function requestAccountDeletion() {
+  const { id } = signedInUser();
+  // An instrument that is still connecting would write itself into the emptied database.
+  await instrument.disconnect();
+  await enqueue({ userId: id, type: JobType.deleteAccount, subject: id });
+}
