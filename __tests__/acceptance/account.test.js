@@ -86,6 +86,26 @@ browserTest(
 );
 
 browserTest(
+  'an app killed during an upload sends it again, and the server keeps one copy',
+  async (app, backend) => {
+    const photosBefore = serverPhotoCount(backend);
+    await app.signUp();
+    await app.prepareInstrument();
+    await app.scan();
+    const neverAnswer = () => {};
+    await app.page.route('**/photos', neverAnswer, { times: 1 });
+    await Promise.all([app.page.waitForRequest('**/photos'), attachPhoto(app)]);
+    await Promise.all([app.page.waitForResponse('**/photos'), app.page.reload()]);
+    expect(serverPhotoCount(backend)).toBe(photosBefore + 1);
+
+    await app.openTab('History');
+    await app.marked('scan-row').click();
+    await app.page.getByLabel('Attached photo').waitFor();
+  },
+  { cutsNetwork: true }
+);
+
+browserTest(
   'an app killed during a download and during a deletion finishes each after a restart',
   async (app) => {
     await app.signUp();

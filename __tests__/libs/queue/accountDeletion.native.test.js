@@ -40,6 +40,7 @@ async function killServerAfterItActs(request, response, ask) {
 
 test.each([
   ['no network', FAULTS.offline],
+  ['a server that is silent', FAULTS.silent],
   ['a 500', FAULTS.serverError],
   ['a Wi-Fi login page', FAULTS.loginPage],
   ['a lost reply', FAULTS.lostReply],

@@ -66,7 +66,9 @@ async function killServerMidway(incoming, response, ask) {
 
 test.each([
   ['no network', FAULTS.offline],
+  ['a server that is silent', FAULTS.silent],
   ['a 500', FAULTS.serverError],
+  ['a lost reply', FAULTS.lostReply],
   ['a server killed midway', killServerMidway],
   ['one changed digit', FAULTS.corrupt]
 ])(
