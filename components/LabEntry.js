@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
-import { typedLabSchema } from '../libs/records/schemas.js';
+import { typedLabsSchema } from '../libs/records/schemas.js';
 import Button from './Button.js';
 import Card from './Card.js';
 import ConditionsPicker from './ConditionsPicker.js';
@@ -25,7 +24,7 @@ export default function LabEntry({ entries, initialConditions, locked, onSubmit,
   const { t } = useTranslation();
   const [conditions, setConditions] = useState(initialConditions);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ labs: z.array(typedLabSchema) })),
+    resolver: zodResolver(typedLabsSchema),
     defaultValues: { labs: entries.map(({ lab }) => asTyped(lab)) }
   });
   const submit = handleSubmit(({ labs }) =>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Space } from '../constants/theme.js';
 import { withdrawJob } from '../hooks/useJobs.js';
-import { addLibrary, downloadLibrary, removeLibrary } from '../hooks/useShelf.js';
+import { addLibrary, queueDownload, removeLibrary } from '../hooks/useShelf.js';
 import { formatBytes } from '../libs/text/numbers.js';
 import Button from './Button.js';
 import Card from './Card.js';
@@ -20,7 +20,7 @@ export default function LibraryCard({ library, job, lock, onOpenPaywall }) {
   const actions = [
     lock && [t('Subscribe'), onOpenPaywall],
     isQueued && [t('Cancel'), () => withdrawJob(job)],
-    canFetch && newerVersion && [t('Update'), () => downloadLibrary(library)],
+    canFetch && newerVersion && [t('Update'), () => queueDownload(library)],
     canFetch && !installedVersion && [t('Download'), () => addLibrary(library)],
     !isQueued && installedVersion && [t('Remove'), () => removeLibrary(library)]
   ].filter(Boolean);

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { MAX_PHOTO_MB } from '../constants/limits.js';
 import { isCameraDenied, pickPhoto } from '../libs/photos/pickPhoto.js';
 import Button from './Button.js';
 import Card from './Card.js';
@@ -29,7 +30,9 @@ export default function PhotoField({ control }) {
 
   const problem = {
     denied: t('The camera is not allowed. You can allow it in the system settings.'),
-    tooLarge: t('This photo is larger than 15 MB. Choose a smaller one.'),
+    tooLarge: t('This photo is larger than {{limit}} MB. Choose a smaller one.', {
+      limit: MAX_PHOTO_MB
+    }),
     notAnImage: t('This could not be read as a photo. Choose a JPEG, PNG or WebP image.')
   }[outcome];
 

@@ -4,7 +4,7 @@ import { createLocalBilling } from '../libs/billing/localBilling.js';
 import { JobType } from '../libs/database/jobs.js';
 import { enqueue } from './useJobs.js';
 import { signedInUser, useUser } from './useSession.js';
-import { downloadLibrary, useShelf } from './useShelf.js';
+import { queueDownload, useShelf } from './useShelf.js';
 
 const CHECK_EVERY_MS = 60 * 1000;
 const NOT_SUBSCRIBED = { userId: null, status: 'none', expiresAt: null };
@@ -50,7 +50,7 @@ export async function acceptEntitlement(entitlement) {
   if (!entitlement.premium) return false;
   const missing = useShelf.getState().shelf.filter((row) => row.premium && !row.installedVersion);
   // A premium download sends the entitlement itself.
-  if (missing.length > 0) await Promise.all(missing.map(downloadLibrary));
+  if (missing.length > 0) await Promise.all(missing.map(queueDownload));
   else await enqueue({ userId, type: JobType.sendEntitlement, subject: 'entitlement' });
   return true;
 }

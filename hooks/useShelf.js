@@ -48,7 +48,7 @@ export async function shelveLibrary(id) {
   if (!isUpdate) await setLibrarySelected(id, true);
 }
 
-export const downloadLibrary = ({ id, premium }) =>
+export const queueDownload = ({ id, premium }) =>
   enqueue({
     userId: premium ? signedInUser().id : PHONE,
     type: JobType.downloadLibrary,
@@ -57,7 +57,7 @@ export const downloadLibrary = ({ id, premium }) =>
 
 /** A bundled library comes back without a network. */
 export async function addLibrary(library) {
-  if (!library.bundled) return downloadLibrary(library);
+  if (!library.bundled) return queueDownload(library);
   await setBundleRemoved(library.id, false);
   await shelveLibrary(library.id);
 }

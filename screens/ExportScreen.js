@@ -22,7 +22,7 @@ export default function ExportScreen({ route }) {
   const [dataset, setDataset] = useState(route.params.dataset);
   const dates = useDateRange();
   const { range } = dates;
-  const [conditions, setConditions] = useState(usePreferences());
+  const [conditions, setConditions] = useState(usePreferences.getState);
   const [format, setFormat] = useState('csv');
   const { run, progress, outcome } = useExport({ userId, dataset, range, conditions, format });
   const count = outcome?.count;

@@ -1,7 +1,7 @@
 import { WAVELENGTHS } from '../../constants/cie.js';
+import { MAX_REFLECTANCE } from '../../constants/limits.js';
 
 const CALIBRATION_LIFE_MS = 8 * 60 * 60 * 1000;
-const MAX_REFLECTANCE = 1.2;
 const DECIMALS = 6;
 
 /** Milliseconds for which a calibration at an ISO time still holds; 0 if none or in the future. */

@@ -1,12 +1,12 @@
 import { WAVELENGTHS } from '../../constants/cie.js';
+import { MAX_REFLECTANCE } from '../../constants/limits.js';
 
 export const LIBRARY_LIMITS = { characters: 32 * 1024 * 1024, colors: 100000, textLength: 120 };
 export const LIBRARY_KINDS = ['house', 'hobby', 'reference'];
 export const LIBRARY_ORIGINS = ['measured', 'srgb', 'computed'];
 
 const BANDS = WAVELENGTHS.length;
-// A fluorescent sample reflects more than the white tile. A flat 1.2 has L = 107.3.
-const MAX_REFLECTANCE = 1.2;
+// A flat spectrum at MAX_REFLECTANCE has L = 107.3.
 const MAX_LIGHTNESS = 108;
 const MAX_AB = 200;
 

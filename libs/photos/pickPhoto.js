@@ -1,6 +1,6 @@
 import * as ImagePicker from 'expo-image-picker';
+import { MAX_PHOTO_BYTES } from '../../constants/limits.js';
 
-const MAX_BYTES = 15 * 2 ** 20;
 const SERVER_TAKES = /^image\/(jpe?g|png|webp|gif|tiff|heic|heif|avif)$/;
 const OPTIONS = {
   mediaTypes: ['images'],
@@ -24,7 +24,7 @@ export async function pickPhoto(source) {
     : ImagePicker.launchImageLibraryAsync(OPTIONS));
   if (result.canceled) return { outcome: 'cancelled' };
   const [asset] = result.assets;
-  if (asset.fileSize > MAX_BYTES) return { outcome: 'tooLarge' };
+  if (asset.fileSize > MAX_PHOTO_BYTES) return { outcome: 'tooLarge' };
   if (asset.width === 0 || !SERVER_TAKES.test(asset.mimeType ?? 'image/jpeg'))
     return { outcome: 'notAnImage' };
   return { outcome: 'picked', asset };

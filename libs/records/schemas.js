@@ -39,11 +39,13 @@ export const savedColorSchema = z.object({
 export const inspectionSchema = z.object({ batchLabel: text(40), note });
 
 // L passes 100 where reflectance does: 120% gives 107.3.
-export const typedLabSchema = z.object({
+const typedLab = z.object({
   L: typedNumber(0, 110),
   a: typedNumber(-200, 200),
   b: typedNumber(-200, 200)
 });
+
+export const typedLabsSchema = z.object({ labs: z.array(typedLab) });
 
 export const driftSchema = z.object({ driftDE: typedNumber(0, 10) });
 

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_MB } from '../../constants/limits.js';
 import { Refusal, validate } from '../errors.js';
 
-const MAX_PHOTO_MB = 15;
-const MAX_PHOTO_BYTES = MAX_PHOTO_MB * 2 ** 20;
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 
 const keySchema = z.guid('The Idempotency-Key must be a UUID').default(randomUUID);
