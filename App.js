@@ -1,15 +1,18 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
+import { initReactI18next } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import './i18n.js';
-import Toasts from './components/Toasts.js';
+import { i18n } from './i18n.js';
+import Toasts from './components/ui/Toasts.js';
 import { Palette } from './constants/theme.js';
 import { queryClient } from './hooks/queryClient.js';
 import { useStartup } from './hooks/useStartup.js';
 import Navigation from './Navigation.js';
 import StartupScreen from './screens/StartupScreen.js';
+
+initReactI18next.init(i18n);
 
 export default function App() {
   const { ready, error } = useStartup();

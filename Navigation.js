@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { material } from 'react-native-typography';
-import Icon from './components/Icon.js';
+import Icon from './components/ui/Icon.js';
 import { Routes } from './constants/routes.js';
 import { Palette, Size } from './constants/theme.js';
 import { navigationRef } from './hooks/navigationRef.js';

@@ -8,6 +8,8 @@ module.exports = defineConfig([
   { ignores: ['dist/', '.expo/', 'coverage/', 'reports/', '.stryker-tmp/'] },
   expo,
   {
+    // For import attributes, which plain Node needs to import JSON.
+    languageOptions: { ecmaVersion: 2025, parserOptions: { ecmaVersion: 2025 } },
     rules: {
       // With no type checker, these catch a misspelled import.
       'import/named': 'error',
@@ -27,7 +29,7 @@ module.exports = defineConfig([
   },
   {
     // The server, the scripts and the benchmarks run this code in plain Node.
-    files: ['libs/color/**', 'libs/matching/**'],
+    files: ['libs/color/**', 'libs/matching/**', 'libs/inspection/**', 'libs/formats/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react*', '@react*', 'expo*', '@expo/*'] }]
     }

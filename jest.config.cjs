@@ -1,11 +1,15 @@
+const { readdirSync } = require('node:fs');
 const expoPreset = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = 'uuid|jose|p-limit|yocto-queue|env-paths|is-safe-filename';
+const ES_MODULE_PACKAGES = 'uuid|jose|p-limit|yocto-queue|env-paths|is-safe-filename|@exodus/bytes';
 const [untransformed, ...otherUntransformed] = expoPreset.transformIgnorePatterns;
 const transformIgnorePatterns = [
   untransformed.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
   ...otherUntransformed
 ];
+
+// Each file there puts fakes in place of one subject's native modules.
+const NATIVE_SETUP = '__tests__/support/nativeSetup';
 
 /** `*.native.test.js` files run once as each phone, on fakes of the native modules. */
 const phone = (platform) => ({
@@ -19,7 +23,9 @@ const phone = (platform) => ({
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable'
   },
-  setupFiles: ['<rootDir>/__tests__/support/nativeSetup.js'],
+  setupFiles: readdirSync(`${__dirname}/${NATIVE_SETUP}`).map(
+    (name) => `<rootDir>/${NATIVE_SETUP}/${name}`
+  ),
   transformIgnorePatterns
 });
 

@@ -1,5 +1,5 @@
 import { formatMoment } from '../libs/text/dates.js';
-import { joinDetails, scanLabel } from './labels.js';
+import { joinDetails, scanLabel } from '../libs/text/labels.js';
 
 // Records as the sides that Compare takes.
 

@@ -1,6 +1,6 @@
-import { t } from 'i18next';
+import { t } from '../i18n.js';
 import { useRef, useState } from 'react';
-import { showToast } from '../components/Toasts.js';
+import { showToast } from '../components/ui/Toasts.js';
 
 /** `[press, busy]`: while the promise from `onPress` is pending, further presses are ignored. */
 export function useBusyPress(onPress) {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { t } from 'i18next';
+import { t } from '../i18n.js';
 import { useState } from 'react';
-import { photoFieldOf } from '../components/PhotoField.js';
-import { showToast } from '../components/Toasts.js';
+import { photoFieldOf } from '../components/photos/PhotoField.js';
+import { showToast } from '../components/ui/Toasts.js';
 import { storeSavedColor } from '../libs/database/savedColors.js';
 import { savedColorSchema } from '../libs/records/schemas.js';
 import { formatTolerance } from '../libs/text/numbers.js';

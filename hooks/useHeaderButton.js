@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
-import IconButton from '../components/IconButton.js';
+import IconButton from '../components/ui/IconButton.js';
 import { useSteadyHandler } from './useSteadyHandler.js';
 
 /** Shows `{ icon, label, onPress }` at the right of the screen's header; a falsy value shows none. */

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { problemLabel } from '../components/labels.js';
-import { hideToast, showToast } from '../components/Toasts.js';
+import { problemLabel } from '../libs/text/labels.js';
+import { hideToast, showToast } from '../components/ui/Toasts.js';
 import { Routes } from '../constants/routes.js';
 import { instrumentMemory } from '../libs/database/instruments.js';
 import { createBluetoothTransport } from '../libs/instrument/bluetooth/transport';

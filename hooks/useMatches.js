@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { LIBRARY_CONDITIONS } from '../libs/color/index.js';
 import { loadLibraries } from '../libs/libraries/loadLibraries.js';
-import { usableLibraries } from '../libs/libraries/shelf.js';
+import { usableLibraries } from '../libs/libraries/libraryList.js';
 import { createMatcher, prepareAllConditions, prepareMatcher } from '../libs/matching/index.js';
 import { usePreferences, useScreenPreferences } from './usePreferences.js';
 import { usePremium } from './usePremium.js';

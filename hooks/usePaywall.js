@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { t } from 'i18next';
+import { t } from '../i18n.js';
 import { useRef, useState } from 'react';
-import { showToast } from '../components/Toasts.js';
+import { showToast } from '../components/ui/Toasts.js';
 import { DOUBLE_TAP_MS } from '../constants/timing.js';
 import { PurchaseCancelledError } from '../libs/billing/localBilling.js';
 import { acceptEntitlement, billingService } from './usePremium.js';

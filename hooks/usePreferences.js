@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { t } from 'i18next';
+import { t } from '../i18n.js';
 import { useSyncExternalStore } from 'react';
 import { create } from 'zustand';
-import { showToast } from '../components/Toasts.js';
+import { showToast } from '../components/ui/Toasts.js';
 import { PHONE } from '../libs/database/connection.js';
 import { readSetting, writeSetting } from '../libs/database/settings.js';
-import { DEFAULT_SELECTION } from '../libs/libraries/shelf.js';
+import { DEFAULT_SELECTION } from '../libs/libraries/libraryList.js';
 
 const DEFAULTS = {
   illuminant: 'D65',

@@ -1,6 +1,6 @@
-import { t } from 'i18next';
+import { t } from '../i18n.js';
 import { useEffect, useState } from 'react';
-import { showToast } from '../components/Toasts.js';
+import { showToast } from '../components/ui/Toasts.js';
 import { DOUBLE_TAP_MS } from '../constants/timing.js';
 import { emptyTrash, setScanTrashed } from '../libs/database/scans.js';
 import { forgetLatestScan, useLatestScan } from './useLatestScan.js';

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { removeToken, storeToken } from '../libs/account/tokenStore';
+import { removeToken, storeToken } from '../network/tokenStore';
 import { isBeingDeleted, listJobs } from '../libs/database/jobs.js';
 import { readSession, writeSession } from '../libs/database/session.js';
 

@@ -5,13 +5,13 @@ import { JobType } from '../libs/database/jobs.js';
 import { deleteDownload, listDownloadedLibraries } from '../libs/database/libraries.js';
 import { readSetting, writeSetting } from '../libs/database/settings.js';
 import { unloadLibrary } from '../libs/libraries/loadLibraries.js';
-import { buildShelf } from '../libs/libraries/shelf.js';
+import { buildLibraryList } from '../libs/libraries/libraryList.js';
 import { fetchCatalog } from '../network/libraries.js';
 import { advanceQueue, enqueue } from './useJobs.js';
 import { setLibrarySelected } from './usePreferences.js';
 import { signedInUser } from './useSession.js';
 
-/** `shelf` is the result of buildShelf. */
+/** `shelf` is the result of buildLibraryList. */
 export const useShelf = create(() => ({ shelf: [] }));
 
 const readRemovedIds = async () => (await readSetting(PHONE, 'removedLibraries')) ?? [];
@@ -20,7 +20,7 @@ export async function loadShelf() {
   const downloads = await listDownloadedLibraries();
   const catalog = await readSetting(PHONE, 'catalog');
   const removedIds = await readRemovedIds();
-  useShelf.setState({ shelf: buildShelf({ downloads, catalog, removedIds }) });
+  useShelf.setState({ shelf: buildLibraryList({ downloads, catalog, removedIds }) });
 }
 
 /** Asks the server what it offers, and keeps the answer for times without a network. */

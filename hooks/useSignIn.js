@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { t } from '../i18n.js';
 import { useState } from 'react';
 import { identityProviders } from '../libs/account/identityProviders';
 import { postIdentityToken, postLogin, postSignUp } from '../network/auth.js';

@@ -1,7 +1,7 @@
-import { t } from 'i18next';
+import { t } from '../i18n.js';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { showToast } from '../components/Toasts.js';
+import { showToast } from '../components/ui/Toasts.js';
 import { openDatabase } from '../libs/database/connection.js';
 import { JobType } from '../libs/database/jobs.js';
 import { emptyTrash } from '../libs/database/scans.js';

@@ -1,5 +1,5 @@
 import { create } from 'axios';
-import { readToken, storeToken } from '../libs/account/tokenStore';
+import { readToken, storeToken } from './tokenStore';
 import { ServerError, toServerError, unreachable } from './errors.js';
 import { SERVER_ADDRESS } from './serverAddress';
 

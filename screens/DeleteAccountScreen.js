@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import Button from '../components/Button.js';
-import Card from '../components/Card.js';
-import Field from '../components/Field.js';
-import Page from '../components/Page.js';
-import Txt from '../components/Txt.js';
+import Button from '../components/ui/Button.js';
+import Card from '../components/ui/Card.js';
+import Field from '../components/ui/Field.js';
+import Page from '../components/ui/Page.js';
+import Txt from '../components/ui/Txt.js';
 import { requestAccountDeletion } from '../hooks/requestAccountDeletion.js';
 import { deletionSchema } from '../libs/records/schemas.js';
 

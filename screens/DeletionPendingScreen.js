@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../components/Button.js';
-import Card from '../components/Card.js';
-import JobStatus from '../components/JobStatus.js';
-import Page from '../components/Page.js';
-import Txt from '../components/Txt.js';
+import Button from '../components/ui/Button.js';
+import Card from '../components/ui/Card.js';
+import JobStatus from '../components/queue/JobStatus.js';
+import Page from '../components/ui/Page.js';
+import Txt from '../components/ui/Txt.js';
 import { useJobs } from '../hooks/useJobs.js';
 import { signOut } from '../hooks/useSession.js';
 import { JobType } from '../libs/database/jobs.js';

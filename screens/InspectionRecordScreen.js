@@ -1,8 +1,8 @@
-import Card from '../components/Card.js';
-import InspectionReport from '../components/InspectionReport.js';
-import { joinDetails } from '../components/labels.js';
-import Page from '../components/Page.js';
-import Txt from '../components/Txt.js';
+import Card from '../components/ui/Card.js';
+import InspectionReport from '../components/inspection/InspectionReport.js';
+import { joinDetails } from '../libs/text/labels.js';
+import Page from '../components/ui/Page.js';
+import Txt from '../components/ui/Txt.js';
 import { formatMoment } from '../libs/text/dates.js';
 
 export default function InspectionRecordScreen({ route }) {

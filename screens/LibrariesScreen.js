@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { premiumLockLabel } from '../components/labels.js';
-import LibraryCard from '../components/LibraryCard.js';
-import Notice from '../components/Notice.js';
-import { usePageStyle } from '../components/Page.js';
+import { premiumLockLabel } from '../libs/text/labels.js';
+import LibraryCard from '../components/libraries/LibraryCard.js';
+import Notice from '../components/ui/Notice.js';
+import { usePageStyle } from '../components/ui/Page.js';
 import { Routes } from '../constants/routes.js';
 import { useJobs } from '../hooks/useJobs.js';
 import { usePremium } from '../hooks/usePremium.js';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../components/Button.js';
-import Card from '../components/Card.js';
-import CheckRow from '../components/CheckRow.js';
-import Inline from '../components/Inline.js';
-import { colorCountLabel } from '../components/labels.js';
-import Page from '../components/Page.js';
-import Txt from '../components/Txt.js';
+import Button from '../components/ui/Button.js';
+import Card from '../components/ui/Card.js';
+import CheckRow from '../components/ui/CheckRow.js';
+import Inline from '../components/ui/Inline.js';
+import { colorCountLabel } from '../libs/text/labels.js';
+import Page from '../components/ui/Page.js';
+import Txt from '../components/ui/Txt.js';
 import { useLibraryChoice } from '../hooks/useMatches.js';
 import { selectLibraries, setLibrarySelected } from '../hooks/usePreferences.js';
 

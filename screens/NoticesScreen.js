@@ -1,6 +1,6 @@
-import Card from '../components/Card.js';
-import Page from '../components/Page.js';
-import Txt from '../components/Txt.js';
+import Card from '../components/ui/Card.js';
+import Page from '../components/ui/Page.js';
+import Txt from '../components/ui/Txt.js';
 import notices from '../constants/libraries/notices.json';
 
 export default function NoticesScreen() {

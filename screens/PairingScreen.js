@@ -2,16 +2,18 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import BluetoothExplainer, { isBluetoothBlocked } from '../components/BluetoothExplainer.js';
-import Button from '../components/Button.js';
-import Card from '../components/Card.js';
-import Inline from '../components/Inline.js';
-import InstrumentCard from '../components/InstrumentCard.js';
-import { deviceLabel, problemLabel } from '../components/labels.js';
-import LinkRow from '../components/LinkRow.js';
-import Notice from '../components/Notice.js';
-import Page from '../components/Page.js';
-import Txt from '../components/Txt.js';
+import BluetoothExplainer, {
+  isBluetoothBlocked
+} from '../components/instrument/BluetoothExplainer.js';
+import Button from '../components/ui/Button.js';
+import Card from '../components/ui/Card.js';
+import Inline from '../components/ui/Inline.js';
+import InstrumentCard from '../components/instrument/InstrumentCard.js';
+import { deviceLabel, problemLabel } from '../libs/text/labels.js';
+import LinkRow from '../components/ui/LinkRow.js';
+import Notice from '../components/ui/Notice.js';
+import Page from '../components/ui/Page.js';
+import Txt from '../components/ui/Txt.js';
 import { Palette } from '../constants/theme.js';
 import { hasBluetooth, instrument, useInstrument } from '../hooks/useInstrument.js';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import Card from '../components/Card.js';
-import FormFooter from '../components/FormFooter.js';
-import Page from '../components/Page.js';
-import SavedColorFields from '../components/SavedColorFields.js';
-import Swatch from '../components/Swatch.js';
+import Card from '../components/ui/Card.js';
+import FormFooter from '../components/ui/FormFooter.js';
+import Page from '../components/ui/Page.js';
+import SavedColorFields from '../components/records/SavedColorFields.js';
+import Swatch from '../components/color/Swatch.js';
 import { useColorForm } from '../hooks/useColorForm.js';
 import { draftColor } from '../libs/records/newColor.js';
 

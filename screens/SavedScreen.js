@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import EmptyState from '../components/EmptyState.js';
-import IconButton from '../components/IconButton.js';
-import RecordList from '../components/RecordList.js';
-import SavedColorRow from '../components/SavedColorRow.js';
-import SignInPrompt from '../components/SignInPrompt.js';
-import Txt from '../components/Txt.js';
+import EmptyState from '../components/ui/EmptyState.js';
+import IconButton from '../components/ui/IconButton.js';
+import RecordList from '../components/ui/RecordList.js';
+import SavedColorRow from '../components/records/SavedColorRow.js';
+import SignInPrompt from '../components/account/SignInPrompt.js';
+import Txt from '../components/ui/Txt.js';
 import { Routes } from '../constants/routes.js';
 import { Space } from '../constants/theme.js';
 import { useHeaderButton } from '../hooks/useHeaderButton.js';

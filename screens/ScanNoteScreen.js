@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import Card from '../components/Card.js';
-import Field from '../components/Field.js';
-import FormFooter from '../components/FormFooter.js';
-import Page from '../components/Page.js';
-import PhotoField, { photoFieldOf } from '../components/PhotoField.js';
+import Card from '../components/ui/Card.js';
+import Field from '../components/ui/Field.js';
+import FormFooter from '../components/ui/FormFooter.js';
+import Page from '../components/ui/Page.js';
+import PhotoField, { photoFieldOf } from '../components/photos/PhotoField.js';
 import { changeRecordWithPhoto } from '../hooks/useRecords.js';
 import { useSaveForm } from '../hooks/useSaveForm.js';
 import { annotateScan } from '../libs/database/scans.js';

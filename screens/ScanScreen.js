@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import BluetoothExplainer, { isBluetoothBlocked } from '../components/BluetoothExplainer.js';
-import Button from '../components/Button.js';
-import Card from '../components/Card.js';
-import ConnectionChip from '../components/ConnectionChip.js';
-import { problemLabel } from '../components/labels.js';
-import LinkRow from '../components/LinkRow.js';
-import Notice from '../components/Notice.js';
-import Page from '../components/Page.js';
-import ScanRow from '../components/ScanRow.js';
-import Txt from '../components/Txt.js';
+import BluetoothExplainer, {
+  isBluetoothBlocked
+} from '../components/instrument/BluetoothExplainer.js';
+import Button from '../components/ui/Button.js';
+import Card from '../components/ui/Card.js';
+import ConnectionChip from '../components/instrument/ConnectionChip.js';
+import { problemLabel } from '../libs/text/labels.js';
+import LinkRow from '../components/ui/LinkRow.js';
+import Notice from '../components/ui/Notice.js';
+import Page from '../components/ui/Page.js';
+import ScanRow from '../components/records/ScanRow.js';
+import Txt from '../components/ui/Txt.js';
 import { Routes } from '../constants/routes.js';
 import { Size, Space } from '../constants/theme.js';
 import { instrument, useInstrument } from '../hooks/useInstrument.js';

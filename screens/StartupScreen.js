@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import EmptyState from '../components/EmptyState.js';
+import EmptyState from '../components/ui/EmptyState.js';
 import { Palette } from '../constants/theme.js';
 import { NewerDatabaseError } from '../libs/database/migrations.js';
 

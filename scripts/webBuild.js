@@ -4,18 +4,9 @@ import { createRequire } from 'node:module';
 import { ensureBuilt } from '../server/ensureBuilt.js';
 import { ROOT, WEB_FOLDER } from '../server/root.js';
 
-const APP_FOLDERS = [
-  'assets',
-  'components',
-  'constants',
-  'hooks',
-  'libs',
-  'locales',
-  'network',
-  'public',
-  'screens'
-];
-const ROOT_FILES = /\.(c?js|json)$|^\.env/;
+// Whatever is not named here counts as a source, so a new folder cannot leave a stale build.
+const NOT_SOURCES =
+  /^(__tests__|android|bin|coverage|data|dist|docs|ios|node_modules|reports|scripts|server)$|^\.(?!env)|\.(md|tgz)$/;
 
 function exportWebApp(folder) {
   console.error('Building the web app. This takes about a minute');
@@ -30,9 +21,7 @@ function exportWebApp(folder) {
 
 /** Builds the web app into dist/web if that is missing, or its sources or settings have changed. */
 export function ensureWebBuild() {
-  const sources = readdirSync(ROOT).filter(
-    (name) => APP_FOLDERS.includes(name) || ROOT_FILES.test(name)
-  );
+  const sources = readdirSync(ROOT).filter((name) => !NOT_SOURCES.test(name));
   const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
   return ensureBuilt({
     target: WEB_FOLDER,

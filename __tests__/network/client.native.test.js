@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { readToken, storeToken } from '../../libs/account/tokenStore';
+import { readToken, storeToken } from '../../network/tokenStore';
 import { putEntitlement } from '../../network/account.js';
 import { postLogin, postSignUp } from '../../network/auth.js';
 import { onTokenExpired } from '../../network/client.js';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { storeToken } from '../../libs/account/tokenStore';
+import { storeToken } from '../../network/tokenStore';
 import { JOB_HANDLERS } from '../../libs/queue/handlers.js';
 import { createQueue } from '../../libs/queue/runner.js';
 import { postSignUp } from '../../network/auth.js';

@@ -2,7 +2,7 @@ import { deleteAccountOnServer } from '../../network/account.js';
 import { wipeUser } from '../database/wipe.js';
 import { removeExportFiles } from '../export/exportFile';
 import { removeAllPhotoFiles } from '../photos/photoFiles';
-import { removeToken } from './tokenStore';
+import { removeToken } from '../../network/tokenStore';
 
 /**
  * Deletes the account, and only then what the phone holds. The job goes with the records and the

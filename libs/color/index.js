@@ -5,3 +5,15 @@ export { labDifferences } from './differences.js';
 export { labToLch } from './lch.js';
 export { spectrumToLab, spectrumToXyz, tristimulusWeights } from './spectrum.js';
 export { labToSwatch, spectrumToSwatch } from './srgb.js';
+export {
+  areComparable,
+  colorValue,
+  conditionsLabel,
+  conditionsOf,
+  hasSpectrum,
+  isKnownUnder,
+  labOf,
+  lockedConditions,
+  ORIGINS,
+  swatchOf
+} from './value.js';

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { readToken, storeToken } from '../../../libs/account/tokenStore';
+import { readToken, storeToken } from '../../../network/tokenStore';
 import { PHONE } from '../../../libs/database/connection.js';
 import { addJob, JobType } from '../../../libs/database/jobs.js';
 import { annotateScan, findScan } from '../../../libs/database/scans.js';

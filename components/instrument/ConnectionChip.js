@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import { CARD_SHADOW, Palette, Size, Space } from '../../constants/theme.js';
+import { useInstrument } from '../../hooks/useInstrument.js';
+import Icon from '../ui/Icon.js';
+import { deviceLabel, joinDetails } from '../../libs/text/labels.js';
+import Txt from '../ui/Txt.js';
+
+export default function ConnectionChip({ onPress }) {
+  const { t } = useTranslation();
+  const { connection, device, calibrated } = useInstrument();
+  const isConnected = connection === 'connected';
+  const idleText = connection === 'connecting' ? t('Connecting…') : t('Not connected');
+  const text = isConnected
+    ? joinDetails(
+        deviceLabel(device),
+        t('Connected'),
+        calibrated ? t('Calibrated') : t('Not calibrated')
+      )
+    : idleText;
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.chip, pressed && styles.pressed]}
+    >
+      <Icon
+        name={isConnected ? 'bluetooth-connected' : 'bluetooth'}
+        tone={isConnected ? 'pass' : 'muted'}
+        size={Size.smallIcon}
+      />
+      <Txt style={styles.text}>{text}</Txt>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: Space.s,
+    maxWidth: '100%',
+    minHeight: Size.touch,
+    paddingHorizontal: Space.l,
+    borderRadius: Size.touch / 2,
+    backgroundColor: Palette.card,
+    boxShadow: CARD_SHADOW
+  },
+  pressed: { backgroundColor: Palette.pressed },
+  text: { flexShrink: 1 }
+});

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatMoment } from '../../libs/text/dates.js';
+import Card from '../ui/Card.js';
+import { batteryLabel, joinDetails, modelLabel } from '../../libs/text/labels.js';
+import ValueRow from '../ui/ValueRow.js';
+
+/** What a Device says of itself. */
+export default function InstrumentCard({ title, device }) {
+  const { t } = useTranslation();
+  const { lastCalibratedAt } = device;
+  return (
+    <Card title={title}>
+      <View>
+        <ValueRow
+          label={t('Model')}
+          value={joinDetails(modelLabel(device), device.source === 'demo' && t('Demo'))}
+        />
+        <ValueRow label={t('Serial')} value={device.serial} />
+        <ValueRow label={t('Firmware')} value={device.firmware ?? t('Not reported')} />
+        <ValueRow label={t('Battery')} value={batteryLabel(device)} />
+        <ValueRow
+          label={t('Last calibration')}
+          value={lastCalibratedAt ? formatMoment(lastCalibratedAt) : t('None on this phone')}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { useMatches } from '../../hooks/useMatches.js';
+import Card from '../ui/Card.js';
+import MatchRow from './MatchRow.js';
+import QueryState from '../ui/QueryState.js';
+import Txt from '../ui/Txt.js';
+
+/** The ten nearest colors to a spectrum, or `empty`. It follows the pickers by itself. */
+export default function MatchList({ reflectance, sort, empty, onPick }) {
+  const { t } = useTranslation();
+  const { query, matches } = useMatches(reflectance, sort);
+  if (!matches?.length) return <QueryState query={query}>{empty}</QueryState>;
+  return (
+    <>
+      <Card flush>
+        {matches.map((match, rank) => (
+          <MatchRow
+            key={rank}
+            match={match}
+            showFit={sort === 'spectral'}
+            onPress={() => onPick(match)}
+          />
+        ))}
+      </Card>
+      {matches.some(({ library }) => library.origin === 'srgb') && (
+        <Txt variant="caption">
+          {t(
+            'Paint values are converted from published sRGB, not measured. Check a real chip before you order.'
+          )}
+        </Txt>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useJobs } from '../../hooks/useJobs.js';
+import { JobType } from '../../libs/database/jobs.js';
+import Card from '../ui/Card.js';
+import JobStatus from './JobStatus.js';
+import Txt from '../ui/Txt.js';
+
+/** What the queue has yet to do, by kind. Nothing shows when it is empty. */
+export default function WaitingCard() {
+  const { t } = useTranslation();
+  const jobs = useJobs();
+  if (jobs.length === 0) return null;
+  const kinds = [
+    [JobType.uploadPhoto, t('Photo uploads')],
+    [JobType.deletePhoto, t('Photo deletions')],
+    [JobType.downloadLibrary, t('Library downloads')],
+    [JobType.sendEntitlement, t('Subscription updates')]
+  ];
+  return (
+    <Card title={t('Waiting for the server')}>
+      {kinds.map(([type, label]) => {
+        const waiting = jobs.filter((job) => job.type === type);
+        return (
+          waiting.length > 0 && (
+            <Fragment key={type}>
+              <Txt>{`${label}: ${waiting.length}`}</Txt>
+              <JobStatus job={waiting[0]} label={label} />
+            </Fragment>
+          )
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import { useController } from 'react-hook-form';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { material } from 'react-native-typography';
+import { Palette, Size, Space } from '../../constants/theme.js';
+import Txt from './Txt.js';
+
+// The decimal pad on iOS has no minus.
+export const SIGNED_KEYPAD = Platform.select({
+  ios: 'numbers-and-punctuation',
+  android: 'numeric'
+});
+
+/** A form's text field, with its label and error. `spokenLabel` tells like fields apart. */
+export default function Field({ control, name, label, spokenLabel = label, style, ...input }) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error }
+  } = useController({ control, name });
+  return (
+    <View style={[styles.field, style]}>
+      <Txt variant="caption">{label}</Txt>
+      <TextInput
+        ref={ref}
+        aria-label={spokenLabel}
+        aria-invalid={Boolean(error)}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        // iOS moves a multiline field clear of the keyboard only if it grows instead of scrolling.
+        scrollEnabled={!input.multiline}
+        style={[styles.input, input.multiline && styles.multiline, error && styles.invalid]}
+        {...input}
+      />
+      {error && (
+        <Txt variant="caption" tone="fail" role="alert">
+          {error.message}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: Space.xxs },
+  input: {
+    minHeight: Size.touch,
+    padding: Space.s,
+    borderWidth: Size.line,
+    borderColor: Palette.outline,
+    borderRadius: Size.radius,
+    fontSize: material.subheadingObject.fontSize,
+    color: Palette.ink,
+    backgroundColor: Palette.card
+  },
+  multiline: { minHeight: 1.5 * Size.touch, textAlignVertical: 'top' },
+  invalid: { borderColor: Palette.fail }
+});

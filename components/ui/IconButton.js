@@ -1,0 +1,26 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { PRESSED_OPACITY, Size } from '../../constants/theme.js';
+import { useBusyPress } from '../../hooks/useBusyPress.js';
+import Icon from './Icon.js';
+import { pressOnSpace } from './pressOnSpace.js';
+
+export default function IconButton({ icon, label, tone, onPress, ...props }) {
+  const [press] = useBusyPress(onPress);
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={press}
+      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      {...(props.role === 'checkbox' && pressOnSpace(press))}
+      {...props}
+    >
+      <Icon name={icon} tone={tone} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: Size.touch, height: Size.touch, alignItems: 'center', justifyContent: 'center' },
+  pressed: { opacity: PRESSED_OPACITY }
+});

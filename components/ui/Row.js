@@ -1,0 +1,65 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Palette, Size, Space } from '../../constants/theme.js';
+import Txt from './Txt.js';
+
+/**
+ * A list row: `leading`, a title over lines of `details`, and `trailing`, pressed as one.
+ * `action` is a control of its own at the end.
+ */
+export default function Row({
+  leading,
+  title,
+  titleLines,
+  details = [],
+  trailing,
+  action,
+  ...pressable
+}) {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <Txt variant="large" numberOfLines={titleLines}>
+          {title}
+        </Txt>
+        {details.filter(Boolean).map((line, position) => (
+          <Txt key={position} variant="caption">
+            {line}
+          </Txt>
+        ))}
+      </View>
+      {trailing}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {pressable.onPress ? (
+        <Pressable
+          role="button"
+          style={({ pressed }) => [styles.main, pressed && styles.pressed]}
+          {...pressable}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: Palette.card },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Space.m,
+    minHeight: Size.button,
+    paddingHorizontal: Space.m,
+    paddingVertical: Space.s
+  },
+  pressed: { backgroundColor: Palette.pressed },
+  text: { flex: 1 }
+});

@@ -1,0 +1,69 @@
+import { memo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Palette, PRESSED_OPACITY, Size, Space } from '../../constants/theme.js';
+import { useSteadyHandler } from '../../hooks/useSteadyHandler.js';
+import { pressOnSpace } from './pressOnSpace.js';
+import Txt from './Txt.js';
+
+const Segment = memo(function Segment({ option, title, checked, disabled, onPick }) {
+  const idleTone = disabled ? 'outline' : 'ink';
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={checked}
+      aria-label={title}
+      disabled={disabled}
+      onPress={() => onPick(option)}
+      {...pressOnSpace(() => onPick(option))}
+      style={({ pressed }) => [
+        styles.option,
+        checked && (disabled ? styles.locked : styles.checked),
+        pressed && styles.pressed
+      ]}
+    >
+      <Txt tone={checked ? 'onFill' : idleTone} style={styles.title}>
+        {title}
+      </Txt>
+    </Pressable>
+  );
+});
+
+/** One choice of a few. `options` are `[value, title]` pairs. */
+export default function Segmented({ label, options, value, onChange, disabled = false, style }) {
+  const pick = useSteadyHandler(onChange);
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+      {options.map(([option, title]) => (
+        <Segment
+          key={option}
+          option={option}
+          title={title}
+          checked={option === value}
+          disabled={disabled}
+          onPick={pick}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: Size.radius,
+    backgroundColor: Palette.pressed
+  },
+  option: {
+    flexGrow: 1,
+    minWidth: Size.touch,
+    minHeight: Size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: Space.xs,
+    borderRadius: Size.radius
+  },
+  checked: { backgroundColor: Palette.snackbar },
+  locked: { backgroundColor: Palette.muted },
+  pressed: { opacity: PRESSED_OPACITY },
+  title: { textAlign: 'center' }
+});

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { Palette, Size, Space } from '../../constants/theme.js';
+import Button from './Button.js';
+import Txt from './Txt.js';
+
+export default function UndoBar({ message, onUndo }) {
+  const { t } = useTranslation();
+  return (
+    <Animated.View entering={FadeInDown} role="status" style={styles.bar}>
+      <Txt tone="onFill" style={styles.message}>
+        {message}
+      </Txt>
+      <Button kind="text" tone="snackbarAction" title={t('Undo')} onPress={onUndo} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    margin: Space.s,
+    paddingLeft: Space.l,
+    paddingRight: Space.s,
+    borderRadius: Size.radius,
+    backgroundColor: Palette.snackbar
+  },
+  message: { flex: 1 }
+});

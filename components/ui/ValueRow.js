@@ -1,0 +1,43 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import { Palette, Size, Space } from '../../constants/theme.js';
+import Icon from './Icon.js';
+import { showToast } from './Toasts.js';
+import Txt from './Txt.js';
+
+/** A label and its value, which a tap copies. */
+export default function ValueRow({ label, value, testID }) {
+  const { t } = useTranslation();
+  async function copy() {
+    const copied = await setStringAsync(value).catch(() => false);
+    showToast(copied ? t('Copied {{value}}', { value }) : t('Copying failed'));
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('Copy {{label}} {{value}}', { label, value })}
+      onPress={copy}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <Txt tone="muted">{label}</Txt>
+      <Txt variant="large" style={styles.value} testID={testID}>
+        {value}
+      </Txt>
+      <Icon name="content-copy" size={Size.smallIcon} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Space.s,
+    minHeight: Size.touch,
+    borderTopWidth: Size.line,
+    borderTopColor: Palette.divider
+  },
+  pressed: { backgroundColor: Palette.pressed },
+  value: { flex: 1, textAlign: 'right' }
+});
