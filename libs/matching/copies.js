@@ -1,8 +1,9 @@
-import { ROWS } from './ranking.js';
+/** The longest ranking that a grid without its surplus copies can serve. */
+export const KEPT_COPIES = 12;
 
 /**
  * Spots surplus copies among colors shown to it in order of id. Copies tie, and a tie goes to the
- * lower id, so a color that follows ROWS copies of itself can never be listed. No bound could
+ * lower id, so a color that follows KEPT_COPIES copies of itself is never listed. No bound could
  * skip it, though. `scoreAlike(id, id)` says whether two colors at one point are true copies.
  */
 export function createCopyCounter(scoreAlike) {
@@ -17,6 +18,6 @@ export function createCopyCounter(scoreAlike) {
       return false;
     }
     const samePoint = original.L === L && original.a === a && original.b === b;
-    return samePoint && scoreAlike(original.id, id) && ++original.copies > ROWS;
+    return samePoint && scoreAlike(original.id, id) && ++original.copies > KEPT_COPIES;
   };
 }

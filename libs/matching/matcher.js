@@ -1,83 +1,76 @@
 import { WAVELENGTHS } from '../../constants/cie.js';
-import { assertSpectrum } from '../color/checks.js';
-import { LIBRARY_CONDITIONS } from '../color/conditions.js';
-import { assertFormula, deltaE } from '../color/deltaE.js';
-import { labToLch } from '../color/lch.js';
-import { distanceBound, formulaBound } from './bounds.js';
-import { findNearest } from './search.js';
+import { assertLab, assertSpectrum } from '../color/checks.js';
+import { assertFormula } from '../color/deltaE.js';
 import { createSelection } from './selection.js';
-import { computedLab, SPECTRAL_SHAPE, STATED_LAB } from './spaces.js';
-import { rmsDifference, SHAPE_SCALE, shapeOf } from './spectralFit.js';
+import { SORTS } from './sorts.js';
+import { computedLab } from './spaces.js';
 
-function formulaProbe(grid, formula, point) {
-  const lch = labToLch(point);
-  const scoreOf = (id, points, at) =>
-    deltaE(formula, point, [points[at], points[at + 1], points[at + 2]]);
-  return { grid, point, lch, bound: formulaBound(formula, lch), scoreOf };
+const ROWS = 10;
+
+const scan = new Float64Array(WAVELENGTHS.length);
+
+function queryOf({ reflectance, lab, conditions }, { illuminant, observer, formula }) {
+  assertFormula(formula);
+  if (!reflectance) {
+    assertLab(lab);
+    return { scan: null, lab, conditions, formula };
+  }
+  assertSpectrum(reflectance);
+  scan.set(reflectance);
+  const chosen = { illuminant, observer };
+  return { scan, lab: computedLab(chosen).labOf(scan, 0), conditions: chosen, formula };
 }
 
-function rowAt({ libraryId, index, packed }, dE, rms) {
-  return { libraryId, index, code: packed.codes[index], name: packed.names[index], dE, rms };
+function sortNamed(name = 'dE') {
+  if (!SORTS.has(name)) throw new RangeError(`Unknown sort "${name}": use dE or spectral`);
+  return SORTS.get(name);
 }
 
-function rowsByDeltaE({ gridIn, locate }, scan, space, formula) {
-  const statedLab = computedLab(LIBRARY_CONDITIONS).labOf(scan, 0);
-  const probes = [
-    formulaProbe(gridIn(STATED_LAB), formula, statedLab),
-    formulaProbe(gridIn(space), formula, space.labOf(scan, 0))
-  ];
-  return findNearest(probes, 1).map(({ id, score }) => {
-    const color = locate(id);
-    const { packed, start } = color;
-    return rowAt(color, score, start === null ? null : rmsDifference(scan, packed.spectra, start));
-  });
+/** Asks for more rows until `wanted` are left after those that `skip` takes out. */
+function bestRows(selection, query, { rowsOf }, wanted, skip) {
+  if (!skip) return rowsOf(selection, query, wanted);
+  for (let count = wanted + 2; ; count *= 2) {
+    const rows = rowsOf(selection, query, count);
+    const kept = rows.filter((row) => !skip(row));
+    if (kept.length >= wanted || rows.length < count) return kept.slice(0, wanted);
+  }
 }
 
-function rowsBySpectralFit({ gridIn, locate }, scan, space, formula) {
-  const point = shapeOf(scan, 0);
-  const probe = {
-    grid: gridIn(SPECTRAL_SHAPE),
-    point,
-    lch: labToLch(point),
-    bound: distanceBound(SHAPE_SCALE),
-    scoreOf(id) {
-      const { packed, start } = locate(id);
-      return rmsDifference(scan, packed.spectra, start);
-    }
-  };
-  const scanLab = space.labOf(scan, 0);
-  return findNearest([probe], SHAPE_SCALE).map(({ id, score }) => {
-    const color = locate(id);
-    const lab = space.labOf(color.packed.spectra, color.start);
-    return rowAt(color, deltaE(formula, scanLab, lab), score);
-  });
-}
+// A library's own selection serves every matcher that the library is in.
+const ownSelections = new WeakMap();
 
-const SORTS = new Map([
-  ['dE', rowsByDeltaE],
-  ['spectral', rowsBySpectralFit]
-]);
+function ownSelection(library) {
+  if (!ownSelections.has(library)) ownSelections.set(library, createSelection([library]));
+  return ownSelections.get(library);
+}
 
 /**
- * A search over libraries from `libraryFromColors`.
+ * A search over libraries from library.js.
  *
- * `find(reflectance, { illuminant, observer, formula, sort })` gives the ten rows that a full scan
- * would, best first, as `{ libraryId, index, code, name, dE, rms }`. The scan is the reference.
- * Ties go to the earlier library, then the earlier color. `sort` is 'dE' or 'spectral'. A color
- * with no spectrum is compared at D50/2°, has a null `rms` and is left out of the spectral sort.
+ * `find(color, { illuminant, observer, formula, sort, skip })` gives the ten rows that a full scan
+ * would, best first, as `{ libraryId, index, code, name, dE, rms }`. `color` is the reference.
+ * Ties go to the earlier library, then the earlier color. `sort` is 'dE' or 'spectral'. Rows for
+ * which `skip(row)` holds are passed over. `findBestOfEach` gives each library's best row instead.
+ *
+ * Where either color has no spectrum, the two are compared under that one's conditions, with a
+ * null `rms` and no place in the spectral sort. Two Labs under different conditions never meet.
  */
 export function createMatcher(libraries) {
   const selection = createSelection(libraries);
-  const scan = new Float64Array(WAVELENGTHS.length);
 
-  function find(reflectance, { illuminant, observer, formula, sort = 'dE' }) {
-    assertSpectrum(reflectance);
-    assertFormula(formula);
-    const rowsBy = SORTS.get(sort);
-    if (!rowsBy) throw new RangeError(`Unknown sort "${sort}": use dE or spectral`);
-    scan.set(reflectance);
-    return rowsBy(selection, scan, computedLab({ illuminant, observer }), formula);
+  const find = (color, options) =>
+    bestRows(selection, queryOf(color, options), sortNamed(options.sort), ROWS, options.skip);
+
+  function findBestOfEach(color, options) {
+    const query = queryOf(color, options);
+    const sort = sortNamed(options.sort);
+    return libraries
+      .flatMap((library, order) =>
+        bestRows(ownSelection(library), query, sort, 1, options.skip).map((row) => ({ row, order }))
+      )
+      .sort((one, other) => one.row[sort.field] - other.row[sort.field] || one.order - other.order)
+      .map(({ row }) => row);
   }
 
-  return { find };
+  return { find, findBestOfEach };
 }

@@ -1,13 +1,13 @@
 import { WAVELENGTHS } from '../../constants/cie.js';
 import { ILLUMINANTS, OBSERVERS } from '../color/conditions.js';
 
-const GREY = WAVELENGTHS.map(() => 0.2);
+const GRAY = { reflectance: WAVELENGTHS.map(() => 0.2) };
 // Long enough for a frame and a tap to get in between two steps.
 const PAUSE_MS = 30;
 
 /** Builds a matcher's index for `{ illuminant, observer }` now, instead of at its first search. */
 export function prepareMatcher(matcher, { illuminant, observer }) {
-  matcher.find(GREY, { illuminant, observer, formula: 'dE76' });
+  matcher.find(GRAY, { illuminant, observer, formula: 'dE76' });
 }
 
 /** Prepares all conditions in the background, one at a time. Returns a function that stops it. */

@@ -1,7 +1,5 @@
-export const ROWS = 10;
-
-/** The best `{ id, score }` entries so far, lowest score first and then lowest id. */
-export function createRanking() {
+/** The best `count` `{ id, score }` entries so far, lowest score first and then lowest id. */
+export function createRanking(count) {
   const entries = [];
 
   function offer(id, score) {
@@ -9,14 +7,14 @@ export function createRanking() {
     while (place > 0) {
       const ahead = entries[place - 1];
       if (ahead.score < score || (ahead.score === score && ahead.id < id)) break;
-      if (place < ROWS) entries[place] = ahead;
+      if (place < count) entries[place] = ahead;
       place--;
     }
-    if (place < ROWS) entries[place] = { id, score };
+    if (place < count) entries[place] = { id, score };
   }
 
   /** No color with a higher score can still get in. */
-  const cutoff = () => (entries.length < ROWS ? Infinity : entries[ROWS - 1].score);
+  const cutoff = () => (entries.length < count ? Infinity : entries[count - 1].score);
 
   return { entries, offer, cutoff };
 }

@@ -96,14 +96,15 @@ function scanGrid(search, probe) {
 }
 
 /**
- * The best `{ id, score }` entries over several probes, each `{ grid, point, lch, bound, scoreOf }`:
- * a grid, the target in it as a point and as [L, C, h], a bound (see bounds.js), and
- * `scoreOf(id, points, at)`. `scale` is the distance in the grid that a score of 1 stands for.
+ * The best `count` `{ id, score }` entries over several probes. A probe is
+ * `{ grid, point, lch, bound, scoreOf }`: a grid, the target in it as a point and as [L, C, h], a
+ * bound (see bounds.js), and `scoreOf(id, points, at)`. `scale` is the distance in the grid that a
+ * score of 1 stands for.
  */
-export function findNearest(probes, scale) {
+export function findNearest(probes, scale, count) {
   const occupied = probes.filter(({ grid }) => grid.size > 0);
   const size = occupied.reduce((sum, { grid }) => sum + grid.size, 0);
-  const ranking = createRanking();
+  const ranking = createRanking(count);
   // The first radius would hold about ten colors where they lie thickest. It affects only speed.
   const radius = 65 / Math.cbrt(size) / scale;
   const search = { number: ++searchCount, ranking, radius, limit: 0 };

@@ -1,3 +1,4 @@
+import { KEPT_COPIES } from './copies.js';
 import { buildGrid } from './grid.js';
 import { NO_SPECTRUM } from './library.js';
 import { SPECTRAL_SHAPE } from './spaces.js';
@@ -9,39 +10,49 @@ import { sameSpectrum } from './spectralFit.js';
  */
 export function createSelection(libraries) {
   let size = 0;
-  const members = libraries.map(({ id, packed, size: count }) => {
-    size += count;
-    return { libraryId: id, packed, firstId: size - count };
+  const members = libraries.map((library) => {
+    size += library.size;
+    return { library, firstId: size - library.size };
   });
   const memberNumbers = new Uint32Array(size);
-  members.forEach(({ firstId, packed }, number) =>
-    memberNumbers.fill(number, firstId, firstId + packed.names.length)
+  members.forEach(({ library, firstId }, number) =>
+    memberNumbers.fill(number, firstId, firstId + library.size)
   );
+  const statedGroups = new Map(libraries.flatMap(({ packed }) => [...packed.stated]));
+  const statedConditions = [...statedGroups.values()].map((group) => group.conditions);
 
-  /** `{ libraryId, index, packed, start }`, where `start` is in `packed.spectra`, or null. */
+  /** `{ library, index, spectra, start }`, where `start` is in `spectra`, or null. */
   function locate(id) {
-    const { libraryId, packed, firstId } = members[memberNumbers[id]];
+    const { library, firstId } = members[memberNumbers[id]];
+    const { spectra, spectrumStarts } = library.packed;
     const index = id - firstId;
-    const start = packed.spectrumStarts[index];
-    return { libraryId, index, packed, start: start === NO_SPECTRUM ? null : start };
+    const start = spectrumStarts[index];
+    return { library, index, spectra, start: start === NO_SPECTRUM ? null : start };
   }
 
   function haveSameSpectrum(firstId, secondId) {
     const first = locate(firstId);
     const second = locate(secondId);
-    return sameSpectrum(first.packed.spectra, first.start, second.packed.spectra, second.start);
+    return sameSpectrum(first.spectra, first.start, second.spectra, second.start);
   }
 
-  const grids = new Map();
+  const thinnedGrids = new Map();
+  const wholeGrids = new Map();
 
-  function gridIn(space) {
+  /** A grid that holds every color that can be among the best `count`. */
+  function gridIn(space, count) {
+    const grids = count <= KEPT_COPIES ? thinnedGrids : wholeGrids;
     if (!grids.has(space)) {
-      const parts = members.map(({ packed, firstId }) => ({ firstId, ...space.pointsOf(packed) }));
+      const parts = members.map(({ library, firstId }) => ({
+        firstId,
+        ...space.pointsOf(library.packed)
+      }));
       // One Lab means one dE, but one shape can stand for many spectra.
-      grids.set(space, buildGrid(parts, space === SPECTRAL_SHAPE ? haveSameSpectrum : () => true));
+      const scoreAlike = space === SPECTRAL_SHAPE ? haveSameSpectrum : () => true;
+      grids.set(space, buildGrid(parts, grids === thinnedGrids ? scoreAlike : () => false));
     }
     return grids.get(space);
   }
 
-  return { locate, gridIn };
+  return { locate, gridIn, statedConditions };
 }

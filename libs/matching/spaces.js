@@ -2,6 +2,7 @@
 // `{ indexes, points }` with three numbers in `points` for each index in the library.
 import { xyzToLab } from '../color/cielab.js';
 import { sumBands, tristimulusWeights } from '../color/spectrum.js';
+import { conditionsLabel } from '../color/value.js';
 import { shapeOf } from './spectralFit.js';
 
 function placeAll(indexes, pointAt) {
@@ -31,12 +32,17 @@ const spaceOfSpectra = (pointOf) =>
     placeAll(spectralIndexes, (index) => pointOf(spectra, spectrumStarts[index]))
   );
 
-/** Colors with no spectrum, at the Lab that their library states. */
-export const STATED_LAB = createSpace(({ labOnlyIndexes, spectralIndexes, labs }) =>
-  spectralIndexes.length === 0
-    ? { indexes: labOnlyIndexes, points: labs }
-    : placeAll(labOnlyIndexes, (index) => labs.subarray(3 * index))
-);
+const NO_POINTS = { indexes: new Uint32Array(0), points: new Float64Array(0) };
+const statedLabs = new Map();
+
+/** Colors with no spectrum whose Lab is stated under `conditions`, at that Lab. */
+export function statedLab(conditions) {
+  const label = conditionsLabel(conditions);
+  if (!statedLabs.has(label)) {
+    statedLabs.set(label, { pointsOf: ({ stated }) => stated.get(label) ?? NO_POINTS });
+  }
+  return statedLabs.get(label);
+}
 
 /** Colors with a spectrum, by its broad shape. */
 export const SPECTRAL_SHAPE = spaceOfSpectra(shapeOf);
