@@ -3,6 +3,8 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { format, resolveConfig } from 'prettier';
 import { describeLibrary } from '../libs/libraries/libraryFile.js';
+import { pagesOf } from '../libs/libraries/pages.js';
+import { stripOf } from '../libs/libraries/strip.js';
 import { ROOT } from '../server/root.js';
 import { readBundledLibraries } from './libraries/bundledLibraries.js';
 import { readNotices } from './libraries/notices.js';
@@ -21,12 +23,15 @@ const { catalog, samples } = readBundledLibraries(SOURCE);
 writeJson(samples.id, samples);
 writeJson('notices', readNotices(SOURCE));
 
-const entries = catalog.map((library) => {
-  const fields = { ...describeLibrary(library), sizeBytes: writeJson(library.id, library) };
-  return `{${JSON.stringify(fields).slice(1, -1)}, load: () => import('./${library.id}.json')}`;
-});
+// The app reads the pages. Each library's own file is what the server offers.
+writeJson('pages', Object.fromEntries(catalog.map(({ id, colors }) => [id, [...pagesOf(colors)]])));
+const entries = catalog.map((library) => ({
+  ...describeLibrary(library),
+  sizeBytes: writeJson(library.id, library),
+  strip: stripOf(library.colors)
+}));
 const index = `// Written by \`npm run libraries:build\` from data/libraries. Do not edit.
-export const BUNDLED_LIBRARIES = [${entries.join(',')}];`;
+export const BUNDLED_LIBRARIES = ${JSON.stringify(entries)};`;
 const filepath = join(TARGET, 'index.js');
 writeFileSync(filepath, await format(index, { ...(await resolveConfig(filepath)), filepath }));
 console.log(`Wrote ${catalog.length} libraries to ${TARGET}`);

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { BUNDLED_LIBRARIES } from '../../constants/libraries/index.js';
 import { describeLibrary, parseLibraryFile } from '../../libs/libraries/libraryFile.js';
+import { libraryFromPages } from '../../libs/libraries/pages.js';
 import { readBundledLibraries } from '../../scripts/libraries/bundledLibraries.js';
 import { readNotices } from '../../scripts/libraries/notices.js';
 import { readCsv } from '../support/readCsv.js';
@@ -20,12 +21,17 @@ test('the committed files are what `npm run libraries:build` makes of the source
   expect(BUNDLED_LIBRARIES.map(({ id }) => id)).toEqual(catalog.map(({ id }) => id));
 });
 
-test('each entry of the index describes and loads its file', async () => {
-  for (const { load, sizeBytes, ...description } of BUNDLED_LIBRARIES) {
+test('the index describes each file, and the pages hold its colors to the last bit', () => {
+  const pages = JSON.parse(readBuilt('pages'));
+  for (const { strip, sizeBytes, ...description } of BUNDLED_LIBRARIES) {
     const text = readBuilt(description.id);
     expect(description).toEqual(describeLibrary(parseLibraryFile(text)));
     expect(sizeBytes).toBe(Buffer.byteLength(text));
-    expect((await load()).default.id).toBe(description.id);
+    expect(strip).toMatch(/^#[\dA-F]{6}( #[\dA-F]{6})+$/);
+    const library = libraryFromPages(description.id, pages[description.id]);
+    const rowOf = ({ code, name, lab, reflectance }) => [code, name, reflectance ?? lab].join();
+    const packed = library.names.map((_, index) => rowOf(library.colorAt(index)));
+    expect(packed).toEqual(JSON.parse(text).colors.map(rowOf));
   }
 });
 
@@ -42,9 +48,13 @@ test('every brand has the count in the index and the Lab values of its CSV file'
   expect(['house', 'hobby', 'reference'].map(countOf)).toEqual([13, 23, 3]);
 });
 
-test('the notices hold every licence in full', () => {
+test('the notices hold every licence in full, with no Markdown', () => {
   const texts = JSON.parse(readBuilt('notices')).map(({ text }) => text);
+  const wordsOf = (text) => text.match(/\w+/g).join(' ');
+  expect(texts.filter((text) => /^#|\*\*/m.test(text))).toEqual([]);
   for (const name of readdirSync(join(SOURCE, 'licences'))) {
-    expect(texts).toContain(readFileSync(join(SOURCE, 'licences', name), 'utf8').trim());
+    expect(texts.map(wordsOf)).toContain(
+      wordsOf(readFileSync(join(SOURCE, 'licences', name), 'utf8'))
+    );
   }
 });

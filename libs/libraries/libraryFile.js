@@ -1,5 +1,6 @@
 import { WAVELENGTHS } from '../../constants/cie.js';
 import { MAX_REFLECTANCE } from '../../constants/limits.js';
+import { parseColorsInSlices } from './jsonSlices.js';
 
 export const LIBRARY_LIMITS = { characters: 32 * 1024 * 1024, colors: 100000, textLength: 120 };
 export const LIBRARY_KINDS = ['house', 'hobby', 'reference'];
@@ -61,43 +62,70 @@ export function findColorFault(color, hasSpectra) {
   return null;
 }
 
+const fieldsOf = (library) =>
+  Object.fromEntries(Object.keys(FIELD_RULES).map((field) => [field, library[field]]));
 const holdsSpectra = (colors) => colors[0]?.reflectance !== null;
 
-function parseJson(text) {
+function checkFields(library) {
+  for (const [field, [isValid, expected]] of Object.entries(FIELD_RULES)) {
+    if (!isValid(library?.[field])) throw new Error(`The library's ${field} must be ${expected}`);
+  }
+}
+
+function nextSlice(slices) {
   try {
-    return JSON.parse(text);
-  } catch {
-    throw new Error('The library file is cut off or is not JSON');
+    return slices.next();
+  } catch (cause) {
+    throw new Error('The library file is cut off or is not JSON', { cause });
+  }
+}
+
+const countFault = () => new Error(`A library must have 1 to ${LIBRARY_LIMITS.colors} colors`);
+
+/**
+ * Reads a library file a little at a time. Yields its colors in checked batches, and returns its
+ * description (see describeLibrary). Throws an Error that names the first fault.
+ */
+export function* readLibraryFile(text) {
+  if (text.length > LIBRARY_LIMITS.characters) {
+    throw new Error(`The library file is larger than ${LIBRARY_LIMITS.characters / 2 ** 20} MB`);
+  }
+  const slices = parseColorsInSlices(text);
+  let colorCount = 0;
+  let hasSpectra;
+  for (;;) {
+    const { done, value } = nextSlice(slices);
+    if (done) checkFields(value);
+    const colors = done ? value.colors : value;
+    if (!Array.isArray(colors) || colors.length === 0) throw countFault();
+    if (colorCount + colors.length > LIBRARY_LIMITS.colors) throw countFault();
+    hasSpectra ??= holdsSpectra(colors);
+    for (const color of colors) {
+      const fault = findColorFault(color, hasSpectra);
+      colorCount++;
+      if (fault) throw new Error(`Color ${colorCount} of the library ${fault}`);
+    }
+    yield colors;
+    if (done) return { ...fieldsOf(value), colorCount, hasSpectra };
   }
 }
 
 /**
  * Reads `{ id, brand, name, version, premium, kind, origin, colors }`, where a color is
  * `{ code, name, lab, reflectance }`: Lab at D50/2°, and 31 reflectances in every color or null in
- * every color. Throws an Error that names the first fault.
+ * every color. Throws as readLibraryFile does.
  */
 export function parseLibraryFile(text) {
-  if (text.length > LIBRARY_LIMITS.characters) {
-    throw new Error(`The library file is larger than ${LIBRARY_LIMITS.characters / 2 ** 20} MB`);
-  }
-  const library = parseJson(text);
-  for (const [field, [isValid, expected]] of Object.entries(FIELD_RULES)) {
-    if (!isValid(library?.[field])) throw new Error(`The library's ${field} must be ${expected}`);
-  }
-  const { colors } = library;
-  if (!Array.isArray(colors) || !isWithin(colors.length, 1, LIBRARY_LIMITS.colors)) {
-    throw new Error(`A library must have 1 to ${LIBRARY_LIMITS.colors} colors`);
-  }
-  const hasSpectra = holdsSpectra(colors);
-  for (let index = 0; index < colors.length; index++) {
-    const fault = findColorFault(colors[index], hasSpectra);
-    if (fault) throw new Error(`Color ${index + 1} of the library ${fault}`);
-  }
-  return library;
+  const reader = readLibraryFile(text);
+  const batches = [];
+  let step;
+  while (!(step = reader.next()).done) batches.push(step.value);
+  return { ...fieldsOf(step.value), colors: batches.flat() };
 }
 
 /** A library's own fields, with `colorCount` and `hasSpectra` in place of its colors. */
-export function describeLibrary({ id, brand, name, version, premium, kind, origin, colors }) {
-  const contents = { colorCount: colors.length, hasSpectra: holdsSpectra(colors) };
-  return { id, brand, name, version, premium, kind, origin, ...contents };
-}
+export const describeLibrary = (library) => ({
+  ...fieldsOf(library),
+  colorCount: library.colors.length,
+  hasSpectra: holdsSpectra(library.colors)
+});

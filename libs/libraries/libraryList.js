@@ -41,8 +41,8 @@ export function buildLibraryList({ downloads, removedIds, catalog }) {
 }
 
 /** The libraries that can be matched against now. */
-export const usableLibraries = (shelf, hasPremium) =>
-  shelf.filter((library) => library.installedVersion && (hasPremium || !library.premium));
+export const usableLibraries = (libraries, hasPremium) =>
+  libraries.filter((library) => library.installedVersion && (hasPremium || !library.premium));
 
 export const DEFAULT_SELECTION = BUNDLED_LIBRARIES.filter(
   (library) => library.kind === 'house' || library.hasSpectra

@@ -1,17 +1,17 @@
 import { readDownloadedColors } from '../database/libraries.js';
 import { libraryFromColors } from '../matching/index.js';
+import { libraryFromPages } from './pages.js';
 
 // One entry for each library, replaced when its version changes.
 const loaded = new Map();
 
 async function load(row) {
-  const colors = row.downloaded
-    ? await readDownloadedColors(row)
-    : (await row.load()).default.colors;
-  return libraryFromColors(row.id, colors);
+  if (row.downloaded) return libraryFromColors(row.id, await readDownloadedColors(row));
+  const { default: pages } = await import('../../constants/libraries/pages.json');
+  return libraryFromPages(row.id, pages[row.id]);
 }
 
-/** Resolves to the matcher's form of installed shelf rows. Each is read once. */
+/** Resolves to the matcher's form of installed libraries. Each is read once. */
 export const loadLibraries = (rows) =>
   Promise.all(
     rows.map((row) => {

@@ -16,7 +16,7 @@ function formulaProbe(grid, formula, point) {
 }
 
 function rowAt({ library, index }, dE, rms) {
-  const { codes, names } = library.packed;
+  const { codes, names } = library;
   return { libraryId: library.id, index, code: codes[index], name: names[index], dE, rms };
 }
 

@@ -3,21 +3,29 @@ import { join } from 'node:path';
 import Papa from 'papaparse';
 import { readColorsCsv } from '../../server/libraries/colorsCsv.js';
 
-// Raise this when a CSV file changes, so that phones offer the update.
-const VERSION = '1.0.0';
+const FIRST_VERSION = '1.0.0';
+// Raise a library's version when its CSV file changes, so that phones offer the update.
+const VERSIONS = {
+  golden: '1.1.0',
+  reaper: '1.1.0',
+  revell: '1.1.0',
+  scale75: '1.1.0',
+  tamiya: '1.1.0',
+  vallejo: '1.1.0'
+};
 
 const SPECTRAL_LIBRARIES = [
   { id: 'munsell-papers', brand: 'Munsell', name: 'Munsell papers' },
   { id: 'cie-evaluation-samples', brand: 'CIE', name: 'CIE color evaluation samples' },
   { id: 'colorchecker', brand: 'ColorChecker', name: 'ColorChecker patches' }
 ];
-const STAND_IN_SAMPLES = { id: 'everyday-objects', brand: 'Samples', name: 'Everyday objects' };
+const DEMO_SAMPLES = { id: 'everyday-objects', brand: 'Samples', name: 'Everyday objects' };
 
 const libraryOf = ({ id, brand, name, kind, origin }, csvPath) => ({
   id,
   brand,
   name,
-  version: VERSION,
+  version: VERSIONS[id] ?? FIRST_VERSION,
   premium: false,
   kind,
   origin,
@@ -35,7 +43,7 @@ function readBrands(folder) {
     .sort((first, second) => (first.id < second.id ? -1 : 1));
 }
 
-/** The free libraries as `catalog` and the stand-in's `samples`, from the folder data/libraries. */
+/** The free libraries as `catalog` and the demo's `samples`, from the folder data/libraries. */
 export function readBundledLibraries(folder) {
   const readSpectral = (fields) =>
     libraryOf(
@@ -44,6 +52,6 @@ export function readBundledLibraries(folder) {
     );
   return {
     catalog: [...readBrands(join(folder, 'brands')), ...SPECTRAL_LIBRARIES.map(readSpectral)],
-    samples: readSpectral(STAND_IN_SAMPLES)
+    samples: readSpectral(DEMO_SAMPLES)
   };
 }

@@ -34,10 +34,18 @@ const NOTICES = [
   }
 ];
 
+/** A licence as plain text. One is an excerpt of a README, with a heading and bold words. */
+const plainText = (text) =>
+  text
+    .replace(/^#+ /gm, '')
+    .replace(/\*\*(.+?)\*\*/g, '$1')
+    .replaceAll('\r', '')
+    .trim();
+
 /** `[{ title, summary, text }]`: each source's credit and licence, from the folder data/libraries. */
 export const readNotices = (folder) =>
   NOTICES.map(({ title, summary, file }) => ({
     title,
     summary,
-    text: readFileSync(join(folder, 'licences', file), 'utf8').trim()
+    text: plainText(readFileSync(join(folder, 'licences', file), 'utf8'))
   }));

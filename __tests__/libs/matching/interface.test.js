@@ -38,7 +38,7 @@ describe('a library', () => {
     [{ reflectance: flat(null) }, '31 finite numbers']
   ])('names a faulty color: %j', (fault, reason) => {
     expect(() => libraryFromColors('bad', [gray(), { ...gray(), ...fault }])).toThrow(
-      new RegExp(`^Color 1 of library "bad": .*${reason}`)
+      new RegExp(`^Color 2: .*${reason}`)
     );
   });
 });
