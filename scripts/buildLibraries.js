@@ -27,11 +27,13 @@ writeJson('notices', readNotices(SOURCE));
 writeJson('pages', Object.fromEntries(catalog.map(({ id, colors }) => [id, [...pagesOf(colors)]])));
 const entries = catalog.map((library) => ({
   ...describeLibrary(library),
-  sizeBytes: writeJson(library.id, library),
-  strip: stripOf(library.colors)
+  sizeBytes: writeJson(library.id, library)
 }));
+const strips = Object.fromEntries(catalog.map(({ id, colors }) => [id, stripOf(colors)]));
 const index = `// Written by \`npm run libraries:build\` from data/libraries. Do not edit.
-export const BUNDLED_LIBRARIES = ${JSON.stringify(entries)};`;
+export const BUNDLED_LIBRARIES = ${JSON.stringify(entries)};
+
+export const BUNDLED_STRIPS = ${JSON.stringify(strips)};`;
 const filepath = join(TARGET, 'index.js');
 writeFileSync(filepath, await format(index, { ...(await resolveConfig(filepath)), filepath }));
 console.log(`Wrote ${catalog.length} libraries to ${TARGET}`);
