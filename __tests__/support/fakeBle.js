@@ -18,7 +18,7 @@ function fakeAndroid(phone, apiLevel) {
 }
 
 /**
- * Puts a fake native module under ble-plx's real JavaScript, with the two stand-in instruments in
+ * Puts a fake native module under ble-plx's real JavaScript, with the two demo instruments in
  * range: CM-DEMO-1042 and CM-Pro-DEMO-2077, uncalibrated, on the noiseless ColorChecker orange.
  * Call it in a `*.native.test.js` before the session starts; import order does not matter, and
  * real or fake timers both work.
@@ -30,7 +30,7 @@ function fakeAndroid(phone, apiLevel) {
  *
  * Options, all but `apiLevel` changeable later on `ble.phone`: `radio` (a ble-plx State; change it
  * with `setRadio`), `permitted` and `grantsPrompt` (Android's permissions, and the user's answer
- * when asked), `inRange`, `hasBattery`. Also returned: the stand-in's `panel`, the `native`
+ * when asked), `inRange`, `hasBattery`. Also returned: the demo's `panel`, the `native`
  * module's Jest mocks, `failScan(errorCode)`, `isScanning()` and `openLinks()`.
  */
 export function installFakeBle({ apiLevel = 34, ...conditions } = {}) {

@@ -32,7 +32,7 @@ const emit = DeviceEventEmitter.emit.bind(DeviceEventEmitter);
 const toBase64 = (bytes) => Buffer.from(bytes).toString('base64');
 
 /**
- * ble-plx's native module, after its `BleModule.js` and its Android sources, with a stand-in
+ * ble-plx's native module, after its `BleModule.js` and its Android sources, with the demo
  * transport as the air. `phone` holds the conditions that a test can change.
  */
 export function createFakeBleModule(air, phone) {
@@ -128,6 +128,7 @@ export function createFakeBleModule(air, phone) {
       connectedLink(id).discovered = true;
       return { id };
     },
+    requestMTUForDevice: async (id, mtu) => ({ id, mtu }),
     servicesForDevice: async () => [{ uuid: SERIAL_PORT[0] }],
     async monitorCharacteristicForDevice(id, service, characteristic, transactionId) {
       const link = linkServing(id, [service, characteristic], SERIAL_PORT);

@@ -1,8 +1,10 @@
 import { recognize } from './drivers.js';
 
+const PROBLEMS = ['discovery-failed', 'location-off'];
+
 /**
  * Keeps the store's `discovering` and `nearby`. `run(transport)` listens, and `run(null)` stops.
- * The problem 'discovery-failed' lasts until the next call.
+ * A failure's problem lasts until the next call.
  */
 export function createDiscovery(store) {
   let stopListening = null;
@@ -14,13 +16,13 @@ export function createDiscovery(store) {
     store.setState({ nearby: [...nearby, { id, ...instrument }] });
   }
 
-  function onError() {
+  function onError(problem) {
     run(null);
-    store.setState({ problem: 'discovery-failed' });
+    store.setState({ problem });
   }
 
   function run(transport) {
-    if (store.getState().problem === 'discovery-failed') store.setState({ problem: null });
+    if (PROBLEMS.includes(store.getState().problem)) store.setState({ problem: null });
     if (Boolean(transport) === Boolean(stopListening)) return;
     stopListening?.();
     stopListening = transport && transport.discover({ onFound, onError });

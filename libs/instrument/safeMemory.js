@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { reporting } from '../errors/reportError.js';
 import { createWaits } from './waits.js';
 
 const PATIENCE_MS = 2000;
@@ -11,7 +12,7 @@ export function createSafeMemory(memory) {
     (method) =>
     (...args) =>
       inOrder(() => within(PATIENCE_MS, Promise.resolve(memory[method](...args)), null)).catch(
-        () => null
+        reporting('remembering the instrument', null)
       );
 
   return {

@@ -1,28 +1,36 @@
 import { createStore } from 'zustand/vanilla';
+import { reportError } from '../errors/reportError.js';
+import { createActivities } from './activities.js';
 import { openConnection } from './connection.js';
 import { createDiscovery } from './discovery.js';
-import { InstrumentProblem } from './problem.js';
+import { DRIVERS, recognize } from './drivers.js';
+import { createFrameLog } from './frameLog.js';
 import { createSafeMemory } from './safeMemory.js';
 
-const UNCONNECTED = { connection: 'disconnected', device: null, calibrated: false };
+const UNCONNECTED = { connection: 'disconnected', device: null, calibrated: false, capIsOn: false };
 const UNWATCHED = { adapter: 'unknown', nearby: [], problem: null };
 
 /**
  * The app's one instrument: finding it, connecting, calibrating and scanning. Outcomes go to
- * `store`, and accepted readings to `onReading({ reflectance, deviceId, takenAt, origin })`; no
- * method rejects. docs/instrument.md describes the store, `memory` and a transport.
+ * `store`, and accepted readings to `onReading({ reflectance, origin, deviceId, takenAt,
+ * instrumentSerial, instrumentModel })`; no method rejects. docs/instrument.md describes the store,
+ * `memory` and a transport.
  */
 export function createInstrumentSession({ transports, memory: appMemory, onReading }) {
   const store = createStore(() => ({
-    source: transports.bluetooth ? 'bluetooth' : 'demo',
+    // A browser finds a real instrument only through its chooser, so it starts on the demo.
+    source: transports.bluetooth?.discover ? 'bluetooth' : 'demo',
     discovering: false,
     activity: 'idle',
+    lostReadings: 0,
     ...UNWATCHED,
     ...UNCONNECTED
   }));
   const { getState, setState } = store;
   const memory = createSafeMemory(appMemory);
   const discovery = createDiscovery(store);
+  const frameLog = createFrameLog();
+  const activities = createActivities(store, () => current, onReading);
   let started = false;
   let stopWatching = null;
   let discoveryWanted = false;
@@ -36,7 +44,8 @@ export function createInstrumentSession({ transports, memory: appMemory, onReadi
     const { adapter, connection } = getState();
     // Some Android phones fail to connect while they scan.
     const pairing = connection === 'connecting' && current.byUser;
-    discovery.run(discoveryWanted && adapter === 'on' && !pairing ? transport() : null);
+    const listening = discoveryWanted && adapter === 'on' && !pairing && transport().discover;
+    discovery.run(listening ? transport() : null);
   }
 
   function closeCurrent(outcome) {
@@ -56,7 +65,7 @@ export function createInstrumentSession({ transports, memory: appMemory, onReadi
     current?.close();
     if (byUser) discovery.run(null);
     const opening = openConnection({
-      transport: transport(),
+      transport: frameLog.watching(transport(), target),
       source: getState().source,
       target,
       memory,
@@ -66,14 +75,19 @@ export function createInstrumentSession({ transports, memory: appMemory, onReadi
         setState({ device, calibrated, ...(isNew && { connection: 'connected', problem: null }) });
         if (isNew) syncDiscovery();
       },
-      // The button's frame also arrives unprompted just after connecting.
-      onButton: () => getState().connection === 'connected' && scan({ alreadyMeasured: true }),
+      onButton: activities.scan,
+      onDropped: () => setState({ problem: 'reading-dropped' }),
       onLost: loseCurrent
     });
     const attempt = { ...opening, id: target.id, byUser };
     current = attempt;
     setState({ ...UNCONNECTED, connection: 'connecting', ...(byUser && { problem: null }) });
-    await attempt.setUp().catch(() => current === attempt && loseCurrent());
+    await attempt.setUp().catch((error) => {
+      // A link that was lost or replaced has had its say.
+      if (current !== attempt) return;
+      reportError(error, 'connecting to the instrument');
+      loseCurrent();
+    });
   }
 
   function reconnect() {
@@ -102,25 +116,16 @@ export function createInstrumentSession({ transports, memory: appMemory, onReadi
     stopWatching = transport().watchAdapter(onAdapter);
   }
 
-  async function perform(activity, work) {
-    if (getState().activity !== 'idle') return;
-    if (getState().connection !== 'connected') return setState({ problem: 'disconnected' });
-    const connection = current;
-    setState({ activity, problem: null });
-    let outcome = {};
-    try {
-      await work(connection);
-    } catch (error) {
-      // A closed connection has had its say, and `onReading` reports its own failures.
-      if (error instanceof InstrumentProblem && current === connection) {
-        outcome = { problem: error.code };
-      }
-    }
-    setState({ activity: 'idle', ...outcome });
+  /** Pairs through a browser's own chooser, which opens only during a tap. */
+  async function choose() {
+    const { found, problem = null } = await transports.bluetooth.choose(DRIVERS);
+    const instrument = recognize(found?.name);
+    if (!instrument) return setState({ problem: found ? 'connect-failed' : problem });
+    // The instrument that was used last must not reconnect ahead of the chosen one.
+    lastUsed = null;
+    watch('bluetooth');
+    await connectTo({ id: found.id, ...instrument }, { byUser: true });
   }
-
-  const scan = (options) =>
-    perform('scanning', async (connection) => onReading(await connection.takeReading(options)));
 
   return {
     store,
@@ -145,6 +150,8 @@ export function createInstrumentSession({ transports, memory: appMemory, onReadi
     async recheckAccess() {
       current?.recheckClock();
       await transport().recheckAccess();
+      // The user may be back from switching Location on.
+      if (getState().problem === 'location-off') syncDiscovery();
     },
     async startDiscovery() {
       discoveryWanted = true;
@@ -162,12 +169,13 @@ export function createInstrumentSession({ transports, memory: appMemory, onReadi
       if (target && adapter === 'on') await connectTo(target, { byUser: true });
       else closeCurrent({ connection: 'failed', problem: 'connect-failed' });
     },
+    choose,
     async disconnect() {
       lastUsed = null;
       closeCurrent({ problem: null });
       await memory.forgetLastUsed();
     },
-    calibrate: () => perform('calibrating', (connection) => connection.calibrate()),
-    scan: () => scan({ alreadyMeasured: false })
+    ...activities,
+    frameLogText: frameLog.text
   };
 }

@@ -55,7 +55,7 @@ test('follows the battery from scan to scan', async () => {
 });
 
 describe('the adapter', () => {
-  test('is left alone while the stand-in is in use', async () => {
+  test('is left alone while the demo is in use', async () => {
     const memory = createMemory();
     await memory.remember({ id: PRO, serial: 'CM-Pro-DEMO-2077', model: 'pro', source: 'demo' });
     const { ble, session, state } = setUp({ memory });
@@ -141,11 +141,20 @@ describe('discovery', () => {
   test('reports a failed scan, and recovers on a retry', async () => {
     const { ble, session, state, discover } = setUp();
     await discover();
-    ble.failScan(BleErrorCode.LocationServicesDisabled);
+    ble.failScan(BleErrorCode.ScanStartFailed);
     expect(state()).toMatchObject({ discovering: false, problem: 'discovery-failed' });
     await session.startDiscovery();
     await pass(500);
     expect(state()).toMatchObject({ discovering: true, problem: null, nearby: [{}, {}] });
+  });
+
+  test('names Location as the cause, and resumes when the user comes back', async () => {
+    const { ble, session, state, discover } = setUp({ apiLevel: 30 });
+    await discover();
+    ble.failScan(BleErrorCode.LocationServicesDisabled);
+    expect(state()).toMatchObject({ discovering: false, problem: 'location-off' });
+    await session.recheckAccess();
+    expect(state()).toMatchObject({ discovering: true, problem: null });
   });
 
   test('does not blame the scan when Bluetooth goes off', async () => {
@@ -203,6 +212,18 @@ describe('connecting', () => {
       expect(ble.openLinks()).toEqual([]);
     }
   );
+
+  test('asks Android for a larger MTU, and does without', async () => {
+    const { ble, state, pair } = setUp();
+    ble.native.requestMTUForDevice.mockRejectedValue(
+      nativeError(BleErrorCode.DeviceMTUChangeFailed)
+    );
+    await pair();
+    expect(ble.native.requestMTUForDevice.mock.calls.map(([, mtu]) => mtu)).toEqual(
+      isAndroid ? [244] : []
+    );
+    expect(state().connection).toBe('connected');
+  });
 
   test('leaves the battery unreported where there is no battery service', async () => {
     const { state, pair } = setUp({ hasBattery: false });

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { deltaE, spectrumToLab } from '../../../libs/color/index.js';
 import { measureReply } from '../../../libs/instrument/demo/replies.js';
 import { outsidePath, testWithOutsideData } from '../../support/outsideData.js';
-import { CODE, createDemoRig, fromHex, runOnFakeClock, toHex } from './rig.js';
+import { CODE, createDemoRig, fromHex, READY_FRAME, runOnFakeClock, toHex } from './rig.js';
 
 runOnFakeClock();
 
@@ -44,4 +44,23 @@ testWithOutsideData('the read command and the measure reply are the captured byt
   const { wire } = await scanWith(captures, [fromHex(captures.goodSpectrumReply.hex)]);
   expect(toHex(wire.written.at(-1).bytes)).toBe(captures.readSpectrumCommand);
   expect(toHex(measureReply())).toBe(captures.readingReadyFrame);
+});
+
+testWithOutsideData("a CR30's information reply gives its serial and firmware", async () => {
+  const { command, hex, serial, firmware } = loadCaptures().informationReply;
+  const { state, wire, pair } = createDemoRig();
+  wire.answer(CODE.info, fromHex(hex));
+  await pair();
+  expect(wire.written.slice(0, 2).map(({ bytes }) => toHex(bytes))).toEqual(['01', command]);
+  expect(state().device).toMatchObject({ serial, firmware, model: 'standard' });
+});
+
+testWithOutsideData("a CR30's cap spectrum is learned, and is then no scan", async () => {
+  const { state, wire, readings, getReady, scan } = createDemoRig();
+  wire.answer(CODE.measure, READY_FRAME);
+  wire.answer(CODE.read, fromHex(loadCaptures().goodSpectrumReply.hex));
+  await getReady();
+  await scan();
+  expect(state().problem).toBe('cap-on');
+  expect(readings).toEqual([]);
 });

@@ -11,6 +11,7 @@ import {
   READY_FRAME,
   resealed,
   silence,
+  spectrumFrame,
   readyRig,
   withBand,
   STANDARD,
@@ -22,8 +23,9 @@ runOnFakeClock();
 const withBytes = (frame, changes) => resealed(Object.assign(frame, changes));
 
 describe('commands', () => {
-  test('go out as documented, each 50 ms after a wake byte, and never measure as a probe', async () => {
-    const { wire, scan } = await readyRig();
+  test('go out as documented, each 100 ms after the wake byte 01', async () => {
+    const { wire, getReady, scan } = createDemoRig();
+    await getReady();
     await scan();
     const wakes = wire.written.filter((_, index) => index % 2 === 0);
     const commands = wire.written.filter((_, index) => index % 2 === 1);
@@ -31,14 +33,31 @@ describe('commands', () => {
       'bb12010000000000ffcd',
       'bb1e000000000000ffd8',
       'bb11010000000000ffcc',
-      'bb1e000000000000ffd8',
-      'bb1e000000000000ffd8',
       'bb01000100000000ffbc',
+      'bb02100000000000ffcc',
+      'bb01000200000000ffbd',
+      'bb02100000000000ffcc',
+      'bb1e000000000000ffd8',
+      'bb1e000000000000ffd8',
+      'bb01000300000000ffbe',
       'bb02100000000000ffcc'
     ]);
-    expect(wakes.map(({ bytes, at }) => [toHex(bytes), at + 50])).toEqual(
-      commands.map(({ at }) => ['f0', at])
+    expect(wakes.map(({ bytes, at }) => [toHex(bytes), at + 100])).toEqual(
+      commands.map(({ at }) => ['01', at])
     );
+  });
+
+  test('follow F0 for an instrument that wakes only to that, once 01 has failed', async () => {
+    const { state, wire, readings, getReady, scan } = createDemoRig();
+    // A wake byte has no command code. The demo wakes to 01, so swap the two on their way to it.
+    const swapped = () => (wire.written.at(-1).bytes[0] === 0xf0 ? 0x01 : 0xf0);
+    wire.on[undefined] = () => wire.link.write(Uint8Array.of(swapped()));
+    await getReady();
+    await scan();
+    expect(state().device.firmware).toBe('1.0.0');
+    expect(readings).toHaveLength(1);
+    const wakes = wire.written.filter(({ bytes }) => bytes.length === 1);
+    expect(toHex(wakes.map(({ bytes }) => bytes[0]))).toMatch(/^01(f0)+$/);
   });
 
   test('wait for each other, since the instrument would corrupt a reply', async () => {
@@ -108,6 +127,7 @@ describe('a spectrum', () => {
     ['a start at 380 nm', withBytes(withBand(50), { 5: 0x7c })],
     ['a step of 20 nm', withBytes(withBand(50), { 6: 20 })],
     ['30 bands', withBytes(withBand(50), { 7: 30 })],
+    ['the zeros that a calibration leaves', spectrumFrame(ORANGE.map(() => 0))],
     ['a NaN', withBand(NaN)],
     ['an infinity', withBand(Infinity)],
     ['a value that would round up to 0', withBand(-0.00001)],

@@ -71,6 +71,9 @@ test('through the whole driver, a mangled reply gives the true spectrum or none'
   const outcomes = new Set();
   const splice = fc.tuple(fc.nat(200), fc.nat(60), fc.array(noiseByte, { maxLength: 60 }));
   const property = fc.asyncProperty(splice, cuts, async ([at, removed, inserted], positions) => {
+    // The same reading twice in a row would be taken for the cap.
+    delete wire.on[CODE.read];
+    await scan();
     const mangled = [...SPECTRUM];
     mangled.splice(at, removed, ...inserted);
     wire.answer(

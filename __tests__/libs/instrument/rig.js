@@ -91,7 +91,7 @@ export function createRig({ transports, memory = createMemory(), onReading }) {
 }
 
 /**
- * A rig on the noiseless stand-in, with a tap on the wire. `wire.written` logs the writes,
+ * A rig on the noiseless demo, with a tap on the wire. `wire.written` logs the writes,
  * `wire.notify(bytes)` speaks as the instrument, and a function at `wire.on[code]` takes that
  * command in the instrument's place; it is given a function that passes the command on.
  */
@@ -104,6 +104,7 @@ export function createDemoRig(options) {
   function open(id, listeners) {
     const link = demo.open(id, listeners);
     wire.notify = listeners.onBytes;
+    wire.link = link;
     async function write(bytes) {
       wire.written.push({ bytes, at: Date.now() });
       const forward = () => link.write(bytes);
@@ -139,8 +140,10 @@ export function spectrumFrame(percentages) {
 export const withBand = (percent) =>
   spectrumFrame(ORANGE.map((value, band) => (band === 9 ? percent : 100 * value)));
 
-export async function readyRig() {
-  const rig = createDemoRig();
+/** Paired and calibrated, with nothing yet in `wire.written`. */
+export async function readyRig(options) {
+  const rig = createDemoRig(options);
   await rig.getReady();
+  rig.wire.written.length = 0;
   return rig;
 }

@@ -27,7 +27,7 @@ describe('an earlier sample is not taken for the new one', () => {
   test('when its spectrum arrives again during the measurement', async () => {
     const { session, wire, readings } = await rigMovedToBlue();
     const scanning = session.scan();
-    await pass(200);
+    await pass(300);
     wire.notify(withBand(50));
     await finish(scanning);
     expect(readings).toMatchObject([{ reflectance: BLUE }]);
@@ -36,7 +36,7 @@ describe('an earlier sample is not taken for the new one', () => {
   test('when a measure reply begins before the command and ends after it', async () => {
     const { session, wire, readings } = await rigMovedToBlue();
     const scanning = session.scan();
-    await pass(100);
+    await pass(200);
     expect(wire.count(CODE.measure)).toBe(1);
     wire.notify(READY_FRAME.slice(0, 5));
     await pass(30);
@@ -83,6 +83,67 @@ describe("the instrument's button", () => {
     await pass(5000);
     expect(readings).toMatchObject([{ reflectance: ORANGE }]);
     expect(wire.count(CODE.measure)).toBe(0);
+  });
+
+  test('works 20 s after a scan went unanswered', async () => {
+    const { wire, panel, readings, scan } = await readyRig();
+    wire.on[CODE.measure] = silence;
+    await scan();
+    await pass(20000);
+    panel.pressButton();
+    await pass(1000);
+    expect(readings).toHaveLength(1);
+  });
+
+  test('is reported as dropped while it could be the late reply to a scan', async () => {
+    const { state, wire, panel, readings, scan } = await readyRig();
+    wire.on[CODE.measure] = silence;
+    await scan();
+    panel.pressButton();
+    await pass(1000);
+    expect(state().problem).toBe('reading-dropped');
+    expect(readings).toEqual([]);
+  });
+
+  test('pressed three times while timers stand still, gives the last and counts the rest', async () => {
+    const { state, panel, readings } = await readyRig();
+    for (const sampleCode of ['CC07', 'CC01', 'CC13']) {
+      jest.setSystemTime(Date.now() + 30000);
+      panel.set({ sampleCode });
+      panel.pressButton();
+    }
+    const takenAt = new Date().toISOString();
+    jest.setSystemTime(Date.now() + 30000);
+    await pass(2000);
+    expect(readings).toMatchObject([{ reflectance: BLUE, takenAt }]);
+    expect(state()).toMatchObject({ problem: 'readings-lost', lostReadings: 2 });
+  });
+
+  test('pressed again at any moment gives each sample its own time, or says that one was lost', async () => {
+    const onReading = () => new Promise((resolve) => setTimeout(resolve, 200));
+    const counts = new Set();
+    for (let moment = 5; moment < 600; moment += 10) {
+      const { state, panel, readings } = await readyRig({ onReading });
+      const first = { reflectance: ORANGE, takenAt: new Date().toISOString() };
+      panel.pressButton();
+      await pass(moment);
+      panel.set({ sampleCode: 'CC13' });
+      const second = { reflectance: BLUE, takenAt: new Date().toISOString() };
+      panel.pressButton();
+      await pass(2000);
+      expect(readings).toMatchObject(state().problem ? [second] : [first, second]);
+      counts.add(readings.length);
+    }
+    expect([...counts]).toEqual([1, 2]);
+  });
+
+  test('is reported as dropped during a calibration', async () => {
+    const { session, state, wire, readings } = await readyRig();
+    const calibrating = session.calibrate();
+    wire.notify(READY_FRAME);
+    await finish(calibrating);
+    expect(state()).toMatchObject({ calibrated: true, problem: 'reading-dropped' });
+    expect(readings).toEqual([]);
   });
 
   test('is gated like a tap on Scan', async () => {

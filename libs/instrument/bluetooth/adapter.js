@@ -1,4 +1,5 @@
 import { State } from 'react-native-ble-plx';
+import { reportError } from '../../errors/reportError.js';
 import { askForPermissions, hasPermissions } from './permissions.js';
 
 // Unknown and Resetting both mean wait.
@@ -42,8 +43,9 @@ export function createAdapterWatcher(getManager) {
     let subscription;
     try {
       subscription = getManager().onStateChange(noteRadio, true);
-    } catch {
+    } catch (error) {
       // A build without the native module, such as Expo Go.
+      reportError(error, 'starting Bluetooth');
       noteRadio(State.Unsupported);
     }
     recheckAccess();

@@ -1,11 +1,19 @@
 import { fromByteArray, toByteArray } from 'base64-js';
-import { fullUUID } from 'react-native-ble-plx';
+import { Platform } from 'react-native';
+import { BleErrorCode } from 'react-native-ble-plx';
+import { reportError, reporting } from '../../errors/reportError.js';
+import { BATTERY, batteryPercent } from './battery.js';
 
 const CONNECT_TIMEOUT_MS = 10000;
-const BATTERY_SERVICE = fullUUID('180F');
-const BATTERY_LEVEL = fullUUID('2A19');
+/** As in the captures. A spectrum then fits one notification. */
+const PREFERRED_MTU = 244;
+const { CharacteristicNotFound, DeviceNotConnected, ServiceNotFound } = BleErrorCode;
 
-const ignore = () => {};
+/** A `catch` handler that gives null, and reports any error but the `expected` ones. */
+const reportingUnless = (expected, doing) => (error) => {
+  if (!expected.includes(error.errorCode)) reportError(error, doing);
+  return null;
+};
 
 /** Makes a transport's `open(id, { gatt, onBytes, onLost })`. */
 export function createLinkOpener(getManager) {
@@ -18,15 +26,18 @@ export function createLinkOpener(getManager) {
     const subscriptions = [];
     let closed = false;
 
-    const lose = () => closed || onLost();
-    const cancel = () => manager.cancelDeviceConnection(id).catch(ignore);
+    const lose = (error) => closed || onLost(error);
+    const cancel = () =>
+      manager
+        .cancelDeviceConnection(id)
+        .catch(reportingUnless([DeviceNotConnected], 'disconnecting'));
 
     function requireOpen() {
       if (closed) throw new Error(`The link to ${id} is closed`);
     }
 
     function onNotification(error, characteristic) {
-      if (error) lose();
+      if (error) lose(error);
       else if (!closed && characteristic.value) onBytes(toByteArray(characteristic.value));
     }
 
@@ -40,6 +51,10 @@ export function createLinkOpener(getManager) {
       requireOpen();
       // Not sooner: Android also reports the end of an earlier, cancelled attempt.
       subscriptions.push(manager.onDeviceDisconnected(id, lose));
+      // Not as an option of connecting, where a refusal would fail the connection. iOS asks by itself.
+      if (Platform.OS === 'android') {
+        await manager.requestMTUForDevice(id, PREFERRED_MTU).catch(reporting('raising the MTU'));
+      }
       await manager.discoverAllServicesAndCharacteristicsForDevice(id);
       requireOpen();
       subscriptions.push(manager.monitorCharacteristicForDevice(...address, onNotification));
@@ -51,15 +66,17 @@ export function createLinkOpener(getManager) {
       if (closed) return;
       closed = true;
       subscriptions.forEach((subscription) => subscription.remove());
-      // An attempt that has not yet reached the radio survives the first cancel.
-      const closing = cancel().then(() => connecting.then(cancel, ignore));
+      // An attempt that has not yet reached the radio survives the first cancel. One that
+      // failed has said so through `ready`.
+      const closing = cancel().then(() => connecting.then(cancel, () => null));
       closings.set(id, closing);
     }
 
     async function readBattery() {
-      const level = await manager.readCharacteristicForDevice(id, BATTERY_SERVICE, BATTERY_LEVEL);
-      const [percent] = toByteArray(level.value);
-      return percent <= 100 ? percent : null;
+      const level = await manager
+        .readCharacteristicForDevice(id, BATTERY.service, BATTERY.characteristic)
+        .catch(reportingUnless([ServiceNotFound, CharacteristicNotFound], 'reading the battery'));
+      return level && batteryPercent(toByteArray(level.value));
     }
 
     const write = (bytes) =>

@@ -1,4 +1,5 @@
 import { PermissionsAndroid, Platform } from 'react-native';
+import { reporting } from '../../errors/reportError.js';
 
 const FIRST_API_WITH_NEARBY_DEVICES = 31;
 
@@ -17,12 +18,15 @@ export async function hasPermissions() {
   const checks = runtimePermissions().map((permission) => PermissionsAndroid.check(permission));
   return Promise.all(checks).then(
     (grants) => grants.every(Boolean),
-    () => false
+    reporting('checking the Bluetooth permissions', false)
   );
 }
 
 /** Shows Android's prompt. A prompt that fails is a refusal, which `hasPermissions` then shows. */
 export async function askForPermissions() {
   const permissions = runtimePermissions();
-  if (permissions.length > 0) await PermissionsAndroid.requestMultiple(permissions).catch(() => {});
+  if (permissions.length > 0)
+    await PermissionsAndroid.requestMultiple(permissions).catch(
+      reporting('asking for the Bluetooth permissions')
+    );
 }

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
-import { ScanMode } from 'react-native-ble-plx';
+import { BleErrorCode, ScanMode } from 'react-native-ble-plx';
+import { reportError, reporting } from '../../errors/reportError.js';
 
 // Android silently ignores a sixth scan started within 30 s. The extra second is a margin.
 const STARTS_PER_WINDOW = 5;
@@ -17,10 +18,17 @@ export function createScanner(getManager) {
   return function discover({ onFound, onError }) {
     const manager = getManager();
     let stopped = false;
-    const fail = () => stopped || onError();
+
+    function fail(error) {
+      if (stopped) return;
+      // Up to Android 11, a scan needs Location to be switched on.
+      if (error.errorCode === BleErrorCode.LocationServicesDisabled) return onError('location-off');
+      reportError(error, 'searching for instruments');
+      onError('discovery-failed');
+    }
 
     function onResult(error, device) {
-      if (error) fail();
+      if (error) fail(error);
       else onFound({ id: device.id, name: device.localName ?? device.name });
     }
 
@@ -33,8 +41,7 @@ export function createScanner(getManager) {
     return () => {
       stopped = true;
       clearTimeout(timer);
-      // This fails only when the radio is off, which has ended the scan already.
-      manager.stopDeviceScan().catch(() => {});
+      manager.stopDeviceScan().catch(reporting('ending the search for instruments'));
     };
   };
 }

@@ -1,2 +1,5 @@
-/** The browser build has no Bluetooth; it runs on the stand-in. */
-export const createBluetoothTransport = () => null;
+import { createWebBluetoothTransport } from '../webBluetooth/transport.js';
+
+/** Null in a browser without Web Bluetooth, and on a page that is neither HTTPS nor localhost. */
+export const createBluetoothTransport = () =>
+  navigator.bluetooth ? createWebBluetoothTransport(navigator.bluetooth) : null;

@@ -1,11 +1,12 @@
 import pLimit from 'p-limit';
+import { reporting } from '../../errors/reportError.js';
 import { InstrumentProblem } from '../problem.js';
 import { createWaits } from '../waits.js';
 import { createFrameReader } from './frameReader.js';
-import { encodeCommand, GATT, WAKE_BYTE } from './protocol.js';
+import { encodeCommand, GATT, WAKE_BYTES } from './protocol.js';
 
 const CONNECT_MS = 15000;
-const WAKE_MS = 50;
+const WAKE_MS = 100;
 export const SHORT_REPLY_MS = 3000;
 const LONG_REPLY_MS = 5000;
 /** After this much silence, no more of a frame is coming. */
@@ -23,6 +24,7 @@ export function openChannel(transport, id, { onUnasked, onLost }) {
   let pending = null;
   let lastHeardAt = 0;
   let closed = false;
+  let wakeBytes = WAKE_BYTES;
   const link = transport.open(id, { gatt: GATT, onBytes: receive, onLost: lose });
 
   function close() {
@@ -57,7 +59,7 @@ export function openChannel(transport, id, { onUnasked, onLost }) {
       resolve(frame);
     } else {
       // The damage may be noise ahead of the real reply, so give that time to arrive.
-      pause(SETTLE_MS).then(resolve, () => {});
+      pause(SETTLE_MS).then(resolve, () => resolve(null));
     }
   }
 
@@ -65,7 +67,7 @@ export function openChannel(transport, id, { onUnasked, onLost }) {
   async function requireOfLink(ms, step) {
     const succeeded = step.then(
       () => true,
-      () => false
+      (error) => !closed && reporting('talking to the instrument', false)(error)
     );
     if (await within(ms, succeeded, false)) return;
     lose();
@@ -77,8 +79,8 @@ export function openChannel(transport, id, { onUnasked, onLost }) {
     await requireOfLink(SHORT_REPLY_MS, link.write(bytes));
   }
 
-  async function exchange(command, counter) {
-    await write(Uint8Array.of(WAKE_BYTE));
+  async function exchange(wakeByte, command, counter) {
+    await write(Uint8Array.of(wakeByte));
     await pause(WAKE_MS);
     // Nothing that began before the command can be its reply.
     reader.reset();
@@ -94,16 +96,26 @@ export function openChannel(transport, id, { onUnasked, onLost }) {
     }
   }
 
+  /** Until one wake byte has been answered, silence may only mean that it was the wrong one. */
+  async function ask(command, counter) {
+    for (const wakeByte of wakeBytes) {
+      const reply = await exchange(wakeByte, command, counter);
+      if (reply.frame) wakeBytes = [wakeByte];
+      if (reply.heard) return reply;
+    }
+    return { frame: null, heard: false };
+  }
+
+  function readBattery() {
+    const level = within(SHORT_REPLY_MS, link.readBattery(), null);
+    return level.catch((error) => (closed ? null : reporting('reading the battery', null)(error)));
+  }
+
   return {
     connect: () => requireOfLink(CONNECT_MS, link.ready),
     /** Resolves to the intact reply's `frame` or null, and whether any bytes were `heard`. */
-    request: (command, counter) => oneAtATime(exchange, command, counter),
-    readBattery: () =>
-      within(
-        SHORT_REPLY_MS,
-        link.readBattery().catch(() => null),
-        null
-      ),
+    request: (command, counter) => oneAtATime(ask, command, counter),
+    readBattery,
     pause,
     close
   };

@@ -7,7 +7,8 @@ export const GATT = {
 
 export const FRAME_START = 0xbb;
 const FRAME_END = 0xff;
-export const WAKE_BYTE = 0xf0;
+/** A captured CR30 answers to the first. An older sample client writes the second. */
+export const WAKE_BYTES = [0x01, 0xf0];
 export const COMMAND_LENGTH = 10;
 
 // `endsInFF` is set where a capture shows it. Other replies are held to their checksum alone.

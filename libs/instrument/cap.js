@@ -1,0 +1,24 @@
+// The white tile is inside a magnetic cap. With it on, or near any magnet, a CR30 recalibrates on
+// whatever it faces and returns a fixed spectrum, which differs between units and looks like a white.
+import { reportError } from '../errors/reportError.js';
+import { areBitIdentical } from './gating.js';
+
+/**
+ * The instrument's fixed spectrum, or null if it shows none. Call it only right after a
+ * calibration, when the cap is on with its white side in and measuring does no harm.
+ */
+export async function learnCapSpectrum(instrument) {
+  async function measureAndRead() {
+    await instrument.measure();
+    return instrument.readSpectrum();
+  }
+  try {
+    const first = await measureAndRead();
+    return areBitIdentical(first, await measureAndRead()) ? first : null;
+  } catch (error) {
+    if (error.code === 'disconnected') throw error;
+    // The calibration itself was confirmed, and a model may refuse to measure its own tile.
+    reportError(error, 'learning the cap spectrum');
+    return null;
+  }
+}
