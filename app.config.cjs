@@ -1,4 +1,11 @@
-const { withAndroidManifest, withAndroidStyles } = require('expo/config-plugins');
+const path = require('node:path');
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withAndroidStyles,
+  withDangerousMod,
+  XML
+} = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const APP_ID = process.env.APP_ID || 'app.colourcompanion';
@@ -12,8 +19,7 @@ const UNUSED_PERMISSIONS = [
   'READ_EXTERNAL_STORAGE',
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',
-  'USE_FINGERPRINT',
-  'VIBRATE'
+  'USE_FINGERPRINT'
 ];
 
 /** The last Android API level that needs each of these. */
@@ -43,6 +49,41 @@ const withLightAndroidTheme = (config) =>
     styleNamed('Theme.App.SplashScreen').item = [
       { $: { name: 'android:windowBackground' }, _: '@android:color/white' }
     ];
+    return mod;
+  });
+
+const inFiles = (folder) => ({ $: { domain: 'file', path: folder } });
+// Whatever is not listed stays behind. That takes in the secure store's tokens, whose key never
+// leaves the phone.
+const BACKED_UP = { include: [inFiles('SQLite'), inFiles('photos')] };
+
+/** By the manifest attribute that names them: the rules up to Android 11, and those from 12. */
+const BACKUP_RULES = {
+  fullBackupContent: ['backup_rules', { 'full-backup-content': BACKED_UP }],
+  dataExtractionRules: [
+    'data_extraction_rules',
+    { 'data-extraction-rules': { 'cloud-backup': BACKED_UP, 'device-transfer': BACKED_UP } }
+  ]
+};
+
+const withBackupRuleFiles = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (mod) => {
+      const folder = path.join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml');
+      for (const [name, xml] of Object.values(BACKUP_RULES)) {
+        await XML.writeXMLAsync({ path: path.join(folder, `${name}.xml`), xml });
+      }
+      return mod;
+    }
+  ]);
+
+const withRecordsBackedUp = (config) =>
+  withAndroidManifest(withBackupRuleFiles(config), (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    for (const [attribute, [name]] of Object.entries(BACKUP_RULES)) {
+      application.$[`android:${attribute}`] = `@xml/${name}`;
+    }
     return mod;
   });
 
@@ -78,11 +119,14 @@ module.exports = {
   plugins: [
     withLegacyPermissionsCapped,
     withLightAndroidTheme,
+    withRecordsBackedUp,
+    // Without a scene manifest, an app built with Xcode 27 dies at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-sqlite',
     'expo-font',
     'expo-apple-authentication',
     '@react-native-community/datetimepicker',
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-image-picker',
       {
