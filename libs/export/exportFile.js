@@ -1,23 +1,37 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
 // Android can share only from the cache folder.
 const folderOf = (userId) => new Directory(Paths.cache, 'exports', userId);
 
+async function openShareSheet(file, mediaType) {
+  const result = await Share.open({ url: file.uri, type: mediaType, failOnCancel: false });
+  // Android passes on the receiving app's result, which is "cancelled" unless that app sets one.
+  return Platform.OS === 'android' || !result.dismissedAction;
+}
+
 /**
- * An empty file `{ append(text), share() }`, which replaces any earlier one of that name. `share`
- * resolves to whether the share sheet confirmed that the file was taken.
+ * An empty file, which replaces any earlier one of that name. `append` takes text or bytes.
+ * `share` resolves to false only where the user is known to have backed out of the share sheet.
  */
 export function createExportFile(userId, name, mediaType) {
   const file = new File(folderOf(userId), name);
   file.create({ intermediates: true, overwrite: true });
   return {
-    append: (text) => file.write(text, { append: true }),
-    async share() {
-      const result = await Share.open({ url: file.uri, type: mediaType, failOnCancel: false });
-      return !result.dismissedAction;
-    }
+    append: (contents) => file.write(contents, { append: true }),
+    share: () => openShareSheet(file, mediaType),
+    discard: () => file.exists && file.delete()
   };
+}
+
+/** Moves the file at `uri` among the user's exports, as `name`, and shares it. Phones only. */
+export async function shareExistingFile(userId, uri, name, mediaType) {
+  folderOf(userId).create({ intermediates: true, idempotent: true });
+  const file = new File(folderOf(userId), name);
+  if (file.exists) file.delete();
+  await new File(uri).move(file);
+  return openShareSheet(file, mediaType);
 }
 
 export function removeExportFiles(userId) {

@@ -4,7 +4,8 @@ const KEEP_ADDRESS_MS = 60 * 1000;
 export function createExportFile(userId, name, mediaType) {
   const parts = [];
   return {
-    append: (text) => parts.push(new Blob([text])),
+    append: (contents) => parts.push(new Blob([contents])),
+    discard: () => parts.splice(0),
     async share() {
       const link = document.createElement('a');
       link.href = URL.createObjectURL(new Blob(parts, { type: mediaType }));
