@@ -6,11 +6,11 @@ import { openCatalog } from './catalog.js';
 import { readColorsCsv } from './colorsCsv.js';
 
 /**
- * Puts a CSV file's colors on offer as a library with the given `fields`. A new version takes the
+ * Puts a color file's colors on offer as a library with the given `fields`. A new version takes the
  * fields that are left out from the current one. Returns the library's description and its `path`.
  */
-export async function addLibrary(dataDir, csvPath, fields) {
-  const colors = readColorsCsv(csvPath);
+export async function addLibrary(dataDir, filePath, fields) {
+  const colors = readColorsCsv(filePath, console.warn);
   const catalog = await openCatalog(dataDir, console.warn);
   const current = catalog.read().get(fields.id)?.summary;
   const defaults = { name: fields.brand, version: '1.0.0', premium: false, kind: 'house' };

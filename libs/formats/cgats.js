@@ -1,0 +1,150 @@
+// CGATS.17, IT8 and ArgyllCMS files: keywords, then field names, then rows, perhaps several times.
+import Papa from 'papaparse';
+import { t } from '../../i18n.js';
+import { CgatsKeywords } from './cgatsKeywords.js';
+import { problemAt } from './problem.js';
+import { layoutOf, missingColumn } from './table/layout.js';
+import { TableReader } from './table/tableReader.js';
+import { cellText, wordsOf } from './table/words.js';
+import { eachLine } from './text.js';
+
+const MARKER = /^[ \t"]*((?:BEGIN|END)_DATA(?:_FORMAT)?)(?![\w])"?/i;
+const NUMBERS_ONLY = /^[-+\d.,eE\s]+$/;
+
+export const isCgats = (text) => /^[ \t"]*BEGIN_DATA(_FORMAT)?["\s,;]*?($|\s)/im.test(text);
+
+/** The cells of one line of a row that has `width` in all. `separator` is a spreadsheet's, if any. */
+function cellsOf(line, width, separator) {
+  if (separator) {
+    const [cells = []] = Papa.parse(line, { delimiter: separator, newline: '\n' }).data;
+    return cells.filter((cell, index) => index < width || cell).map((cell) => cell.trim());
+  }
+  if (!line.trim().includes('\t')) {
+    const words = wordsOf(line);
+    // A spreadsheet keeps a whole line in one quoted cell.
+    return words.length === 1 && width > 1 && words[0].includes('"') ? wordsOf(words[0]) : words;
+  }
+  // Between tabs a name may have spaces, and a cell may be empty.
+  const cells = line.split('\t');
+  while (cells.length > width && !cells[cells.length - 1].trim()) cells.pop();
+  if (cells.length === width && !/\d +#/.test(cells[width - 1])) return cells.map(cellText);
+  return cells
+    .join('\t')
+    .replace(/\s#[^"]*$/, '')
+    .split('\t')
+    .flatMap((cell) =>
+      /"/.test(cell) || NUMBERS_ONLY.test(cell) ? wordsOf(cell) : cell.trim() || []
+    );
+}
+
+class Table {
+  fields = [];
+  separator = null;
+  rows = 0;
+  cells = [];
+
+  readFields(text) {
+    const isSpaced = /\S[ \t]+[^\s,;]/.test(text.replace(/[,;] +/g, ','));
+    this.separator ??= (!isSpaced && /[,;]/.exec(text)?.[0]) || null;
+    this.fields = this.fields.concat(wordsOf(text.replace(/[,;]/g, ' ')));
+  }
+
+  begin(keywords, findings, line) {
+    if (this.fields.length === 0)
+      throw problemAt(line, t('the data has no field names before it.'));
+    const layout = layoutOf(this.fields);
+    const missing = !layout && this.fields.some((field) => /^LAB_/i.test(field));
+    if (missing && missingColumn(this.fields)) throw problemAt(line, missingColumn(this.fields));
+    if (layout) this.reader = new TableReader(layout, findings, keywords.describe(findings));
+    else findings.remark(t('A table that holds no colors was left out (line {{line}}).', { line }));
+  }
+
+  readLine(text, line) {
+    if (!this.reader || /^[\s,;]*$|^\s*#/.test(text)) return;
+    const width = this.fields.length;
+    const cells = cellsOf(text, width, this.separator);
+    if (this.cells.length === 0) this.firstLine = line;
+    // A row may go on over several lines, but ends with a line.
+    this.cells = this.cells.concat(cells);
+    if (this.cells.length > width) throw this.misfit();
+    if (this.cells.length < width) return;
+    this.reader.readRow(this.cells, this.firstLine);
+    this.cells = [];
+    this.rows++;
+  }
+
+  misfit() {
+    return problemAt(
+      this.firstLine,
+      t('the row does not have one value for each of the {{width}} fields.', {
+        width: this.fields.length
+      })
+    );
+  }
+
+  end({ statedRows }, findings) {
+    if (this.cells.length > 0) throw this.misfit();
+    this.reader?.finish();
+    if (!this.reader || !(statedRows > this.rows)) return;
+    findings.remark(
+      t('The file states {{stated}} rows, but holds {{found}}.', {
+        stated: statedRows,
+        found: this.rows
+      })
+    );
+  }
+}
+
+export function* readCgats(text, findings) {
+  let keywords = new CgatsKeywords();
+  let table = new Table();
+  let part = 'keywords';
+  let lastLine = 0;
+  let isOurs = false;
+
+  function readFormat(content) {
+    const [fields, rest] = content.split(/END_DATA_FORMAT/i);
+    table.readFields(fields.replace(/"/g, ''));
+    if (rest !== undefined) part = 'keywords';
+  }
+
+  yield* eachLine(text, (content, line) => {
+    lastLine = line;
+    const found = MARKER.exec(content);
+    const marker = found?.[1].toUpperCase();
+    if (part === 'format') return readFormat(content);
+    if (part === 'data' && !marker) return table.readLine(content, line);
+    if (!marker) return keywords.readLine(content);
+    if (part === 'keywords' && marker === 'BEGIN_DATA_FORMAT') {
+      part = 'format';
+      table = new Table();
+      return readFormat(content.slice(found[0].length).replace(/^[,;]+$/, ''));
+    }
+    if (part === 'keywords' && marker === 'BEGIN_DATA') {
+      part = 'data';
+      table.rows = 0;
+      return table.begin(keywords, findings, line);
+    }
+    if (part !== 'data' || marker !== 'END_DATA') {
+      throw problemAt(line, t('{{marker}} is out of place.', { marker }));
+    }
+    table.end(keywords, findings);
+    isOurs ||= keywords.isOurs;
+    keywords = new CgatsKeywords();
+    part = 'keywords';
+  });
+  if (part !== 'keywords' || keywords.statedRows > 0) {
+    throw problemAt(lastLine, t('the file ends before END_DATA. It may be cut short.'));
+  }
+  // We part colors into tables by their kind, and number them in their first order.
+  if (isOurs) findings.samples.sort((first, second) => first.id - second.id);
+  else takeIdsAsCodes(findings.samples);
+}
+
+// SAMPLE_ID is the only place for a code, though most files just count their rows there.
+function takeIdsAsCodes(samples) {
+  if (samples.every(({ id }) => /^\d*$/.test(id) && id <= samples.length * 2 && !/^0\d/.test(id)))
+    return;
+  for (const sample of samples)
+    if (sample.name && sample.id !== sample.name) sample.code ||= sample.id;
+}

@@ -1,0 +1,152 @@
+// CxF3 (ISO 17972): each Object refers to a ColorSpecification for its wavelengths and conditions.
+import { t } from '../../i18n.js';
+import { evenWavelengths } from './bands.js';
+import { lchToLab } from './colors.js';
+import { assertSurface, excerpt, FileProblem, notASurface, problemAt } from './problem.js';
+import {
+  areOurs,
+  firstStated,
+  illuminantField,
+  modeIn,
+  observerField
+} from './statedConditions.js';
+import { countOf, toNumber, toNumbers } from './text.js';
+import {
+  brokenXml,
+  childrenOf,
+  collectionOf,
+  PREFIX,
+  textOf,
+  unescapeXml,
+  withoutComments
+} from './xml.js';
+
+const SPHERE_MODES = { Specular_Included: 'SCI', Specular_Excluded: 'SCE' };
+// From the most direct to the least, with the children that hold their values.
+const COORDINATES = [
+  ['ColorCIELab', ['L', 'A', 'B'], (lab) => ({ lab })],
+  ['ColorCIELCh', ['L', 'C', 'H'], (lch) => ({ lab: lchToLab(lch) })],
+  ['ColorCIEXYZ', ['X', 'Y', 'Z'], (xyz) => ({ xyz })]
+];
+
+export const isXml = (text) => /^\s*<[?!a-z]/i.test(text.slice(0, 1000));
+
+const attribute = (element, name) => unescapeXml(element?.[`@${name}`] ?? '').trim();
+
+function readSpecification(element) {
+  const { TristimulusSpec: tristimulus, MeasurementSpec: measurement } = element;
+  const custom = tristimulus?.CustomIlluminant;
+  const illuminant = custom
+    ? attribute(custom, 'Name') || 'custom'
+    : textOf(tristimulus?.Illuminant);
+  const geometry = measurement?.GeometryChoice;
+  const angle =
+    textOf(geometry?.MultiAngle?.BRDFAngle) ||
+    attribute(geometry?.MultiAngle?.BRDFAngle, 'Aspecular');
+  const modes = [
+    SPHERE_MODES[textOf(geometry?.SphereGeometry)],
+    modeIn(textOf(measurement?.Device?.DeviceIllumination)),
+    angle && `${angle}°`
+  ];
+  return {
+    id: attribute(element, 'Id'),
+    stated: firstStated(illuminantField(illuminant), observerField(textOf(tristimulus?.Observer))),
+    quantity: textOf(measurement?.MeasurementType),
+    mode: modes.filter((mode) => typeof mode === 'string' && mode).join(' '),
+    start: attribute(measurement?.WavelengthRange, 'StartWL'),
+    step: attribute(measurement?.WavelengthRange, 'Increment')
+  };
+}
+
+function labelOf(object) {
+  const tags = new Map(
+    childrenOf(object, 'TagCollection')
+      .flatMap((collection) => childrenOf(collection, 'Tag'))
+      .map((tag) => [attribute(tag, 'Name').toLowerCase(), attribute(tag, 'Value')])
+  );
+  const date = Date.parse(textOf(object.CreationDate));
+  return {
+    name: attribute(object, 'Name') || tags.get('samplename'),
+    code: tags.get('code'),
+    id: tags.get('sampleid') || attribute(object, 'Id'),
+    batchOf: tags.get('batchof'),
+    origin: tags.get('origin'),
+    date: date > 0 ? new Date(date).toISOString() : undefined
+  };
+}
+
+function spectrumOf(element, { start, step }, line) {
+  const values = toNumbers(textOf(element).split(/\s+/), line, t('reflectance'));
+  const first = toNumber(attribute(element, 'StartWL') || start);
+  return { values, wavelengths: evenWavelengths(first, toNumber(step), values.length, line) };
+}
+
+/** An object's spectra, or else one set of coordinates for each mode. */
+function measurementsOf(colorValues, specificationOf, line) {
+  const spectra = childrenOf(colorValues, 'ReflectanceSpectrum').map((element) => {
+    const specification = specificationOf(element);
+    const { mode, id } = specification;
+    return { ...spectrumOf(element, specification, line), mode, id };
+  });
+  if (spectra.length > 1) {
+    const apart = new Set(spectra.map(({ mode }) => mode)).size === spectra.length;
+    if (!apart) for (const spectrum of spectra) spectrum.mode = spectrum.id;
+  }
+  if (spectra.length > 0) return spectra;
+  if (colorValues?.TransmittanceSpectrum) throw notASurface('transmittance');
+  if (Object.keys(colorValues ?? {}).some((key) => key.includes('Emissive'))) {
+    throw notASurface('light');
+  }
+  const byMode = new Map();
+  for (const [name, parts, toValue] of COORDINATES) {
+    for (const element of childrenOf(colorValues, name)) {
+      const { mode, stated } = specificationOf(element);
+      if (byMode.has(mode) && (areOurs(byMode.get(mode).stated) || !areOurs(stated))) continue;
+      const cells = parts.map((part) => textOf(element[part]));
+      byMode.set(mode, { ...toValue(toNumbers(cells, line, parts.join(''))), mode, stated });
+    }
+  }
+  return [...byMode.values()];
+}
+
+function assertWholeCxf(text) {
+  if (!new RegExp(`<${PREFIX}CxF[\\s>]`).test(text) || /<!ENTITY/.test(text)) {
+    throw new FileProblem(t('This XML file is not plain CxF3. Save the colors as CxF3 instead.'));
+  }
+  if (!new RegExp(`</${PREFIX}CxF\\s*>`).test(text)) throw brokenXml(1 + countOf('\n', text));
+  if (!text.includes('ObjectCollection')) {
+    throw new FileProblem(
+      t('The file has no CxF3 colors. If it is CxF1 or CxF2, save it as CxF3.')
+    );
+  }
+}
+
+export function* readCxf(xml, findings) {
+  findings.scale = 1;
+  const text = withoutComments(xml);
+  assertWholeCxf(text);
+  const specifications = new Map();
+  for (const { element } of collectionOf(text, 'ColorSpecification')) {
+    specifications.set(attribute(element, 'Id'), readSpecification(element));
+    yield 0;
+  }
+  for (const { element: object, line, end } of collectionOf(text, 'Object')) {
+    const specificationOf = (element) => {
+      const id = attribute(element, 'ColorSpecification');
+      const specification = specifications.get(id);
+      if (!specification) {
+        throw problemAt(
+          line,
+          t('the color specification "{{id}}" is missing.', { id: excerpt(id) })
+        );
+      }
+      assertSurface(specification.quantity);
+      return specification;
+    };
+    const label = labelOf(object);
+    const measurements = measurementsOf(object.ColorValues, specificationOf, line);
+    if (measurements.length === 0) findings.leaveOut(line, label.name);
+    for (const measurement of measurements) findings.add({ ...measurement, ...label, line });
+    yield end / text.length;
+  }
+}

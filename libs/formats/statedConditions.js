@@ -1,0 +1,91 @@
+// What a file says about its Lab values' conditions: `{ illuminant, observer }`, where either may
+// be missing, or be one that we do not have.
+import { ILLUMINANTS, OBSERVERS } from '../color/index.js';
+import { excerpt } from './problem.js';
+import { isBlank } from './text.js';
+
+const LONGEST_STATEMENT = 500;
+const ALIASES = { F02: 'F2', FL2: 'F2', CWF: 'F2', CW: 'F2', INCA: 'A' };
+const OBSERVER_YEARS = { 1931: 2, 1964: 10 };
+
+const DAYLIGHT = 'D ?(?:50|55|60|65|75)';
+const LAMP = `${DAYLIGHT}|FL?\\d\\d?|CWF|TL ?8\\d|UL?[35]\\d|LED-\\w+`;
+const ANGLE = '10|0?2';
+// A degree sign in another encoding arrives as U+FFFD.
+const DEGREES = '\\s*(?:[°º˚\uFFFD](?! ?[CF]\\b)|deg|grad)';
+const GAP = '[\\s:=,;"|]*';
+const pattern = (source) => new RegExp(source, 'gi');
+
+const PAIRS = [
+  pattern(`\\b(${DAYLIGHT})[\\s/,;-]*(${ANGLE})(?![\\d.])`),
+  pattern(`\\b(${LAMP}|[ABCE])\\s*/\\s*(${ANGLE})(?=${DEGREES}|\\s*\\)|\\s*$)`)
+];
+const ILLUMINANT_FORMS = [
+  pattern(
+    `\\b(?:illum\\w*|ill\\.|light source|light(?= ?[:=])|lichtart)(?: name| ?[1-3])?${GAP}(${LAMP}|[ABCE])\\b`
+  ),
+  pattern(`\\b(${DAYLIGHT})\\b`)
+];
+const OBSERVER_FORMS = [
+  pattern(
+    `\\b(?:obs\\w*\\.?(?: angle)?|viewing angle|beobachter)${GAP}(?:CIE ?)?(${ANGLE}|1931|1964)(?!\\d)`
+  ),
+  pattern(`(?:^|[^\\d.])(${ANGLE})${DEGREES}`)
+];
+
+function illuminantNamed(text) {
+  const name = text.toUpperCase().replace(/\s/g, '');
+  return ALIASES[name] ?? name;
+}
+const observerNamed = (text) => OBSERVER_YEARS[text] ?? Number(text);
+
+// Two that disagree become one that we do not have, so that neither is taken for the truth.
+const agreed = (values) => (values.length > 1 ? values.join(' and ') : values[0]);
+const distinct = (values) => [...new Set(values)];
+
+/** The conditions that lines of free text state, such as title rows. */
+export function conditionsInText(...lines) {
+  const texts = lines.map((line) => line.slice(0, LONGEST_STATEMENT).replace(/_/g, ' '));
+  const found = (forms, group) =>
+    texts.flatMap((text) =>
+      forms.flatMap((form) => [...text.matchAll(form)].map((match) => match[group]))
+    );
+  const illuminants = [...found(PAIRS, 1), ...found(ILLUMINANT_FORMS, 1)].map(illuminantNamed);
+  const observers = [...found(PAIRS, 2), ...found(OBSERVER_FORMS, 1)].map(observerNamed);
+  return { illuminant: agreed(distinct(illuminants)), observer: agreed(distinct(observers)) };
+}
+
+const UNSTATED = /^(unknown|none|unspecified)/i;
+
+/** The conditions in a field that holds an illuminant, perhaps with its observer. */
+export function illuminantField(value) {
+  if (isBlank(value) || UNSTATED.test(value)) return {};
+  const { illuminant, observer } = conditionsInText(`illuminant ${value}`, value);
+  return { illuminant: illuminant ?? illuminantNamed(excerpt(value)), observer };
+}
+
+/** The conditions in a field that holds an observer. */
+export function observerField(value) {
+  const { illuminant, observer } = conditionsInText(`observer ${value}`);
+  return { illuminant, observer: observer ?? (/^\d|^custom/i.test(value) ? excerpt(value) : null) };
+}
+
+/** Each half from the first of `statements` that has it. */
+export const firstStated = (...statements) => ({
+  illuminant: statements.find((stated) => stated?.illuminant)?.illuminant,
+  observer: statements.find((stated) => stated?.observer)?.observer
+});
+
+/** Whether nothing that is stated is foreign to us. */
+export const areOurs = ({ illuminant, observer }) =>
+  (!illuminant || ILLUMINANTS.includes(illuminant)) && (!observer || OBSERVERS.includes(observer));
+
+/** Such as "D65/10°", or the half that is stated. */
+export const statedLabel = ({ illuminant, observer }) =>
+  [illuminant, observer && `${observer}°`].filter(Boolean).join('/');
+
+const MODE = /\b(SCI|SCE|SPIN|SPEX|M[0-3])\b/gi;
+
+/** The measuring modes that a text names, such as "SCI" or "M2". */
+export const modeIn = (text) =>
+  distinct(text.slice(0, LONGEST_STATEMENT).replace(/_/g, ' ').toUpperCase().match(MODE)).join(' ');

@@ -1,0 +1,120 @@
+// Where a delimited file's table starts, below any title rows.
+import { t } from '../../../i18n.js';
+import { FileProblem, problemAt } from '../problem.js';
+import { countOf } from '../text.js';
+import { layoutOf, missingColumn } from './layout.js';
+import { DELIMITERS, parseRows } from './rows.js';
+import { meaningOf, wavelengthIn } from './titles.js';
+
+const MOST_TITLE_LINES = 500;
+const MOST_TITLE_CELLS = 20000;
+const MOST_LINES_IN_HEADER = 400;
+// So many rows in a run start with a wavelength where wavelengths go down the rows.
+const RUN = 5;
+const LABEL_CHARACTERS = 200;
+
+function firstLines(text) {
+  const lines = [];
+  for (let offset = 0; offset < text.length && lines.length < MOST_TITLE_LINES;) {
+    const found = text.indexOf('\n', offset);
+    const end = found < 0 ? text.length : found;
+    lines.push({ text: text.slice(offset, end), offset, line: lines.length + 1 });
+    offset = end + 1;
+  }
+  return lines;
+}
+
+/** A line, with those after it that its quotes run on into. */
+function rowText(lines, index) {
+  let quotes = 0;
+  for (let end = index; end < Math.min(lines.length, index + MOST_LINES_IN_HEADER); end++) {
+    quotes += lines[end].quotes ??= countOf('"', lines[end].text);
+    if (quotes % 2 === 0)
+      return lines
+        .slice(index, end + 1)
+        .map(({ text }) => text)
+        .join('\n');
+  }
+  return lines[index].text;
+}
+
+const cellsOf = (text, delimiter) => parseRows(text, delimiter).data[0] ?? [];
+
+/** `{ delimiter, column }` where wavelengths run down one of the first two columns from `index`. */
+function wavelengthRunAt(lines, index) {
+  const run = lines.slice(index, index + RUN * 2).filter(({ text }) => /\d/.test(text));
+  if (run.length < RUN || run[0] !== lines[index] || !/\d{3}/.test(run[0].text)) return null;
+  for (const delimiter of DELIMITERS) {
+    const rows = run
+      .slice(0, RUN)
+      .map(({ text }) => cellsOf(text.slice(0, LABEL_CHARACTERS), delimiter));
+    const column = [0, 1].find((candidate) => {
+      const nm = rows.map(
+        (cells) => cells.length > candidate + 1 && wavelengthIn(cells[candidate])
+      );
+      const steps = nm.slice(1).map((next, n) => (next - nm[n]) * Math.sign(nm[1] - nm[0]));
+      return nm.every(Boolean) && steps.every((step) => step > 0 && step <= 25);
+    });
+    if (column !== undefined) return { delimiter, column };
+  }
+  return null;
+}
+
+/** The top of a table with wavelengths down the rows: the rows above that are as wide belong to it. */
+function columnsStart(lines, index, { delimiter, column }) {
+  const widthOf = ({ text }) => cellsOf(text, delimiter).findLastIndex(Boolean) + 1;
+  const width = widthOf(lines[index]);
+  let top = index;
+  for (let above = index - 1; above >= 0; above--) {
+    const cells = cellsOf(lines[above].text, delimiter);
+    if (!cells.some(Boolean)) continue;
+    const { role, axis } = meaningOf(cells[column]);
+    const isFirstAbove = top === index;
+    const isWide = role === 'wavelength' || widthOf(lines[above]) >= width;
+    if (!isWide || !(role || axis || isFirstAbove || !cells[column])) break;
+    top = above;
+  }
+  return { ...lines[top], delimiter, column };
+}
+
+/**
+ * Yields 0 now and then, and returns `{ offset, line, delimiter, titleRows }` of the table's first
+ * row, with its `layout` if colors go down the rows, or the `column` of the wavelengths if they do.
+ */
+export function* findHeader(text) {
+  const lines = firstLines(text);
+  const withTitles = (start) => ({
+    ...start,
+    titleRows: lines.slice(0, start.line - 1).map((above) => above.text)
+  });
+  let fault = null;
+  let cellsLeft = MOST_TITLE_CELLS;
+  for (let index = 0; index < lines.length; index++) {
+    const run = wavelengthRunAt(lines, index);
+    if (run) return withTitles(columnsStart(lines, index, run));
+    const row = rowText(lines, index);
+    for (const delimiter of DELIMITERS) {
+      const count = countOf(delimiter, row);
+      if (count === 0 || count > cellsLeft || !/[a-z]|\d{3}/i.test(row)) continue;
+      cellsLeft -= count;
+      const titles = cellsOf(row, delimiter);
+      const layout = layoutOf(titles);
+      // Among words, "L a b" may be part of a sentence, and a lone pair is read as a column.
+      const next = lines.slice(index + 1).find((below) => below.text.trim())?.text ?? '';
+      const fits = delimiter !== ' ' || cellsOf(next, ' ').length === titles.length;
+      const isColumn = layout?.pairs === 1 && layout.roles.wavelength[0] === 0 && titles.length > 2;
+      if (layout && fits && !isColumn) return withTitles({ ...lines[index], delimiter, layout });
+      const missing = delimiter !== ' ' && missingColumn(titles);
+      if (missing) fault ??= problemAt(index + 1, missing);
+    }
+    yield 0;
+  }
+  throw (
+    fault ??
+    new FileProblem(
+      t(
+        'No colors were found. The file must be CxF3, CGATS or QTX, or a table with the columns L, a and b, or one for each wavelength.'
+      )
+    )
+  );
+}
