@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { i18n } from './i18n.js';
 import Toasts from './components/ui/Toasts.js';
 import { Palette } from './constants/theme.js';
-import { queryClient } from './hooks/queryClient.js';
+import { queryClient } from './stores/queryClient.js';
 import { useStartup } from './hooks/useStartup.js';
 import Navigation from './Navigation.js';
 import StartupScreen from './screens/StartupScreen.js';

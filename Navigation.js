@@ -7,30 +7,21 @@ import { material } from 'react-native-typography';
 import Icon from './components/ui/Icon.js';
 import { Routes } from './constants/routes.js';
 import { Palette, Size } from './constants/theme.js';
-import { navigationRef } from './hooks/navigationRef.js';
-import { useIsBeingDeleted } from './hooks/useJobs.js';
-import { useSession, useUser } from './hooks/useSession.js';
-import CompareScreen from './screens/CompareScreen.js';
-import DeleteAccountScreen from './screens/DeleteAccountScreen.js';
+import { navigationRef } from './stores/navigation.js';
+import { useIsBeingDeleted } from './stores/jobs.js';
+import { useSession, useUser } from './stores/session.js';
 import DeletionPendingScreen from './screens/DeletionPendingScreen.js';
-import DemoSampleScreen from './screens/DemoSampleScreen.js';
-import DemoScreen from './screens/DemoScreen.js';
-import EditColorScreen from './screens/EditColorScreen.js';
 import ExportScreen from './screens/ExportScreen.js';
 import HistoryScreen from './screens/HistoryScreen.js';
-import InspectionRecordScreen from './screens/InspectionRecordScreen.js';
-import InspectionScreen from './screens/InspectionScreen.js';
 import LibrariesScreen from './screens/LibrariesScreen.js';
-import LibrarySelectionScreen from './screens/LibrarySelectionScreen.js';
-import MatchesScreen from './screens/MatchesScreen.js';
-import NoticesScreen from './screens/NoticesScreen.js';
-import PairingScreen from './screens/PairingScreen.js';
-import PaywallScreen from './screens/PaywallScreen.js';
-import PickReferenceScreen from './screens/PickReferenceScreen.js';
-import ResultScreen from './screens/ResultScreen.js';
-import SaveColorScreen from './screens/SaveColorScreen.js';
+import { accountScreens } from './screens/lists/account.js';
+import { filesScreens } from './screens/lists/files.js';
+import { inspectionScreens } from './screens/lists/inspection.js';
+import { instrumentScreens } from './screens/lists/instrument.js';
+import { librariesScreens } from './screens/lists/libraries.js';
+import { recordsScreens } from './screens/lists/records.js';
+import { reportsScreens } from './screens/lists/reports.js';
 import SavedScreen from './screens/SavedScreen.js';
-import ScanNoteScreen from './screens/ScanNoteScreen.js';
 import ScanScreen from './screens/ScanScreen.js';
 import SettingsScreen from './screens/SettingsScreen.js';
 import SignInScreen from './screens/SignInScreen.js';
@@ -86,8 +77,18 @@ function Tabs() {
   );
 }
 
+const SCREEN_LISTS = [
+  accountScreens,
+  filesScreens,
+  inspectionScreens,
+  instrumentScreens,
+  librariesScreens,
+  recordsScreens,
+  reportsScreens
+];
+
 const screen = (name, component, title) => (
-  <Stack.Screen name={name} component={component} options={{ title }} />
+  <Stack.Screen key={name} name={name} component={component} options={{ title }} />
 );
 
 export default function Navigation() {
@@ -108,23 +109,7 @@ export default function Navigation() {
               component={Tabs}
               options={{ headerShown: false, title: t('Home') }}
             />
-            {screen(Routes.signIn, SignInScreen, t('Sign in'))}
-            {screen(Routes.pairing, PairingScreen, t('Pair an instrument'))}
-            {screen(Routes.demo, DemoScreen, t('Demo instrument'))}
-            {screen(Routes.demoSample, DemoSampleScreen, t('Demo sample'))}
-            {screen(Routes.result, ResultScreen, t('Result'))}
-            {screen(Routes.scanNote, ScanNoteScreen, t('Note and photo'))}
-            {screen(Routes.matches, MatchesScreen, t('Matches'))}
-            {screen(Routes.librarySelection, LibrarySelectionScreen, t('Match against'))}
-            {screen(Routes.pickReference, PickReferenceScreen, t('Compare with'))}
-            {screen(Routes.compare, CompareScreen, t('Compare'))}
-            {screen(Routes.saveColor, SaveColorScreen, t('Save as color'))}
-            {screen(Routes.editColor, EditColorScreen, t('Edit color'))}
-            {screen(Routes.inspection, InspectionScreen, t('Inspection'))}
-            {screen(Routes.inspectionRecord, InspectionRecordScreen, t('Inspection'))}
-            {screen(Routes.paywall, PaywallScreen, t('Premium library'))}
-            {screen(Routes.notices, NoticesScreen, t('Data notices'))}
-            {screen(Routes.deleteAccount, DeleteAccountScreen, t('Delete account'))}
+            {SCREEN_LISTS.flatMap((list) => list(t)).map((entry) => screen(...entry))}
           </>
         )}
         {/* Sign-in offers it too. The key closes it when the user changes. */}

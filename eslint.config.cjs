@@ -2,7 +2,14 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const above = (target, from) => ({ target, from: from.map((folder) => `./${folder}`) });
+// Each layer may import only from those after it.
+const LAYERS = ['screens', 'components', 'hooks', 'stores', 'libs', 'network', 'constants'];
+const PURE = ['libs/color', 'libs/matching', 'libs/inspection', 'libs/formats'];
+
+const mayNotImport = (folders, from) => ({
+  target: folders.map((folder) => `./${folder}`),
+  from: from.map((folder) => `./${folder}`)
+});
 
 module.exports = defineConfig([
   { ignores: ['dist/', '.expo/', 'coverage/', 'reports/', '.stryker-tmp/'] },
@@ -19,9 +26,11 @@ module.exports = defineConfig([
         'error',
         {
           zones: [
-            above(['./components', './hooks'], ['screens', 'server', 'scripts']),
-            above(['./libs', './network'], ['screens', 'components', 'hooks', 'server', 'scripts']),
-            above('./constants', ['screens', 'components', 'hooks', 'libs', 'network'])
+            ...LAYERS.map((layer, at) =>
+              mayNotImport([layer], [...LAYERS.slice(0, at), 'server', 'scripts'])
+            ),
+            mayNotImport(['screens', 'components', 'hooks'], ['libs/database']),
+            mayNotImport(PURE, ['libs/database', 'network'])
           ]
         }
       ]
@@ -29,7 +38,7 @@ module.exports = defineConfig([
   },
   {
     // The server, the scripts and the benchmarks run this code in plain Node.
-    files: ['libs/color/**', 'libs/matching/**', 'libs/inspection/**', 'libs/formats/**'],
+    files: PURE.map((folder) => `${folder}/**`),
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react*', '@react*', 'expo*', '@expo/*'] }]
     }

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import App from '../App.js';
-import { navigationRef } from '../hooks/navigationRef.js';
+import { navigationRef } from '../stores/navigation.js';
 import { client } from '../network/client.js';
 import { startBackend } from './support/backend.js';
 import { installFakeBle } from './support/fakeBle.js';

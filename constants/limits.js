@@ -3,5 +3,15 @@
 /** A fluorescent sample reflects more than the white tile. */
 export const MAX_REFLECTANCE = 1.2;
 
+/** Other makers' instruments read a fluorescent sample higher than ours may. */
+export const MAX_FILE_REFLECTANCE = 3;
+
+/** For a Lab that is typed or stated. A flat spectrum at MAX_REFLECTANCE has L = 107.3. */
+export const MAX_LIGHTNESS = 110;
+export const MAX_AB = 200;
+
+/** In characters. */
+export const TEXT_LIMITS = { name: 60, folder: 40, batchLabel: 40, note: 500 };
+
 export const MAX_PHOTO_MB = 15;
 export const MAX_PHOTO_BYTES = MAX_PHOTO_MB * 2 ** 20;

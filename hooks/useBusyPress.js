@@ -1,6 +1,6 @@
-import { t } from '../i18n.js';
 import { useRef, useState } from 'react';
-import { showToast } from '../components/ui/Toasts.js';
+import { t } from '../i18n.js';
+import { toastingFailure } from '../stores/toasts.js';
 
 /** `[press, busy]`: while the promise from `onPress` is pending, further presses are ignored. */
 export function useBusyPress(onPress) {
@@ -14,7 +14,7 @@ export function useBusyPress(onPress) {
     if (!work?.then) return;
     isRunning.current = true;
     setBusy(true);
-    await work.catch(() => showToast(t('The change could not be saved. Try again.')));
+    await work.catch(toastingFailure(t('The change could not be saved. Try again.')));
     isRunning.current = false;
     setBusy(false);
   }

@@ -1,21 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { t } from '../i18n.js';
 import { useState } from 'react';
-import { photoFieldOf } from '../components/photos/PhotoField.js';
-import { showToast } from '../components/ui/Toasts.js';
-import { storeSavedColor } from '../libs/database/savedColors.js';
+import { t } from '../i18n.js';
+import { specificationOf } from '../libs/inspection/index.js';
+import { photoFieldOf } from '../libs/photos/saveWithPhoto.js';
 import { savedColorSchema } from '../libs/records/schemas.js';
 import { formatTolerance } from '../libs/text/numbers.js';
-import { usePreferences } from './usePreferences.js';
-import { changeRecordWithPhoto } from './useRecords.js';
+import { usePreferences } from '../stores/preferences.js';
+import { saveColor } from '../stores/savedColors.js';
+import { showToast } from '../stores/toasts.js';
 import { useSaveForm } from './useSaveForm.js';
 
 /** The useSaveForm that creates or edits a saved color, for SavedColorFields. */
-export function useColorForm(color) {
+export function useColorForm(saved) {
   const navigation = useNavigation();
-  const [currentFormula] = useState(usePreferences.getState().formula);
-  const { name, folder, note, isStandard } = color;
-  const toleranceFormula = color.formulaChosen ? color.toleranceFormula : currentFormula;
+  const [{ conditions, tolerance }] = useState(() =>
+    specificationOf(saved, usePreferences.getState())
+  );
+  const { name, folder, note, isStandard } = saved;
   return useSaveForm({
     schema: savedColorSchema,
     defaultValues: {
@@ -23,15 +24,15 @@ export function useColorForm(color) {
       folder,
       note,
       isStandard,
-      toleranceFormula,
-      toleranceDE: formatTolerance(color.toleranceDE),
-      photo: photoFieldOf(color)
+      toleranceFormula: tolerance.formula,
+      toleranceDE: formatTolerance(tolerance.dE),
+      photo: photoFieldOf(saved)
     },
-    save({ photo, ...fields }) {
-      const formulaChosen = color.formulaChosen || fields.toleranceFormula !== toleranceFormula;
-      return changeRecordWithPhoto(photo, (userId, link) =>
-        storeSavedColor(userId, { ...color, ...fields, formulaChosen }, link)
-      );
+    save({ toleranceFormula: formula, toleranceDE: dE, ...fields }) {
+      const specification = fields.isStandard
+        ? { conditions, tolerance: { ...tolerance, formula, dE } }
+        : saved.specification;
+      return saveColor({ ...saved, ...fields, specification });
     },
     onSaved() {
       showToast(t('Color saved'));

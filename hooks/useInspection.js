@@ -1,26 +1,17 @@
 import { useState } from 'react';
-import { listStandards } from '../libs/database/inspections.js';
-import { inspect, lastConditionsOf, suggestedStandard } from '../libs/inspection/verdict.js';
-import { usePreferences } from './usePreferences.js';
-import { useRecords } from './useRecords.js';
+import { inspect } from '../libs/inspection/index.js';
+import { useStandards } from '../stores/savedColors.js';
 
-/**
- * Judges a scan against the standard in hand, which starts as the suggested one. `pick(null)`
- * puts it down. A change of conditions lasts for this inspection only.
- */
+/** The standard inspected against last, or the only one. */
+const suggestedOf = (standards) =>
+  standards[0]?.lastUsed || standards.length === 1 ? standards[0] : undefined;
+
+/** Judges a scan against the standard in hand, at first the suggested one. `pick(null)` puts it down. */
 export function useInspection(scan) {
-  const preferences = usePreferences();
-  const standards = useRecords('standards', listStandards);
-  const [picked, setPicked] = useState({});
+  const standards = useStandards();
+  const [pickedId, pick] = useState();
   const all = standards.data ?? [];
   const standard =
-    picked.id === undefined ? suggestedStandard(all) : all.find(({ id }) => id === picked.id);
-  const conditions = standard && (picked.conditions ?? lastConditionsOf(standard) ?? preferences);
-  return {
-    standards,
-    standard,
-    inspection: standard && inspect(scan, standard, conditions),
-    pick: (id) => setPicked({ id }),
-    setConditions: (changed) => setPicked({ id: standard.id, conditions: changed })
-  };
+    pickedId === undefined ? suggestedOf(all) : all.find(({ id }) => id === pickedId);
+  return { standards, standard, inspection: standard && inspect(scan, standard), pick };
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { t } from '../i18n.js';
 import { useRef, useState } from 'react';
-import { showToast } from '../components/ui/Toasts.js';
 import { DOUBLE_TAP_MS } from '../constants/timing.js';
+import { t } from '../i18n.js';
 import { PurchaseCancelledError } from '../libs/billing/localBilling.js';
-import { acceptEntitlement, billingService } from './usePremium.js';
+import { acceptEntitlement, billingService } from '../stores/premium.js';
+import { showToast } from '../stores/toasts.js';
 
 /** The plans, `purchase(planId)` and `restore()`. `problem` says why the last one unlocked nothing. */
 export function usePaywall() {

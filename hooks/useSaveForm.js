@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -11,7 +12,7 @@ export function useSaveForm({ schema, defaultValues, save, onSaved }) {
   const navigation = useNavigation();
   const route = useRoute();
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
-  const [failed, setFailed] = useState(false);
+  const saving = useMutation({ mutationFn: save });
   const [heldExit, setHeldExit] = useState(null);
   const isFinished = useRef(false);
 
@@ -30,16 +31,11 @@ export function useSaveForm({ schema, defaultValues, save, onSaved }) {
     exit();
   }
 
-  async function saveOnce(values) {
-    if (isFinished.current) return;
-    setFailed(false);
-    try {
-      await save(values);
-    } catch {
-      setFailed(true);
-      return;
-    }
-    finish(onSaved);
+  function saveOnce(values) {
+    if (isFinished.current) return undefined;
+    return new Promise((onSettled) =>
+      saving.mutate(values, { onSuccess: () => finish(onSaved), onSettled })
+    );
   }
 
   return {
@@ -47,7 +43,7 @@ export function useSaveForm({ schema, defaultValues, save, onSaved }) {
     resetField: form.resetField,
     submit: () => form.handleSubmit(saveOnce)(),
     finish,
-    failed,
+    failed: saving.isError,
     isLeaving: Boolean(heldExit),
     stay: () => setHeldExit(null),
     discard: () => navigation.dispatch(heldExit)

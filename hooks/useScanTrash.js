@@ -1,10 +1,7 @@
-import { t } from '../i18n.js';
 import { useEffect, useState } from 'react';
-import { showToast } from '../components/ui/Toasts.js';
 import { DOUBLE_TAP_MS } from '../constants/timing.js';
-import { emptyTrash, setScanTrashed } from '../libs/database/scans.js';
-import { forgetLatestScan, useLatestScan } from './useLatestScan.js';
-import { changeRecords } from './useRecords.js';
+import { reporting } from '../libs/errors/reportError.js';
+import { emptyScanTrash, forgetLatestScan, latestScan, setScansTrashed } from '../stores/scans.js';
 
 const UNDO_MS = 8000;
 
@@ -21,21 +18,14 @@ export function useScanTrash() {
     const timer = setTimeout(() => {
       setIds([]);
       // If this fails, the scans stay hidden and go at the next start.
-      changeRecords(emptyTrash).catch(() => {});
+      emptyScanTrash().catch(reporting('Emptying the trash'));
     }, UNDO_MS);
     return () => clearTimeout(timer);
   }, [ids]);
 
   async function setTrashed(scanIds, trashed) {
-    try {
-      await changeRecords((userId) =>
-        Promise.all(scanIds.map((id) => setScanTrashed(userId, id, trashed)))
-      );
-    } catch {
-      showToast(t('The change could not be saved. Try again.'));
-      return;
-    }
-    if (trashed && scanIds.includes(useLatestScan.getState().scan?.id)) forgetLatestScan();
+    await setScansTrashed(scanIds, trashed);
+    if (trashed && scanIds.includes(latestScan()?.id)) forgetLatestScan();
     setIds((current) => (trashed ? [...new Set([...current, ...scanIds])] : []));
   }
 

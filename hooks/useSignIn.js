@@ -1,9 +1,9 @@
-import { t } from '../i18n.js';
 import { useState } from 'react';
+import { t } from '../i18n.js';
 import { identityProviders } from '../libs/account/identityProviders';
 import { postIdentityToken, postLogin, postSignUp } from '../network/auth.js';
 import { ServerError } from '../network/errors.js';
-import { beginSession } from './useSession.js';
+import { beginSession } from '../stores/session.js';
 
 /** The ways to sign in. `failure` is `{ message, canRetry, provider? }`; `onSignedIn` runs after a success. */
 export function useSignIn(onSignedIn) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Routes } from '../constants/routes.js';
-import { useLatestScan } from './useLatestScan.js';
-import { useUser } from './useSession.js';
+import { latestScan } from '../stores/scans.js';
+import { useUser } from '../stores/session.js';
 
 /** A `navigate` that takes a guest through sign-in first, and keeps the scan that they had open. */
 export function useSignedInNavigation() {
@@ -12,6 +12,6 @@ export function useSignedInNavigation() {
       ? navigation.navigate(name, params)
       : navigation.navigate(Routes.signIn, {
           next: { name, params },
-          scan: params.scan ?? useLatestScan.getState().scan
+          scan: params.scan ?? latestScan()
         });
 }

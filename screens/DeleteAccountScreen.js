@@ -6,8 +6,8 @@ import Card from '../components/ui/Card.js';
 import Field from '../components/ui/Field.js';
 import Page from '../components/ui/Page.js';
 import Txt from '../components/ui/Txt.js';
-import { requestAccountDeletion } from '../hooks/requestAccountDeletion.js';
 import { deletionSchema } from '../libs/records/schemas.js';
+import { requestAccountDeletion } from '../stores/accountDeletion.js';
 
 export default function DeleteAccountScreen() {
   const { t } = useTranslation();

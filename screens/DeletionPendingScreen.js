@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import JobStatus from '../components/queue/JobStatus.js';
 import Button from '../components/ui/Button.js';
 import Card from '../components/ui/Card.js';
-import JobStatus from '../components/queue/JobStatus.js';
 import Page from '../components/ui/Page.js';
 import Txt from '../components/ui/Txt.js';
-import { useJobs } from '../hooks/useJobs.js';
-import { signOut } from '../hooks/useSession.js';
-import { JobType } from '../libs/database/jobs.js';
+import { JobType, useJobs } from '../stores/jobs.js';
+import { signOut } from '../stores/session.js';
 
 export default function DeletionPendingScreen() {
   const { t } = useTranslation();

@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import ConditionsPicker from '../components/color/ConditionsPicker.js';
 import Button from '../components/ui/Button.js';
 import Card from '../components/ui/Card.js';
-import ConditionsPicker from '../components/color/ConditionsPicker.js';
 import DateRangePicker from '../components/ui/DateRangePicker.js';
 import Notice from '../components/ui/Notice.js';
 import Page from '../components/ui/Page.js';
 import ProgressBar from '../components/ui/ProgressBar.js';
 import Segmented from '../components/ui/Segmented.js';
 import { useDateRange } from '../hooks/useDateRange.js';
-import { useExport } from '../hooks/useExport.js';
-import { usePreferences } from '../hooks/usePreferences.js';
-import { useSession } from '../hooks/useSession.js';
 import { isReversed } from '../libs/text/dates.js';
 import { formatCount } from '../libs/text/numbers.js';
+import { useExport } from '../stores/export.js';
+import { usePreferences } from '../stores/preferences.js';
+import { useSession } from '../stores/session.js';
 
 export default function ExportScreen({ route }) {
   const { t } = useTranslation();
@@ -63,7 +63,10 @@ export default function ExportScreen({ route }) {
         <DateRangePicker dates={dates} />
       </Card>
       <Card title={t('Lab values under')}>
-        <ConditionsPicker value={conditions} onChange={setConditions} />
+        <ConditionsPicker
+          value={conditions}
+          onChange={(picked) => setConditions({ ...conditions, ...picked })}
+        />
       </Card>
       <Card title={t('Format')}>
         <Segmented

@@ -1,24 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import SignInPrompt from '../components/account/SignInPrompt.js';
+import InspectionRow from '../components/inspection/InspectionRow.js';
+import ScanRow from '../components/records/ScanRow.js';
 import Card from '../components/ui/Card.js';
 import DateRangePicker from '../components/ui/DateRangePicker.js';
 import EmptyState from '../components/ui/EmptyState.js';
 import IconButton from '../components/ui/IconButton.js';
-import InspectionRow from '../components/inspection/InspectionRow.js';
 import RecordList from '../components/ui/RecordList.js';
-import ScanRow from '../components/records/ScanRow.js';
 import Segmented from '../components/ui/Segmented.js';
-import SignInPrompt from '../components/account/SignInPrompt.js';
 import SwipeToDelete from '../components/ui/SwipeToDelete.js';
 import UndoBar from '../components/ui/UndoBar.js';
 import { Routes } from '../constants/routes.js';
 import { useDateRange } from '../hooks/useDateRange.js';
 import { useHeaderButton } from '../hooks/useHeaderButton.js';
-import { useTimeline } from '../hooks/useRecords.js';
 import { useScanTrash } from '../hooks/useScanTrash.js';
-import { useUser } from '../hooks/useSession.js';
-import { inspectionTimeline } from '../libs/database/inspections.js';
-import { scanTimeline } from '../libs/database/scans.js';
+import { useInspections } from '../stores/inspections.js';
+import { useScans } from '../stores/scans.js';
+import { useUser } from '../stores/session.js';
 
 export default function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
@@ -29,10 +28,8 @@ export default function HistoryScreen({ navigation }) {
   const [onlyInspected, setOnlyInspected] = useState(false);
   const trash = useScanTrash();
   const showsScans = segment === 'scans';
-  const query = useTimeline(segment, showsScans ? scanTimeline : inspectionTimeline, {
-    range,
-    onlyInspected
-  });
+  const scans = useScans({ range, onlyInspected }, { enabled: showsScans });
+  const inspections = useInspections({ range }, { enabled: !showsScans });
   useHeaderButton(
     user && {
       icon: 'ios-share',
@@ -110,7 +107,7 @@ export default function HistoryScreen({ navigation }) {
   return (
     <>
       <RecordList
-        query={query}
+        query={showsScans ? scans : inspections}
         header={header}
         empty={
           <EmptyState

@@ -1,9 +1,9 @@
-import Card from '../components/ui/Card.js';
 import InspectionReport from '../components/inspection/InspectionReport.js';
-import { joinDetails } from '../libs/text/labels.js';
+import Card from '../components/ui/Card.js';
 import Page from '../components/ui/Page.js';
 import Txt from '../components/ui/Txt.js';
 import { formatMoment } from '../libs/text/dates.js';
+import { joinDetails } from '../libs/text/labels.js';
 
 export default function InspectionRecordScreen({ route }) {
   const { inspection } = route.params;

@@ -1,33 +1,31 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
+import InspectionReport from '../components/inspection/InspectionReport.js';
+import SavedColorRow from '../components/records/SavedColorRow.js';
 import Card from '../components/ui/Card.js';
-import ConditionsPicker from '../components/color/ConditionsPicker.js';
 import EmptyState from '../components/ui/EmptyState.js';
 import Field from '../components/ui/Field.js';
 import FormFooter, { DiscardDialog } from '../components/ui/FormFooter.js';
-import InspectionReport from '../components/inspection/InspectionReport.js';
 import Page from '../components/ui/Page.js';
 import RecordList from '../components/ui/RecordList.js';
-import SavedColorRow from '../components/records/SavedColorRow.js';
-import { showToast } from '../components/ui/Toasts.js';
 import Txt from '../components/ui/Txt.js';
 import { Routes } from '../constants/routes.js';
 import { useInspection } from '../hooks/useInspection.js';
-import { changeRecords } from '../hooks/useRecords.js';
 import { useSaveForm } from '../hooks/useSaveForm.js';
-import { storeInspection } from '../libs/database/inspections.js';
+import { namedScan } from '../libs/records/namedColor.js';
 import { inspectionSchema } from '../libs/records/schemas.js';
+import { saveInspection } from '../stores/inspections.js';
+import { showToast } from '../stores/toasts.js';
 
 export default function InspectionScreen({ navigation, route }) {
   const { t } = useTranslation();
   const [id] = useState(() => uuid());
-  const { standards, standard, inspection, pick, setConditions } = useInspection(route.params.scan);
+  const { standards, standard, inspection, pick } = useInspection(route.params.scan);
   const form = useSaveForm({
     schema: inspectionSchema,
     defaultValues: { batchLabel: '', note: '' },
-    save: (fields) =>
-      changeRecords((userId) => storeInspection(userId, { ...inspection, ...fields, id })),
+    save: (fields) => saveInspection({ ...inspection, ...fields, id }),
     onSaved() {
       showToast(t('Inspection saved'));
       navigation.popToTop();
@@ -48,11 +46,14 @@ export default function InspectionScreen({ navigation, route }) {
               action={{
                 title: t('Make this scan a standard'),
                 onPress: () =>
-                  navigation.replace(Routes.saveColor, { ...route.params, isStandard: true })
+                  navigation.replace(Routes.saveColor, {
+                    source: namedScan(route.params.scan),
+                    isStandard: true
+                  })
               }}
             />
           }
-          renderRecord={(color) => <SavedColorRow color={color} onPress={() => pick(color.id)} />}
+          renderRecord={(saved) => <SavedColorRow saved={saved} onPress={() => pick(saved.id)} />}
         />
         <DiscardDialog form={form} />
       </>
@@ -61,7 +62,7 @@ export default function InspectionScreen({ navigation, route }) {
   return (
     <Page footer={<FormFooter form={form} title={t('Save inspection')} />}>
       <SavedColorRow
-        color={standard}
+        saved={standard}
         trailing={
           <Txt variant="button" tone="link">
             {t('Change')}
@@ -71,7 +72,6 @@ export default function InspectionScreen({ navigation, route }) {
       />
       <InspectionReport inspection={inspection}>
         <Card>
-          <ConditionsPicker value={inspection} onChange={setConditions} />
           <Field control={form.control} name="batchLabel" label={t('Batch label')} />
           <Field control={form.control} name="note" label={t('Note')} multiline />
         </Card>

@@ -1,24 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { premiumLockLabel } from '../libs/text/labels.js';
 import LibraryCard from '../components/libraries/LibraryCard.js';
 import Notice from '../components/ui/Notice.js';
 import { usePageStyle } from '../components/ui/Page.js';
 import { Routes } from '../constants/routes.js';
-import { useJobs } from '../hooks/useJobs.js';
-import { usePremium } from '../hooks/usePremium.js';
-import { useCatalogCheck, useShelf } from '../hooks/useShelf.js';
+import { premiumLockLabel } from '../libs/billing/labels.js';
+import { useJobs } from '../stores/jobs.js';
+import { useCatalogCheck, useLibraries } from '../stores/libraries.js';
+import { usePremium } from '../stores/premium.js';
 
 export default function LibrariesScreen({ navigation }) {
   const { t } = useTranslation();
-  const shelf = useShelf((state) => state.shelf);
+  const libraries = useLibraries((state) => state.libraries);
   const jobs = useJobs();
   const lock = premiumLockLabel(usePremium().status);
   const catalog = useCatalogCheck(useIsFocused());
   return (
     <FlatList
-      data={shelf}
+      data={libraries}
       contentContainerStyle={usePageStyle()}
       ListHeaderComponent={
         catalog.isError && (

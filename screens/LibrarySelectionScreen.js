@@ -3,11 +3,11 @@ import Button from '../components/ui/Button.js';
 import Card from '../components/ui/Card.js';
 import CheckRow from '../components/ui/CheckRow.js';
 import Inline from '../components/ui/Inline.js';
-import { colorCountLabel } from '../libs/text/labels.js';
 import Page from '../components/ui/Page.js';
 import Txt from '../components/ui/Txt.js';
-import { useLibraryChoice } from '../hooks/useMatches.js';
-import { selectLibraries, setLibrarySelected } from '../hooks/usePreferences.js';
+import { colorCountLabel } from '../libs/text/labels.js';
+import { useLibraryChoice } from '../stores/matching.js';
+import { selectLibraries, setLibrarySelected } from '../stores/preferences.js';
 
 export default function LibrarySelectionScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,23 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ColorRow from '../components/color/ColorRow.js';
+import PreferencesCard from '../components/color/PreferencesCard.js';
+import MatchList from '../components/libraries/MatchList.js';
 import EmptyState from '../components/ui/EmptyState.js';
 import Icon from '../components/ui/Icon.js';
-import { colorCountLabel, joinDetails } from '../libs/text/labels.js';
-import MatchList from '../components/libraries/MatchList.js';
 import Notice from '../components/ui/Notice.js';
 import Page from '../components/ui/Page.js';
-import PreferencesCard from '../components/color/PreferencesCard.js';
 import Segmented from '../components/ui/Segmented.js';
-import { matchSide, scanSide } from '../components/sides.js';
 import { Routes } from '../constants/routes.js';
-import { useLibraryChoice } from '../hooks/useMatches.js';
-import { selectLibraries, usePreferences } from '../hooks/usePreferences.js';
 import { LIBRARY_CONDITIONS, sameConditions } from '../libs/color/index.js';
+import { namedLibraryColor } from '../libs/records/namedColor.js';
+import { colorCountLabel, joinDetails } from '../libs/text/labels.js';
+import { useLibraryChoice } from '../stores/matching.js';
+import { selectLibraries, usePreferences } from '../stores/preferences.js';
 
 export default function MatchesScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { scan } = route.params;
+  const { target } = route.params;
   const [sort, setSort] = useState('dE');
   const isAtLibraryConditions = usePreferences((now) => sameConditions(now, LIBRARY_CONDITIONS));
   const { selected } = useLibraryChoice();
@@ -31,12 +31,12 @@ export default function MatchesScreen({ navigation, route }) {
     onPress: () => selectLibraries(withSpectra)
   };
   const compareWith = (match) =>
-    navigation.navigate(Routes.compare, { sides: [scanSide(scan), matchSide(match)] });
+    navigation.navigate(Routes.compare, { pair: [target, namedLibraryColor(match)] });
 
   return (
     <Page>
       <ColorRow
-        color={scan}
+        color={target.color}
         title={
           selected.length === 1
             ? selected[0].name
@@ -64,7 +64,7 @@ export default function MatchesScreen({ navigation, route }) {
         )}
       </PreferencesCard>
       <MatchList
-        reflectance={scan.reflectance}
+        target={target.color}
         sort={sort}
         onPick={compareWith}
         empty={

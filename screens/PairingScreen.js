@@ -5,17 +5,17 @@ import { ActivityIndicator } from 'react-native';
 import BluetoothExplainer, {
   isBluetoothBlocked
 } from '../components/instrument/BluetoothExplainer.js';
+import InstrumentCard from '../components/instrument/InstrumentCard.js';
 import Button from '../components/ui/Button.js';
 import Card from '../components/ui/Card.js';
 import Inline from '../components/ui/Inline.js';
-import InstrumentCard from '../components/instrument/InstrumentCard.js';
-import { deviceLabel, problemLabel } from '../libs/text/labels.js';
 import LinkRow from '../components/ui/LinkRow.js';
 import Notice from '../components/ui/Notice.js';
 import Page from '../components/ui/Page.js';
 import Txt from '../components/ui/Txt.js';
 import { Palette } from '../constants/theme.js';
-import { hasBluetooth, instrument, useInstrument } from '../hooks/useInstrument.js';
+import { deviceLabel, problemLabel } from '../libs/text/instrumentLabels.js';
+import { hasBluetooth, instrument, useInstrument } from '../stores/instrument.js';
 
 export default function PairingScreen({ navigation }) {
   const { t } = useTranslation();

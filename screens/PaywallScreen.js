@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import SignInPrompt from '../components/account/SignInPrompt.js';
+import SandboxStoreCard from '../components/billing/SandboxStoreCard.js';
 import Button from '../components/ui/Button.js';
 import Card from '../components/ui/Card.js';
-import { premiumLockLabel } from '../libs/text/labels.js';
 import Notice from '../components/ui/Notice.js';
 import Page from '../components/ui/Page.js';
 import QueryState from '../components/ui/QueryState.js';
 import Row from '../components/ui/Row.js';
-import SandboxStoreCard from '../components/billing/SandboxStoreCard.js';
-import SignInPrompt from '../components/account/SignInPrompt.js';
 import Txt from '../components/ui/Txt.js';
 import { usePaywall } from '../hooks/usePaywall.js';
-import { usePremium } from '../hooks/usePremium.js';
-import { useUser } from '../hooks/useSession.js';
+import { premiumLockLabel } from '../libs/billing/labels.js';
 import { formatDay } from '../libs/text/dates.js';
+import { usePremium } from '../stores/premium.js';
+import { useUser } from '../stores/session.js';
 
 function Plans() {
   const { t } = useTranslation();

@@ -1,28 +1,27 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import SavedColorRow from '../components/records/SavedColorRow.js';
+import ScanRow from '../components/records/ScanRow.js';
 import Card from '../components/ui/Card.js';
 import EmptyState from '../components/ui/EmptyState.js';
 import LinkRow from '../components/ui/LinkRow.js';
 import RecordList from '../components/ui/RecordList.js';
-import SavedColorRow from '../components/records/SavedColorRow.js';
-import ScanRow from '../components/records/ScanRow.js';
 import Segmented from '../components/ui/Segmented.js';
-import { savedColorSide, scanSide } from '../components/sides.js';
 import { Routes } from '../constants/routes.js';
-import { useRecords, useTimeline } from '../hooks/useRecords.js';
-import { useUser } from '../hooks/useSession.js';
-import { listSavedColors } from '../libs/database/savedColors.js';
-import { scanTimeline } from '../libs/database/scans.js';
+import { namedSavedColor, namedScan } from '../libs/records/namedColor.js';
+import { useSavedColors } from '../stores/savedColors.js';
+import { latestScan, useScans } from '../stores/scans.js';
+import { useUser } from '../stores/session.js';
 
 export default function PickReferenceScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { scan } = route.params;
+  const { sample } = route.params;
   const user = useUser();
   const [source, setSource] = useState('colors');
-  const colors = useRecords('savedColors', listSavedColors);
-  const scans = useTimeline('scans', scanTimeline);
+  const colors = useSavedColors();
+  const scans = useScans();
   const compareWith = (reference) =>
-    navigation.navigate(Routes.compare, { sides: [reference, scanSide(scan)] });
+    navigation.navigate(Routes.compare, { pair: [reference, sample] });
 
   const header = (
     <>
@@ -49,11 +48,11 @@ export default function PickReferenceScreen({ navigation, route }) {
     return (
       <RecordList
         query={scans}
-        records={scans.data?.filter(({ id }) => id !== scan.id)}
+        records={scans.data?.filter(({ id }) => id !== sample.scanId)}
         header={header}
         empty={<EmptyState icon="history" message={t('There is no other scan yet')} />}
         renderRecord={(other) => (
-          <ScanRow scan={other} onPress={() => compareWith(scanSide(other))} />
+          <ScanRow scan={other} onPress={() => compareWith(namedScan(other))} />
         )}
       />
     );
@@ -63,15 +62,15 @@ export default function PickReferenceScreen({ navigation, route }) {
     : t('Sign in to compare with saved colors and earlier scans');
   const signIn = {
     title: t('Sign in'),
-    onPress: () => navigation.navigate(Routes.signIn, { scan })
+    onPress: () => navigation.navigate(Routes.signIn, { scan: latestScan() })
   };
   return (
     <RecordList
       query={colors}
       header={header}
       empty={<EmptyState icon="bookmark" message={message} action={!user && signIn} />}
-      renderRecord={(color) => (
-        <SavedColorRow color={color} onPress={() => compareWith(savedColorSide(color))} />
+      renderRecord={(saved) => (
+        <SavedColorRow saved={saved} onPress={() => compareWith(namedSavedColor(saved))} />
       )}
     />
   );

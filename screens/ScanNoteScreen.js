@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import PhotoField from '../components/photos/PhotoField.js';
 import Card from '../components/ui/Card.js';
 import Field from '../components/ui/Field.js';
 import FormFooter from '../components/ui/FormFooter.js';
 import Page from '../components/ui/Page.js';
-import PhotoField, { photoFieldOf } from '../components/photos/PhotoField.js';
-import { changeRecordWithPhoto } from '../hooks/useRecords.js';
 import { useSaveForm } from '../hooks/useSaveForm.js';
-import { annotateScan } from '../libs/database/scans.js';
+import { photoFieldOf } from '../libs/photos/saveWithPhoto.js';
 import { scanNoteSchema } from '../libs/records/schemas.js';
+import { saveScanNote } from '../stores/scans.js';
 
 export default function ScanNoteScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -15,8 +15,7 @@ export default function ScanNoteScreen({ navigation, route }) {
   const form = useSaveForm({
     schema: scanNoteSchema,
     defaultValues: { note: scan.note, photo: photoFieldOf(scan) },
-    save: ({ note, photo }) =>
-      changeRecordWithPhoto(photo, (userId, link) => annotateScan(userId, scan.id, note, link)),
+    save: (values) => saveScanNote({ ...values, id: scan.id }),
     onSaved: navigation.goBack
   });
   return (

@@ -3,25 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import BluetoothExplainer, {
   isBluetoothBlocked
 } from '../components/instrument/BluetoothExplainer.js';
+import ConnectionChip from '../components/instrument/ConnectionChip.js';
+import ScanRow from '../components/records/ScanRow.js';
 import Button from '../components/ui/Button.js';
 import Card from '../components/ui/Card.js';
-import ConnectionChip from '../components/instrument/ConnectionChip.js';
-import { problemLabel } from '../libs/text/labels.js';
 import LinkRow from '../components/ui/LinkRow.js';
 import Notice from '../components/ui/Notice.js';
 import Page from '../components/ui/Page.js';
-import ScanRow from '../components/records/ScanRow.js';
 import Txt from '../components/ui/Txt.js';
 import { Routes } from '../constants/routes.js';
 import { Size, Space } from '../constants/theme.js';
-import { instrument, useInstrument } from '../hooks/useInstrument.js';
-import { useLatestScan } from '../hooks/useLatestScan.js';
-import { useMatcher } from '../hooks/useMatches.js';
-import { useStoredScan } from '../hooks/useStoredScan.js';
+import { problemLabel } from '../libs/text/instrumentLabels.js';
+import { instrument, useInstrument } from '../stores/instrument.js';
+import { useMatcher } from '../stores/matching.js';
+import { useLatestScan, useScan } from '../stores/scans.js';
 
 function LastResult({ latest, navigation }) {
   const { t } = useTranslation();
-  const { scan } = useStoredScan(latest);
+  const { scan } = useScan(latest);
   return (
     <>
       <Txt variant="caption">{t('Last result')}</Txt>
@@ -33,7 +32,7 @@ function LastResult({ latest, navigation }) {
 export default function ScanScreen({ navigation }) {
   const { t } = useTranslation();
   const { adapter, source, connection, calibrated, activity, problem } = useInstrument();
-  const latest = useLatestScan((state) => state.scan);
+  const latest = useLatestScan();
   const isConnected = connection === 'connected';
   // The user is waiting for the instrument anyway.
   useMatcher(activity !== 'idle');

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import PreferencesCard from '../components/color/PreferencesCard.js';
+import InstrumentCard from '../components/instrument/InstrumentCard.js';
+import WaitingCard from '../components/queue/WaitingCard.js';
 import Button from '../components/ui/Button.js';
 import Card from '../components/ui/Card.js';
-import InstrumentCard from '../components/instrument/InstrumentCard.js';
 import LinkRow from '../components/ui/LinkRow.js';
 import Page from '../components/ui/Page.js';
-import PreferencesCard from '../components/color/PreferencesCard.js';
 import Txt from '../components/ui/Txt.js';
-import WaitingCard from '../components/queue/WaitingCard.js';
 import { Routes } from '../constants/routes.js';
-import { useInstrument } from '../hooks/useInstrument.js';
-import { signOut, useUser } from '../hooks/useSession.js';
+import { useInstrument } from '../stores/instrument.js';
+import { signOut, useUser } from '../stores/session.js';
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export default function SettingsScreen({ navigation }) {
       <WaitingCard />
       <PreferencesCard title={t('Defaults')} />
       <Card flush>
-        {link('keyboard', t('Compare Lab values'), Routes.compare, { sides: [null, null] })}
+        {link('keyboard', t('Compare Lab values'), Routes.compare, { pair: [null, null] })}
         {link('science', t('Demo instrument'), Routes.demo)}
         {link('info-outline', t('Data notices'), Routes.notices)}
       </Card>

@@ -11,12 +11,12 @@ import Segmented from '../components/ui/Segmented.js';
 import Txt from '../components/ui/Txt.js';
 import { Routes } from '../constants/routes.js';
 import { useBusyPress } from '../hooks/useBusyPress.js';
-import { useIsBeingDeleted } from '../hooks/useJobs.js';
-import { holdScan } from '../hooks/useLatestScan.js';
-import { continueAsGuest, useSession } from '../hooks/useSession.js';
 import { useSignIn } from '../hooks/useSignIn.js';
 import { signInSchema, signUpSchema } from '../libs/account/credentials.js';
 import { identityProviders } from '../libs/account/identityProviders';
+import { useIsBeingDeleted } from '../stores/jobs.js';
+import { acceptScan } from '../stores/scans.js';
+import { continueAsGuest, useSession } from '../stores/session.js';
 
 /** The first screen, and the prompt for a guest, which may carry a `scan` and a `next` route. */
 export default function SignInScreen({ navigation, route }) {
@@ -28,7 +28,7 @@ export default function SignInScreen({ navigation, route }) {
   const [isNew, setNew] = useState(false);
 
   const { failure, clearFailure, withPassword, withProvider } = useSignIn(async () => {
-    if (scan) await holdScan(scan);
+    if (scan) await acceptScan(scan);
     if (next) navigation.replace(next.name, next.params);
     else if (isPrompt) navigation.goBack();
   });

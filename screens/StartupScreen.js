@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import EmptyState from '../components/ui/EmptyState.js';
 import { Palette } from '../constants/theme.js';
-import { NewerDatabaseError } from '../libs/database/migrations.js';
+import { NewerDatabaseError } from '../stores/startup.js';
 
 export default function StartupScreen({ error }) {
   const { t } = useTranslation();

@@ -2,16 +2,22 @@ import { randomUUID } from 'node:crypto';
 import { storeInspection } from '../../libs/database/inspections.js';
 import { storeSavedColor } from '../../libs/database/savedColors.js';
 import { storeScan } from '../../libs/database/scans.js';
-import { inspect } from '../../libs/inspection/verdict.js';
+import { inspect } from '../../libs/inspection/index.js';
 import { patch } from './patches.js';
+
+export const patchColor = (name, origin = 'measured') => ({ reflectance: patch(name), origin });
+
+export const specification = (tolerance, conditions = { illuminant: 'D65', observer: 10 }) => ({
+  conditions,
+  tolerance: { formula: 'dE2000', factors: {}, dE: 1, limits: {}, ...tolerance }
+});
 
 export async function addScan(userId, fields) {
   const scan = {
     id: randomUUID(),
     deviceId: 'instrument',
     takenAt: new Date().toISOString(),
-    reflectance: patch('orange'),
-    origin: 'measured',
+    color: patchColor('orange'),
     note: '',
     ...fields
   };
@@ -24,12 +30,11 @@ export async function addColor(userId, fields, photo) {
     id: randomUUID(),
     name: 'Orange',
     folder: '',
-    reflectance: patch('orange'),
-    origin: 'measured',
+    color: patchColor('orange'),
     isStandard: true,
-    toleranceDE: 1,
-    toleranceFormula: 'dE2000',
-    formulaChosen: false,
+    specification: specification(),
+    code: '',
+    brand: '',
     sourceScanId: null,
     note: '',
     ...fields
@@ -39,9 +44,8 @@ export async function addColor(userId, fields, photo) {
 }
 
 export async function addInspection(userId, scan, standard, fields) {
-  const conditions = { illuminant: 'D65', observer: 10, ...fields };
   const inspection = {
-    ...inspect(scan, standard, conditions),
+    ...inspect(scan, standard),
     id: randomUUID(),
     batchLabel: '',
     note: '',

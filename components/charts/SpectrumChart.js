@@ -70,15 +70,15 @@ function Plot({ spectra, width }) {
   );
 }
 
-/** One spectrum, or two overlaid. With titles, a legend names them. */
-function SpectrumChart({ first, firstTitle, second, secondTitle }) {
+/** The curves of those of one or two `colors` that have any. With `titles`, a legend names them. */
+function SpectrumChart({ colors, titles }) {
   const { t } = useTranslation();
   const [measuredWidth, setMeasuredWidth] = useState(null);
   const expectedWidth = Math.min(useWindowDimensions().width, Size.pageWidth) - 4 * Space.m;
-  const curves = [
-    { spectrum: first, title: firstTitle },
-    { spectrum: second, title: secondTitle }
-  ].filter(({ spectrum }) => spectrum);
+  const curves = colors
+    .map(({ reflectance }, at) => ({ spectrum: reflectance, title: titles?.[at] }))
+    .filter(({ spectrum }) => spectrum);
+  if (curves.length === 0) return null;
   return (
     <Card>
       <Txt variant="caption">{t('Reflectance by wavelength (nm)')}</Txt>
@@ -93,7 +93,7 @@ function SpectrumChart({ first, firstTitle, second, secondTitle }) {
           width={measuredWidth || expectedWidth}
         />
       </View>
-      {firstTitle && (
+      {titles && (
         <Inline wrap>
           {curves.map(({ title }, position) => (
             <Inline key={title}>
@@ -109,4 +109,10 @@ function SpectrumChart({ first, firstTitle, second, secondTitle }) {
   );
 }
 
-export default memo(SpectrumChart);
+const sameItems = (first = [], second = []) =>
+  first.length === second.length && first.every((item, at) => item === second[at]);
+
+export default memo(
+  SpectrumChart,
+  (before, now) => sameItems(before.colors, now.colors) && sameItems(before.titles, now.titles)
+);

@@ -1,21 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useScreenPreferences } from '../../hooks/usePreferences.js';
-import { labToLch, spectrumToLab, spectrumToSwatch } from '../../libs/color/index.js';
+import { useScreenPreferences } from '../../hooks/useScreenPreferences.js';
+import {
+  conditionsLabel,
+  labOf,
+  labToLch,
+  lockedConditions,
+  swatchOf
+} from '../../libs/color/index.js';
+import { joinDetails, originLabel } from '../../libs/text/labels.js';
 import { formatFixed, formatHue, formatLab } from '../../libs/text/numbers.js';
 import Card from '../ui/Card.js';
-import { conditionsLabel, joinDetails, originLabel } from '../../libs/text/labels.js';
-import Swatch from './Swatch.js';
 import Txt from '../ui/Txt.js';
 import ValueRow from '../ui/ValueRow.js';
+import Swatch from './Swatch.js';
 
-/** A spectrum's swatch over its Lab, LCh and HEX, under the preferred conditions. */
+/** A color's swatch over its Lab, LCh and HEX, under its own or the preferred conditions. */
 export default function ColorCard({ color, caption }) {
   const { t } = useTranslation();
-  const conditions = useScreenPreferences();
-  const lab = spectrumToLab(color.reflectance, conditions);
+  const preferences = useScreenPreferences();
+  const conditions = lockedConditions(color) ?? preferences;
+  const lab = labOf(color, conditions);
   const [L, C, h] = labToLch(lab);
-  const { hex, clipped } = spectrumToSwatch(color.reflectance);
+  const { hex, clipped } = swatchOf(color);
   const under = conditionsLabel(conditions);
   const details = joinDetails(
     originLabel(color.origin),

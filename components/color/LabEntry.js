@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native';
 import { typedLabsSchema } from '../../libs/records/schemas.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
-import ConditionsPicker from './ConditionsPicker.js';
 import Field, { SIGNED_KEYPAD } from '../ui/Field.js';
 import Inline from '../ui/Inline.js';
 import Txt from '../ui/Txt.js';
+import ConditionsPicker from './ConditionsPicker.js';
 
 const AXES = ['L', 'a', 'b'];
 

@@ -1,4 +1,5 @@
-import { changePreferences, useScreenPreferences } from '../../hooks/usePreferences.js';
+import { useScreenPreferences } from '../../hooks/useScreenPreferences.js';
+import { changePreferences } from '../../stores/preferences.js';
 import Card from '../ui/Card.js';
 import ConditionsPicker from './ConditionsPicker.js';
 import FormulaPicker from './FormulaPicker.js';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Palette, Size } from '../../constants/theme.js';
-import { swatchOf } from '../../libs/compare/sides.js';
+import { swatchOf } from '../../libs/color/index.js';
 
-/** One color, or several that touch. Each is a comparison side; `large` fills the width. */
+/** One color, or several that touch. `large` fills the width. */
 export default function Swatch({ colors, large = false }) {
   const share = 100 / colors.length;
   return (

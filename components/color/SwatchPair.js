@@ -1,34 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Space } from '../../constants/theme.js';
-import { swatchOf } from '../../libs/compare/sides.js';
+import { swatchOf } from '../../libs/color/index.js';
+import { joinDetails, originLabel } from '../../libs/text/labels.js';
 import { formatLab } from '../../libs/text/numbers.js';
 import Card from '../ui/Card.js';
-import { joinDetails, originLabel } from '../../libs/text/labels.js';
-import Swatch from './Swatch.js';
 import Txt from '../ui/Txt.js';
+import Swatch from './Swatch.js';
 
 /**
- * Two sides with a `name` and an optional `detail` and `origin`, touching, over their roles and
- * Lab values. `renderActions(position)` adds controls beneath each.
+ * Two named colors, touching, over their roles and Lab values.
+ * `renderActions(position)` adds controls beneath each.
  */
-export default function SwatchPair({ sides, roles, labs, renderActions }) {
+export default function SwatchPair({ pair, roles, labs, renderActions }) {
   const { t } = useTranslation();
   return (
     <Card>
-      <Swatch large colors={sides} />
-      <View style={styles.sides}>
-        {sides.map((side, position) => {
+      <Swatch large colors={pair.map(({ color }) => color)} />
+      <View style={styles.columns}>
+        {pair.map((named, position) => {
           const details = joinDetails(
-            side.detail,
-            originLabel(side.origin),
-            swatchOf(side).clipped && t('Outside sRGB')
+            named.detail,
+            originLabel(named.color.origin),
+            swatchOf(named.color).clipped && t('Outside sRGB')
           );
           return (
-            <View key={roles[position]} style={styles.side}>
+            <View key={roles[position]} style={styles.column}>
               <Txt variant="caption">{roles[position]}</Txt>
               <Txt variant="strong" numberOfLines={6}>
-                {side.name}
+                {named.name}
               </Txt>
               <Txt>{formatLab(labs[position])}</Txt>
               {details !== '' && <Txt variant="caption">{details}</Txt>}
@@ -42,8 +42,8 @@ export default function SwatchPair({ sides, roles, labs, renderActions }) {
 }
 
 const styles = StyleSheet.create({
-  sides: { flexDirection: 'row', gap: Space.s },
-  side: { flex: 1 },
+  columns: { flexDirection: 'row', gap: Space.s },
+  column: { flex: 1 },
   actions: {
     marginTop: 'auto',
     marginLeft: -Space.s,

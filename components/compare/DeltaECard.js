@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Palette, Size, Space } from '../../constants/theme.js';
+import { conditionsLabel } from '../../libs/color/index.js';
+import { formulaLabel, joinDetails } from '../../libs/text/labels.js';
 import { formatFixed, formatSigned } from '../../libs/text/numbers.js';
 import Card from '../ui/Card.js';
 import Figures from '../ui/Figures.js';
-import { conditionsLabel, formulaLabel, joinDetails } from '../../libs/text/labels.js';
 import Txt from '../ui/Txt.js';
 
 /** The dE of a compareColors result with its terms, and the other formulas beneath. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { directionLabel } from '../../libs/compare/labels.js';
 import { formatSigned } from '../../libs/text/numbers.js';
 import Card from '../ui/Card.js';
 import Figures from '../ui/Figures.js';
-import { directionLabel } from '../../libs/text/labels.js';
 import Txt from '../ui/Txt.js';
 
 /** The signed differences of a compareColors result, and their direction in words. */

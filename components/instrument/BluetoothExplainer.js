@@ -3,7 +3,7 @@ import { openSettings, sendIntent } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Routes } from '../../constants/routes.js';
-import { instrument, useInstrument } from '../../hooks/useInstrument.js';
+import { instrument, useInstrument } from '../../stores/instrument.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import Txt from '../ui/Txt.js';

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { CARD_SHADOW, Palette, Size, Space } from '../../constants/theme.js';
-import { useInstrument } from '../../hooks/useInstrument.js';
+import { deviceLabel } from '../../libs/text/instrumentLabels.js';
+import { joinDetails } from '../../libs/text/labels.js';
+import { useInstrument } from '../../stores/instrument.js';
 import Icon from '../ui/Icon.js';
-import { deviceLabel, joinDetails } from '../../libs/text/labels.js';
 import Txt from '../ui/Txt.js';
 
 export default function ConnectionChip({ onPress }) {

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatMoment } from '../../libs/text/dates.js';
+import { batteryLabel, modelLabel } from '../../libs/text/instrumentLabels.js';
+import { joinDetails } from '../../libs/text/labels.js';
 import Card from '../ui/Card.js';
-import { batteryLabel, joinDetails, modelLabel } from '../../libs/text/labels.js';
 import ValueRow from '../ui/ValueRow.js';
 
 /** What a Device says of itself. */

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Space } from '../../constants/theme.js';
-import { withdrawJob } from '../../hooks/useJobs.js';
-import { addLibrary, queueDownload, removeLibrary } from '../../hooks/useShelf.js';
+import { colorCountLabel, joinDetails, libraryOriginLabel } from '../../libs/text/labels.js';
 import { formatBytes } from '../../libs/text/numbers.js';
+import { withdrawJob } from '../../stores/jobs.js';
+import { addLibrary, queueDownload, removeLibrary } from '../../stores/libraries.js';
+import JobStatus from '../queue/JobStatus.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import Icon from '../ui/Icon.js';
-import JobStatus from '../queue/JobStatus.js';
-import { colorCountLabel, joinDetails, libraryOriginLabel } from '../../libs/text/labels.js';
 import Row from '../ui/Row.js';
 
-/** A shelf row with its actions. `job` is its queued download; `lock` says why it is locked. */
+/** A library with its actions. `job` is its queued download; `lock` says why it is locked. */
 export default function LibraryCard({ library, job, lock, onOpenPaywall }) {
   const { t } = useTranslation();
   const { name, brand, version, installedVersion, newerVersion } = library;

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useMatches } from '../../hooks/useMatches.js';
+import { useScreenPreferences } from '../../hooks/useScreenPreferences.js';
+import { useMatches } from '../../stores/matching.js';
 import Card from '../ui/Card.js';
-import MatchRow from './MatchRow.js';
 import QueryState from '../ui/QueryState.js';
 import Txt from '../ui/Txt.js';
+import MatchRow from './MatchRow.js';
 
-/** The ten nearest colors to a spectrum, or `empty`. It follows the pickers by itself. */
-export default function MatchList({ reflectance, sort, empty, onPick }) {
+/** The ten nearest colors to `target`, or `empty`. It follows the pickers by itself. */
+export default function MatchList({ target, sort, empty, onPick }) {
   const { t } = useTranslation();
-  const { query, matches } = useMatches(reflectance, sort);
+  const { query, matches } = useMatches(target, { ...useScreenPreferences(), sort });
   if (!matches?.length) return <QueryState query={query}>{empty}</QueryState>;
   return (
     <>

@@ -1,20 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { conditionsLabel } from '../../libs/color/index.js';
+import { namedLibraryColor } from '../../libs/records/namedColor.js';
+import { joinDetails } from '../../libs/text/labels.js';
 import { formatFixed } from '../../libs/text/numbers.js';
-import { conditionsLabel, joinDetails } from '../../libs/text/labels.js';
-import Row from '../ui/Row.js';
-import { matchSource } from '../sides.js';
 import Swatch from '../color/Swatch.js';
+import Row from '../ui/Row.js';
 import Txt from '../ui/Txt.js';
 
 export default function MatchRow({ match, showFit, onPress }) {
   const { t } = useTranslation();
   return (
     <Row
-      leading={<Swatch colors={[match.side]} />}
+      leading={<Swatch colors={[match.color]} />}
       title={match.name}
       details={[
-        joinDetails(matchSource(match), match.library.origin === 'computed' && t('Computed')),
+        joinDetails(
+          namedLibraryColor(match).detail,
+          match.library.origin === 'computed' && t('Computed')
+        ),
         showFit && t('Spectral fit: RMS {{rms}}', { rms: formatFixed(match.rms, 4) })
       ]}
       trailing={

@@ -10,9 +10,6 @@ import Inline from '../ui/Inline.js';
 import Notice from '../ui/Notice.js';
 import Photo from './Photo.js';
 
-/** The value of a form's photo field for a record. */
-export const photoFieldOf = ({ photoId }) => (photoId ? { id: photoId } : null);
-
 /** A form's `photo` field; see saveWithPhoto for its values. */
 export default function PhotoField({ control }) {
   const { t } = useTranslation();

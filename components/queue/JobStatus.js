@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { retryJobsNow, useJobProgress, withdrawJob } from '../../hooks/useJobs.js';
+import { retryJobsNow, useJobProgress, withdrawJob } from '../../stores/jobs.js';
 import Notice from '../ui/Notice.js';
 import ProgressBar from '../ui/ProgressBar.js';
 

@@ -1,10 +1,9 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useJobs } from '../../hooks/useJobs.js';
-import { JobType } from '../../libs/database/jobs.js';
+import { JobType, useJobs } from '../../stores/jobs.js';
 import Card from '../ui/Card.js';
-import JobStatus from './JobStatus.js';
 import Txt from '../ui/Txt.js';
+import JobStatus from './JobStatus.js';
 
 /** What the queue has yet to do, by kind. Nothing shows when it is empty. */
 export default function WaitingCard() {

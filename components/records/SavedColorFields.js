@@ -1,19 +1,18 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../hooks/useRecords.js';
-import { listFolders } from '../../libs/database/savedColors.js';
+import { useRecentFolders } from '../../stores/savedColors.js';
+import FormulaPicker from '../color/FormulaPicker.js';
+import PhotoField from '../photos/PhotoField.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import CheckRow from '../ui/CheckRow.js';
 import Field from '../ui/Field.js';
-import FormulaPicker from '../color/FormulaPicker.js';
 import Inline from '../ui/Inline.js';
-import PhotoField from '../photos/PhotoField.js';
 
 /** The fields of savedColorSchema. */
 export default function SavedColorFields({ control }) {
   const { t } = useTranslation();
-  const folders = useRecords('folders', listFolders).data ?? [];
+  const folders = useRecentFolders().data ?? [];
   const { field: folder } = useController({ control, name: 'folder' });
   const { field: isStandard } = useController({ control, name: 'isStandard' });
   const { field: formula } = useController({ control, name: 'toleranceFormula' });

@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { formulaLabel, joinDetails, originLabel } from '../../libs/text/labels.js';
 import { formatTolerance } from '../../libs/text/numbers.js';
 import ColorRow from '../color/ColorRow.js';
-import { formulaLabel, joinDetails, originLabel } from '../../libs/text/labels.js';
 
-export default function SavedColorRow({ color, showFolder = true, ...row }) {
+export default function SavedColorRow({ saved, showFolder = true, ...row }) {
   const { t } = useTranslation();
-  const tolerance = t('Tolerance {{tolerance}} ({{formula}})', {
-    tolerance: formatTolerance(color.toleranceDE),
-    formula: formulaLabel(color.toleranceFormula)
-  });
+  const { tolerance } = saved.specification ?? {};
   const details = [
-    color.isStandard && tolerance,
-    joinDetails(showFolder && color.folder, originLabel(color.origin))
+    saved.isStandard &&
+      t('Tolerance {{tolerance}} ({{formula}})', {
+        tolerance: formatTolerance(tolerance.dE),
+        formula: formulaLabel(tolerance.formula, tolerance.factors)
+      }),
+    joinDetails(showFolder && saved.folder, originLabel(saved.color.origin))
   ];
-  return <ColorRow color={color} title={color.name} details={details} {...row} />;
+  return <ColorRow color={saved.color} title={saved.name} details={details} {...row} />;
 }

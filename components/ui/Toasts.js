@@ -1,29 +1,34 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
+import { StyleSheet, View } from 'react-native';
+import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Palette, Size, Space } from '../../constants/theme.js';
 
 const SHOW_MS = 2500;
-
-export function showToast(message) {
-  showMessage({ message, backgroundColor: Palette.snackbar, duration: SHOW_MS });
-  AccessibilityInfo.announceForAccessibility(message);
-}
-
-export const hideToast = () => hideMessage();
 
 /** Draws toasts above the controls at the foot of a screen. Touches pass through them. */
 export default function Toasts() {
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.layer, { bottom: bottom + Size.toastOffset }]} aria-live="polite">
-      <FlashMessage position="bottom" floating hideOnPress={false} style={styles.toast} />
+      <FlashMessage
+        position="bottom"
+        floating
+        duration={SHOW_MS}
+        hideOnPress={false}
+        style={styles.toast}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: { alignSelf: 'center', minHeight: 0, paddingTop: Space.m, paddingBottom: Space.m },
+  toast: {
+    backgroundColor: Palette.snackbar,
+    alignSelf: 'center',
+    minHeight: 0,
+    paddingTop: Space.m,
+    paddingBottom: Space.m
+  },
   layer: {
     position: 'absolute',
     top: 0,

@@ -2,15 +2,16 @@ import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { Palette, Size, Space } from '../../constants/theme.js';
+import { reporting } from '../../libs/errors/reportError.js';
+import { showToast } from '../../stores/toasts.js';
 import Icon from './Icon.js';
-import { showToast } from './Toasts.js';
 import Txt from './Txt.js';
 
 /** A label and its value, which a tap copies. */
 export default function ValueRow({ label, value, testID }) {
   const { t } = useTranslation();
   async function copy() {
-    const copied = await setStringAsync(value).catch(() => false);
+    const copied = await setStringAsync(value).catch(reporting('Copying', false));
     showToast(copied ? t('Copied {{value}}', { value }) : t('Copying failed'));
   }
   return (

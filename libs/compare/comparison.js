@@ -1,10 +1,17 @@
-import { deltaE, deltaETerms, FORMULAS, ILLUMINANTS, labDifferences } from '../color/index.js';
+import {
+  deltaE,
+  deltaETerms,
+  FORMULAS,
+  ILLUMINANTS,
+  labDifferences,
+  labOf,
+  lockedConditions
+} from '../color/index.js';
 import { describeDirection } from './direction.js';
-import { labOf, lockedConditions } from './sides.js';
 
 /**
- * Every figure of a comparison between two sides (see sides.js). A side without a spectrum
- * overrides the wanted illuminant and observer, and leaves `byIlluminant` null.
+ * Every figure of a comparison between two colors. One without a spectrum overrides the wanted
+ * illuminant and observer, and leaves `byIlluminant` null. Two Labs under different conditions throw.
  */
 export function compareColors(reference, sample, { illuminant, observer, formula }) {
   const lock = lockedConditions(reference, sample);

@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import pLimit from 'p-limit';
-import { migrate } from './migrations.js';
+import { migrate } from './migrations/index.js';
 
 /** The userId of rows that belong to the phone. */
 export const PHONE = '';

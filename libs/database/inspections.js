@@ -1,35 +1,29 @@
 import { write } from './connection.js';
-import { selectRecord, selectRecords, timeline, upsert } from './rows.js';
+import { selectRecord, timeline, upsert } from './rows.js';
 
-export const inspectionTimeline = timeline('inspections', 'createdAt');
+/** Also filters by `standardId`. */
+export const inspectionTimeline = timeline('inspections', 'createdAt', ({ standardId }) =>
+  standardId ? { standardId } : {}
+);
 
 /** `inspection` is the result of inspect() with an id, a batchLabel and a note. */
 export const storeInspection = (userId, inspection) =>
   write(async (db) => {
-    await upsert(db, 'inspections', { ...inspection, userId, createdAt: new Date().toISOString() });
+    const now = new Date().toISOString();
+    await upsert(db, 'inspections', { ...inspection, userId, createdAt: now, updatedAt: now });
     await db.runAsync('UPDATE scans SET inspected = 1 WHERE id = ? AND userId = ?', [
       inspection.scanId,
       userId
     ]);
+    // A count and not a time, since a clock can be wrong.
+    await db.runAsync(
+      `UPDATE savedColors SET lastUsed =
+         (SELECT coalesce(max(lastUsed), 0) + 1 FROM savedColors WHERE userId = ?) WHERE id = ?`,
+      [userId, inspection.standardId]
+    );
   });
 
 export async function countInspectionsOf(userId, standardId) {
   const sql = 'SELECT count(*) AS total FROM inspections WHERE standardId = ? AND userId = ?';
   return (await selectRecord(sql, [standardId, userId])).total;
 }
-
-/**
- * The user's standards, the most recently used first. Each has the `lastIlluminant` and
- * `lastObserver` of its last inspection, or nulls.
- */
-export const listStandards = (userId) =>
-  selectRecords(
-    `SELECT color.*, latest.illuminant AS lastIlluminant, latest.observer AS lastObserver
-     FROM savedColors AS color LEFT JOIN inspections AS latest ON latest.rowid = (
-       SELECT rowid FROM inspections WHERE standardId = color.id
-       ORDER BY createdAt DESC, rowid DESC LIMIT 1
-     )
-     WHERE color.userId = ? AND color.isStandard
-     ORDER BY latest.createdAt DESC, color.name COLLATE NOCASE`,
-    [userId]
-  );

@@ -1,17 +1,28 @@
 import { ALL_DATES, rangeBounds } from '../text/dates.js';
 import { read } from './connection.js';
 
-const SPECTRUM_COLUMNS = ['reflectance', 'standardReflectance'];
-const BOOLEAN_COLUMNS = ['inspected', 'trashed', 'isStandard', 'formulaChosen', 'pass', 'refused'];
+const JSON_COLUMNS = new Set([
+  'color',
+  'standardColor',
+  'readings',
+  'specification',
+  'failed',
+  'differences'
+]);
+const BOOLEAN_COLUMNS = new Set(['inspected', 'trashed', 'isStandard', 'pass', 'refused']);
 
-/** A row with its spectra as arrays and its flags as booleans; null stays null. */
-function toRecord(row) {
-  if (!row) return null;
-  const record = { ...row };
-  for (const name of SPECTRUM_COLUMNS) if (name in row) record[name] = JSON.parse(row[name]);
-  for (const name of BOOLEAN_COLUMNS) if (name in row) record[name] = Boolean(row[name]);
-  return record;
+/** A row with its JSON parsed and its flags as booleans; null stays null. */
+export function toRecord(row) {
+  for (const name in row) {
+    if (JSON_COLUMNS.has(name)) row[name] = JSON.parse(row[name]);
+    else if (BOOLEAN_COLUMNS.has(name)) row[name] = Boolean(row[name]);
+  }
+  return row ?? null;
 }
+
+/** What a record's field is stored as. */
+export const toColumn = (name, value = null) =>
+  JSON_COLUMNS.has(name) && value !== null ? JSON.stringify(value) : value;
 
 export const selectRecords = (sql, params = []) =>
   read(async (db) => (await db.getAllAsync(sql, params)).map(toRecord));
@@ -26,9 +37,7 @@ export function upsert(db, table, record) {
     `INSERT INTO ${table} (${names}) VALUES (${names.map(() => '?')})
      ON CONFLICT (id) DO UPDATE SET ${names.map((name) => `${name} = excluded.${name}`)}
      WHERE userId = excluded.userId`,
-    names.map((name) =>
-      SPECTRUM_COLUMNS.includes(name) ? JSON.stringify(record[name]) : record[name]
-    )
+    names.map((name) => toColumn(name, record[name]))
   );
 }
 

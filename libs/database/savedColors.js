@@ -21,34 +21,40 @@ async function spellFolder(db, userId, { id, folder }) {
 }
 
 /** Creates or updates a saved color. `photo` is as for linkPhoto. */
-export const storeSavedColor = (userId, color, photo) =>
+export const storeSavedColor = (userId, saved, photo) =>
   write(async (db) => {
     await upsert(db, 'savedColors', {
-      id: color.id,
+      id: saved.id,
       userId,
-      name: color.name,
-      folder: await spellFolder(db, userId, color),
-      reflectance: color.reflectance,
-      origin: color.origin,
-      isStandard: color.isStandard,
-      toleranceDE: color.toleranceDE,
-      toleranceFormula: color.toleranceFormula,
-      formulaChosen: color.formulaChosen || color.isStandard,
-      sourceScanId: color.sourceScanId,
-      note: color.note,
+      name: saved.name,
+      code: saved.code,
+      brand: saved.brand,
+      folder: await spellFolder(db, userId, saved),
+      color: saved.color,
+      isStandard: saved.isStandard,
+      specification: saved.specification,
+      sourceScanId: saved.sourceScanId,
+      note: saved.note,
       updatedAt: new Date().toISOString()
     });
-    await linkPhoto(db, 'savedColors', { id: color.id, userId }, photo);
+    await linkPhoto(db, 'savedColors', { id: saved.id, userId }, photo);
   });
 
-/** A color that has no formula of its own yet takes `formula` on becoming a standard. */
-export const makeStandard = (userId, id, formula) =>
+export const makeStandard = (userId, id, specification) =>
   write((db) =>
     db.runAsync(
-      `UPDATE savedColors SET isStandard = 1, updatedAt = ?, formulaChosen = 1,
-       toleranceFormula = iif(formulaChosen, toleranceFormula, ?) WHERE id = ? AND userId = ?`,
-      [new Date().toISOString(), formula, id, userId]
+      `UPDATE savedColors SET isStandard = 1, updatedAt = ?, specification = ?
+       WHERE id = ? AND userId = ?`,
+      [new Date().toISOString(), JSON.stringify(specification), id, userId]
     )
+  );
+
+/** The user's standards, the most recently used first. */
+export const listStandards = (userId) =>
+  selectRecords(
+    `SELECT * FROM savedColors WHERE userId = ? AND isStandard
+     ORDER BY lastUsed DESC, name COLLATE NOCASE`,
+    [userId]
   );
 
 export const archiveStandard = (userId, id) =>

@@ -11,13 +11,31 @@ export const scanTimeline = timeline('scans', 'takenAt', ({ onlyInspected }) => 
 export const findScan = (userId, id) =>
   selectRecord('SELECT * FROM scans WHERE id = ? AND userId = ? AND NOT trashed', [id, userId]);
 
-export const storeScan = (userId, { id, deviceId, takenAt, reflectance, origin }) =>
-  write((db) => upsert(db, 'scans', { id, userId, deviceId, takenAt, reflectance, origin }));
+export const storeScan = (userId, scan) =>
+  write((db) =>
+    upsert(db, 'scans', {
+      id: scan.id,
+      userId,
+      takenAt: scan.takenAt,
+      updatedAt: scan.takenAt,
+      color: scan.color,
+      deviceId: scan.deviceId,
+      instrumentSerial: scan.instrumentSerial,
+      instrumentModel: scan.instrumentModel,
+      readings: scan.readings,
+      spread: scan.spread
+    })
+  );
 
 /** `photo` is as for linkPhoto. */
-export const annotateScan = (userId, id, note, photo) =>
+export const annotateScan = (userId, { id, note }, photo) =>
   write(async (db) => {
-    await db.runAsync('UPDATE scans SET note = ? WHERE id = ? AND userId = ?', [note, id, userId]);
+    await db.runAsync('UPDATE scans SET note = ?, updatedAt = ? WHERE id = ? AND userId = ?', [
+      note,
+      new Date().toISOString(),
+      id,
+      userId
+    ]);
     await linkPhoto(db, 'scans', { id, userId }, photo);
   });
 

@@ -1,19 +1,23 @@
 import { v4 as uuid } from 'uuid';
+import { reporting } from '../errors/reportError.js';
 import { removePhotoFile, removePickedCopy, storePhotoFile } from './photoFiles';
 
+/** The value of a form's photo field for a record. */
+export const photoFieldOf = ({ photoId }) => (photoId ? { id: photoId } : null);
+
 /**
- * Calls `save(photo)` with what linkPhoto takes for a form's photo field: null for none,
- * `{ id }` for the present one, or `{ asset }` for a new one, which is first copied to storage.
+ * Stores a form's record by `store(userId, record, link)`, where link is what linkPhoto takes.
+ * The form's `photo` is null for none, `{ id }` for the present one, or `{ asset }` for a new one.
  */
-export async function saveWithPhoto(userId, field, save) {
-  if (!field?.asset) return save(field ? undefined : null);
+export async function saveWithPhoto(userId, store, { photo, ...record }) {
+  if (!photo?.asset) return store(userId, record, photo === null ? null : undefined);
   const id = uuid();
   try {
-    await save({ id, uri: await storePhotoFile(userId, id, field.asset) });
+    await store(userId, record, { id, uri: await storePhotoFile(userId, id, photo.asset) });
   } catch (error) {
     await removePhotoFile(userId, id);
     throw error;
   }
   // The save stands even if this fails; the system clears its cache in time.
-  await removePickedCopy(field.asset).catch(() => {});
+  await removePickedCopy(photo.asset).catch(reporting('Removing a picked photo'));
 }

@@ -1,14 +1,15 @@
-import { DEFAULT_TOLERANCE } from './schemas.js';
+import { v4 as uuid } from 'uuid';
 
-/** The starting values of a saved color, from a `scan` or from a library color's `side`. */
-export const draftColor = ({ scan, side, isStandard = false }) => ({
-  reflectance: (scan ?? side).reflectance,
-  origin: (scan ?? side).origin,
-  sourceScanId: scan?.id ?? null,
-  name: side?.name ?? '',
+/** The starting values of a saved color that copies a named color. A scan has yet to be named. */
+export const draftColor = ({ color, name, code = '', brand = '', scanId = null }, isStandard) => ({
+  id: uuid(),
+  color,
+  name: scanId ? '' : name,
+  code,
+  brand,
+  sourceScanId: scanId,
   folder: '',
-  note: side?.detail ?? '',
-  isStandard,
-  toleranceDE: DEFAULT_TOLERANCE,
-  formulaChosen: false
+  note: '',
+  isStandard: Boolean(isStandard),
+  specification: null
 });

@@ -7,7 +7,15 @@ const D50_2 = { illuminant: 'D50', observer: 2 };
 const A_10 = { illuminant: 'A', observer: 10 };
 const spectrum = { reflectance: patch('orange') };
 const paint = { lab: patchLab('orange', 'D50', 2), conditions: D50_2 };
-const typed = { lab: [50, 0, 0], conditions: A_10, typed: true };
+const typed = { color: { lab: [50, 0, 0], conditions: A_10, origin: 'typed' }, typedHere: true };
+const scan = { color: spectrum };
+
+test('one sample’s Lab under two conditions cannot be compared', () => {
+  const underA = { lab: patchLab('orange', 'A', 10), conditions: A_10 };
+  expect(() => compareColors(paint, underA, { ...A_10, formula: 'dE76' })).toThrow(
+    'A Lab stated under A/10° has no value under D50/2°'
+  );
+});
 
 test('a Lab-only side is compared under its own conditions, whatever is preferred', () => {
   const comparison = compareColors(spectrum, paint, { ...A_10, formula: 'dE76' });
@@ -57,7 +65,7 @@ describe('typing a Lab value never mixes conditions', () => {
   const preferred = { illuminant: 'D65', observer: 10 };
 
   test('beside a spectrum it starts on the preferences', () => {
-    expect(planTyping([null, spectrum], null, preferred)).toEqual({
+    expect(planTyping([null, scan], null, preferred)).toEqual({
       positions: [0],
       conditions: preferred,
       locked: false
@@ -65,7 +73,7 @@ describe('typing a Lab value never mixes conditions', () => {
   });
 
   test('beside a library’s Lab it is held to D50/2°', () => {
-    expect(planTyping([spectrum, paint], 0, preferred)).toEqual({
+    expect(planTyping([scan, { color: paint }], 0, preferred)).toEqual({
       positions: [0],
       conditions: D50_2,
       locked: true
@@ -73,10 +81,10 @@ describe('typing a Lab value never mixes conditions', () => {
   });
 
   test('beside another typed value, both are asked for and both take the new conditions', () => {
-    const { positions, conditions } = planTyping([typed, spectrum], 1, preferred);
+    const { positions, conditions } = planTyping([typed, scan], 1, preferred);
     expect([positions, conditions]).toEqual([[0, 1], A_10]);
     const sides = applyTyping(
-      [typed, spectrum],
+      [typed, scan],
       positions,
       [
         [1, 2, 3],
@@ -84,13 +92,13 @@ describe('typing a Lab value never mixes conditions', () => {
       ],
       D50_2
     );
-    expect(sides.map((side) => [side.lab, side.conditions])).toEqual([
+    expect(sides.map(({ color }) => [color.lab, color.conditions])).toEqual([
       [[1, 2, 3], D50_2],
       [[4, 5, 6], D50_2]
     ]);
   });
 
   test('nothing is asked while both sides are known', () => {
-    expect(planTyping([typed, spectrum], null, preferred)).toBeNull();
+    expect(planTyping([typed, scan], null, preferred)).toBeNull();
   });
 });

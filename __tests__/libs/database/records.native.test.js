@@ -1,11 +1,11 @@
 import { openDatabase } from '../../../libs/database/connection.js';
-import { inspectionTimeline, listStandards } from '../../../libs/database/inspections.js';
-import { NewerDatabaseError } from '../../../libs/database/migrations.js';
+import { inspectionTimeline } from '../../../libs/database/inspections.js';
+import { NewerDatabaseError } from '../../../libs/database/migrations/index.js';
 import {
   archiveStandard,
   deleteSavedColor,
   listSavedColors,
-  makeStandard
+  listStandards
 } from '../../../libs/database/savedColors.js';
 import {
   annotateScan,
@@ -16,8 +16,13 @@ import {
 } from '../../../libs/database/scans.js';
 import { openFreshPhone, rowCount } from '../../support/native/phone.js';
 import { disk } from '../../support/native/sqlite.js';
-import { patch } from '../../support/patches.js';
-import { addColor, addInspection, addScan } from '../../support/records.js';
+import {
+  addColor,
+  addInspection,
+  addScan,
+  patchColor,
+  specification
+} from '../../support/records.js';
 
 const [ME, OTHER] = ['me', 'other'];
 const scansOf = (filter) => scanTimeline.page({ userId: ME, limit: 100, ...filter });
@@ -72,7 +77,12 @@ test('an inspection outlives edits to its standard and the deletion of its scan'
   const scan = await addScan(ME);
   const standard = await addColor(ME);
   const inspection = await addInspection(ME, scan, standard);
-  await addColor(ME, { ...standard, name: 'Renamed', toleranceDE: 5, reflectance: patch('blue') });
+  await addColor(ME, {
+    ...standard,
+    name: 'Renamed',
+    specification: specification({ dE: 5 }),
+    color: patchColor('blue')
+  });
   await setScanTrashed(ME, scan.id, true);
   await emptyTrash(ME);
   expect(rowCount('scans')).toBe(0);
@@ -89,24 +99,17 @@ test('an inspected color cannot be deleted, archived or not', async () => {
   expect(rowCount('savedColors')).toBe(1);
 });
 
-test('a standard carries the conditions of its last inspection', async () => {
+test('the standard used last comes first, even after a clock that ran a year ahead', async () => {
   const scan = await addScan(ME);
-  await addColor(ME, { name: 'Another' });
-  const standard = await addColor(ME);
-  await addInspection(ME, scan, standard, { illuminant: 'F2', observer: 10 });
-  await addInspection(ME, scan, standard, { illuminant: 'A', observer: 2 });
-  expect(await listStandards(ME)).toMatchObject([
-    { id: standard.id, lastIlluminant: 'A', lastObserver: 2 },
-    { name: 'Another', lastIlluminant: null }
-  ]);
-});
-
-test('a new standard takes the current formula, and keeps it through archiving', async () => {
-  const { id } = await addColor(ME, { isStandard: false, toleranceFormula: 'dE2000' });
-  await makeStandard(ME, id, 'CMC21');
-  await archiveStandard(ME, id);
-  await makeStandard(ME, id, 'dE76');
-  expect(await listStandards(ME)).toMatchObject([{ toleranceFormula: 'CMC21' }]);
+  const [early, late, unused] = [
+    await addColor(ME, { name: 'B' }),
+    await addColor(ME, { name: 'C' }),
+    await addColor(ME, { name: 'A' })
+  ];
+  await addInspection(ME, scan, early);
+  disk.database.exec("UPDATE inspections SET createdAt = '2999-01-01T00:00:00.000Z'");
+  await addInspection(ME, scan, late);
+  expect(idsOf(await listStandards(ME))).toEqual(idsOf([late, early, unused]));
 });
 
 test('a folder typed in another case joins the existing one', async () => {
@@ -119,7 +122,7 @@ test('a write that fails halfway leaves nothing, and does not take a parallel on
   const scan = await addScan(ME);
   disk.failing = /INTO jobs/;
   const outcomes = await Promise.allSettled([
-    annotateScan(ME, scan.id, 'A note', { id: 'photo', uri: 'file:///photo' }),
+    annotateScan(ME, { id: scan.id, note: 'A note' }, { id: 'photo', uri: 'file:///photo' }),
     addScan(ME)
   ]);
   expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);

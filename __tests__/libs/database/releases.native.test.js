@@ -11,6 +11,7 @@ import { readSession } from '../../../libs/database/session.js';
 import { readSetting } from '../../../libs/database/settings.js';
 import { openFreshPhone } from '../../support/native/phone.js';
 import { patch } from '../../support/patches.js';
+import { specification } from '../../support/records.js';
 
 // Written by the app itself, in a browser. Never regenerate it: add a folder for a new release.
 test('the database of release 0.1.0 opens whole', async () => {
@@ -20,7 +21,7 @@ test('the database of release 0.1.0 opens whole', async () => {
   const [batch, standardScan] = await scanTimeline.page(all);
 
   expect([status, user.email]).toEqual(['signedIn', 'fixture@example.com']);
-  expect(standardScan).toMatchObject({ reflectance: patch('orange'), origin: 'demo' });
+  expect(standardScan).toMatchObject({ color: { reflectance: patch('orange'), origin: 'demo' } });
   expect(batch).toMatchObject({ inspected: true, photoId: expect.any(String) });
   expect(await listSavedColors(user.id)).toMatchObject([
     {
@@ -28,9 +29,9 @@ test('the database of release 0.1.0 opens whole', async () => {
       folder: 'Façades',
       note: 'Second coat',
       isStandard: true,
-      toleranceDE: 1.2,
+      specification: specification({ dE: 1.2 }),
       sourceScanId: standardScan.id,
-      reflectance: patch('orange')
+      color: standardScan.color
     }
   ]);
   expect(await inspectionTimeline.page(all)).toMatchObject([
@@ -38,7 +39,10 @@ test('the database of release 0.1.0 opens whole', async () => {
       batchLabel: 'Batch 7',
       pass: false,
       dE: expect.closeTo(1.5, 4),
-      reflectance: batch.reflectance
+      failed: ['dE'],
+      specification: specification({ dE: 1.2 }),
+      standardColor: standardScan.color,
+      color: batch.color
     }
   ]);
   expect((await listJobs()).map(({ subject }) => subject).sort()).toEqual(

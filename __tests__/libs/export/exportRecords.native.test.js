@@ -6,7 +6,7 @@ import { share } from '../../support/native/modules.js';
 import { openFreshPhone, sharedText } from '../../support/native/phone.js';
 import { patch, patchLab } from '../../support/patches.js';
 import { reflectanceOf } from '../../support/readCsv.js';
-import { addColor, addInspection, addScan } from '../../support/records.js';
+import { addColor, addInspection, addScan, patchColor } from '../../support/records.js';
 
 const ME = 'me';
 const READERS = {
@@ -35,12 +35,17 @@ test.each(['csv', 'json'])('%s gives back every spectrum exactly, across pages',
   const scans = [];
   for (let n = 0; n < 450; n++) {
     const reflectance = patch('cyan').map((value, band) => (value * (n + 1)) / (451 + band));
-    scans.unshift(await addScan(ME, { reflectance, takenAt: new Date(1e12 + n).toISOString() }));
+    scans.unshift(
+      await addScan(ME, {
+        color: { reflectance, origin: 'measured' },
+        takenAt: new Date(1e12 + n).toISOString()
+      })
+    );
   }
   await addScan('other');
   const rows = await readBack('scans', format);
   expect(rows.map((row) => [row.id, row.date, reflectanceOf(row)])).toEqual(
-    scans.map((scan) => [scan.id, scan.takenAt, scan.reflectance])
+    scans.map((scan) => [scan.id, scan.takenAt, scan.color.reflectance])
   );
 });
 
@@ -48,7 +53,7 @@ test('CSV starts with a byte order mark, and text stays text while negative numb
   const plain = ['a, "b"', 'Crème\nbrûlée'];
   const formulas = ['=1+1', '=A1\n+2', '+1', '-x', '@sum'];
   for (const name of [...plain, ...formulas])
-    await addColor(ME, { name, reflectance: patch('cyan') });
+    await addColor(ME, { name, color: patchColor('cyan') });
   const rows = await readBack('savedColors', 'csv');
   expect(sharedText().startsWith('\ufeffid,date,name,L,a,b,illuminant,observer,R400,')).toBe(true);
   expect(rows.map(({ name }) => name).sort()).toEqual(
@@ -66,7 +71,7 @@ test('CSV starts with a byte order mark, and text stays text while negative numb
 });
 
 test('an inspection has Lab under the export’s conditions, and its verdict as recorded', async () => {
-  const scan = await addScan(ME, { reflectance: patch('red') });
+  const scan = await addScan(ME, { color: patchColor('red') });
   const { dE } = await addInspection(ME, scan, await addColor(ME), {
     batchLabel: 'B7',
     note: 'Wet'
@@ -91,8 +96,11 @@ test('an inspection has Lab under the export’s conditions, and its verdict as 
 
 test('a scan is named by its note, and a demo scan always says that it is one', async () => {
   for (const origin of ['measured', 'demo']) {
-    await addScan(ME, { origin });
-    await annotateScan(ME, (await addScan(ME, { origin })).id, 'Hall');
+    await addScan(ME, { color: patchColor('orange', origin) });
+    await annotateScan(ME, {
+      ...(await addScan(ME, { color: patchColor('orange', origin) })),
+      note: 'Hall'
+    });
   }
   const names = (await readBack('scans', 'json')).map(({ name }) => name);
   expect(names.sort()).toEqual(['Demo scan', 'Hall', 'Hall (demo)', 'Scan']);

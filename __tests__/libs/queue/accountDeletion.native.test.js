@@ -19,7 +19,7 @@ const TABLES = ['scans', 'savedColors', 'inspections', 'settings', 'jobs'];
 async function addRecords({ id }) {
   const scan = await addScan(id);
   await addInspection(id, scan, await addColor(id));
-  await saveWithPhoto(id, { asset: pickedPhoto() }, (link) => annotateScan(id, scan.id, '', link));
+  await saveWithPhoto(id, annotateScan, { ...scan, photo: { asset: pickedPhoto() } });
   createExportFile(id, 'scans.csv', 'text/csv').append('id');
   return findScan(id, scan.id);
 }

@@ -24,7 +24,7 @@ const uploadedCount = () => serverPhotoCount(world.backend) - photosBefore;
 async function attach() {
   const { id } = world.user;
   const asset = pickedPhoto();
-  await saveWithPhoto(id, { asset }, (link) => annotateScan(id, scan.id, '', link));
+  await saveWithPhoto(id, annotateScan, { ...scan, photo: { asset } });
   expect(new File(asset.uri).exists).toBe(false);
   return stored();
 }
@@ -90,8 +90,8 @@ test('a failed save leaves no copy of the photo', async () => {
     copy = new File(link.uri);
     throw new Error('Disk full');
   };
-  await expect(saveWithPhoto(world.user.id, { asset: pickedPhoto() }, failToSave)).rejects.toThrow(
-    'Disk full'
-  );
+  await expect(
+    saveWithPhoto(world.user.id, failToSave, { photo: { asset: pickedPhoto() } })
+  ).rejects.toThrow('Disk full');
   expect(copy.exists).toBe(false);
 });

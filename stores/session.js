@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import { removeToken, storeToken } from '../network/tokenStore';
 import { isBeingDeleted, listJobs } from '../libs/database/jobs.js';
 import { readSession, writeSession } from '../libs/database/session.js';
+import { removeToken, storeToken } from '../network/tokenStore';
 
 /** `{ status, user }`, as readSession describes. A guest keeps the `user` whose token expired. */
 export const useSession = create(() => ({ status: 'signedOut', user: null }));

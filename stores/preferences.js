@@ -1,11 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import { t } from '../i18n.js';
-import { useSyncExternalStore } from 'react';
 import { create } from 'zustand';
-import { showToast } from '../components/ui/Toasts.js';
+import { t } from '../i18n.js';
 import { PHONE } from '../libs/database/connection.js';
 import { readSetting, writeSetting } from '../libs/database/settings.js';
 import { DEFAULT_SELECTION } from '../libs/libraries/libraryList.js';
+import { toastingFailure } from './toasts.js';
 
 const DEFAULTS = {
   illuminant: 'D65',
@@ -16,15 +14,6 @@ const DEFAULTS = {
 
 export const usePreferences = create(() => DEFAULTS);
 
-const ignoreChanges = () => () => {};
-
-/** The preferences for a screen, which is not drawn again while another covers it. */
-export const useScreenPreferences = () =>
-  useSyncExternalStore(
-    useIsFocused() ? usePreferences.subscribe : ignoreChanges,
-    usePreferences.getState
-  );
-
 export async function loadPreferences() {
   usePreferences.setState({ ...DEFAULTS, ...(await readSetting(PHONE, 'preferences')) });
 }
@@ -32,8 +21,8 @@ export async function loadPreferences() {
 /** Applies at once, and is stored in the background. */
 export function changePreferences(changes) {
   usePreferences.setState(changes);
-  return writeSetting(PHONE, 'preferences', usePreferences.getState()).catch(() =>
-    showToast(t('This choice could not be stored, and lasts until the app closes.'))
+  return writeSetting(PHONE, 'preferences', usePreferences.getState()).catch(
+    toastingFailure(t('This choice could not be stored, and lasts until the app closes.'))
   );
 }
 

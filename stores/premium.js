@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 import { cacheEntitlement, premiumStatus, readEntitlement } from '../libs/billing/entitlement.js';
 import { createLocalBilling } from '../libs/billing/localBilling.js';
-import { JobType } from '../libs/database/jobs.js';
-import { enqueue } from './useJobs.js';
-import { signedInUser, useUser } from './useSession.js';
-import { queueDownload, useShelf } from './useShelf.js';
+import { enqueue, JobType } from './jobs.js';
+import { queueDownload, useLibraries } from './libraries.js';
+import { changeRecords, useRecordsQuery } from './records.js';
+import { signedInUser, useUser } from './session.js';
 
 const CHECK_EVERY_MS = 60 * 1000;
 const NOT_SUBSCRIBED = { userId: null, status: 'none', expiresAt: null };
@@ -48,9 +48,22 @@ export async function acceptEntitlement(entitlement) {
   const userId = signedInUser().id;
   publish(userId, await cacheEntitlement(userId, entitlement));
   if (!entitlement.premium) return false;
-  const missing = useShelf.getState().shelf.filter((row) => row.premium && !row.installedVersion);
+  const missing = useLibraries
+    .getState()
+    .libraries.filter((row) => row.premium && !row.installedVersion);
   // A premium download sends the entitlement itself.
   if (missing.length > 0) await Promise.all(missing.map(queueDownload));
   else await enqueue({ userId, type: JobType.sendEntitlement, subject: 'entitlement' });
   return true;
 }
+
+/** How the sandbox store answers: 'succeed', 'cancel' or 'fail'. */
+export const useSandboxBehavior = () =>
+  useRecordsQuery('billingBehavior', billingService().sandbox.getBehavior).data;
+
+const changeSandbox = (change) => changeRecords(change).then(checkPremium);
+
+export const setSandboxBehavior = (behavior) =>
+  changeSandbox(() => billingService().sandbox.setBehavior(behavior));
+
+export const expireSandboxSubscription = () => changeSandbox(billingService().sandbox.expire);

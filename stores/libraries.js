@@ -4,23 +4,23 @@ import { PHONE } from '../libs/database/connection.js';
 import { JobType } from '../libs/database/jobs.js';
 import { deleteDownload, listDownloadedLibraries } from '../libs/database/libraries.js';
 import { readSetting, writeSetting } from '../libs/database/settings.js';
-import { unloadLibrary } from '../libs/libraries/loadLibraries.js';
 import { buildLibraryList } from '../libs/libraries/libraryList.js';
+import { unloadLibrary } from '../libs/libraries/loadLibraries.js';
 import { fetchCatalog } from '../network/libraries.js';
-import { advanceQueue, enqueue } from './useJobs.js';
-import { setLibrarySelected } from './usePreferences.js';
-import { signedInUser } from './useSession.js';
+import { advanceQueue, enqueue } from './jobs.js';
+import { setLibrarySelected } from './preferences.js';
+import { signedInUser } from './session.js';
 
-/** `shelf` is the result of buildLibraryList. */
-export const useShelf = create(() => ({ shelf: [] }));
+/** `libraries` is the result of buildLibraryList. */
+export const useLibraries = create(() => ({ libraries: [] }));
 
 const readRemovedIds = async () => (await readSetting(PHONE, 'removedLibraries')) ?? [];
 
-export async function loadShelf() {
+export async function loadLibraryList() {
   const downloads = await listDownloadedLibraries();
   const catalog = await readSetting(PHONE, 'catalog');
   const removedIds = await readRemovedIds();
-  useShelf.setState({ shelf: buildLibraryList({ downloads, catalog, removedIds }) });
+  useLibraries.setState({ libraries: buildLibraryList({ downloads, catalog, removedIds }) });
 }
 
 /** Asks the server what it offers, and keeps the answer for times without a network. */
@@ -31,7 +31,7 @@ export const useCatalogCheck = (enabled) =>
     staleTime: 0,
     async queryFn() {
       await writeSetting(PHONE, 'catalog', await fetchCatalog());
-      await loadShelf();
+      await loadLibraryList();
       return null;
     }
   });
@@ -42,9 +42,11 @@ async function setBundleRemoved(id, removed) {
 }
 
 /** Shows a library that has arrived. One that was not installed before joins the selection. */
-export async function shelveLibrary(id) {
-  const isUpdate = useShelf.getState().shelf.some((row) => row.id === id && row.installedVersion);
-  await loadShelf();
+export async function showInstalledLibrary(id) {
+  const isUpdate = useLibraries
+    .getState()
+    .libraries.some((row) => row.id === id && row.installedVersion);
+  await loadLibraryList();
   if (!isUpdate) await setLibrarySelected(id, true);
 }
 
@@ -59,12 +61,12 @@ export const queueDownload = ({ id, premium }) =>
 export async function addLibrary(library) {
   if (!library.bundled) return queueDownload(library);
   await setBundleRemoved(library.id, false);
-  await shelveLibrary(library.id);
+  await showInstalledLibrary(library.id);
 }
 
 export async function removeLibrary({ id, bundled }) {
   await deleteDownload(id);
   if (bundled) await setBundleRemoved(id, true);
   unloadLibrary(id);
-  await Promise.all([loadShelf(), advanceQueue()]);
+  await Promise.all([loadLibraryList(), advanceQueue()]);
 }

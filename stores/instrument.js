@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { problemLabel } from '../libs/text/labels.js';
-import { hideToast, showToast } from '../components/ui/Toasts.js';
 import { Routes } from '../constants/routes.js';
 import { instrumentMemory } from '../libs/database/instruments.js';
 import { createBluetoothTransport } from '../libs/instrument/bluetooth/transport';
 import { createDemoTransport } from '../libs/instrument/demo/transport.js';
 import { createInstrumentSession } from '../libs/instrument/session.js';
-import { canNavigateTo, navigationRef } from './navigationRef.js';
-import { acceptReading } from './useLatestScan.js';
+import { problemLabel } from '../libs/text/instrumentLabels.js';
+import { navigationRef } from './navigation.js';
+import { deliverReading } from './readings.js';
+import { showToast } from './toasts.js';
 
 const bluetooth = createBluetoothTransport();
 const demo = createDemoTransport();
@@ -19,13 +19,7 @@ export const demoPanel = demo.panel;
 export const instrument = createInstrumentSession({
   transports: { bluetooth, demo },
   memory: instrumentMemory,
-  async onReading(reading) {
-    // Sign-in and a pending deletion have no Result screen, and take no readings.
-    if (!canNavigateTo(Routes.result)) return;
-    // "Inspection saved" must not linger over the next batch.
-    hideToast();
-    navigationRef.navigate(Routes.result, { scan: await acceptReading(reading) });
-  }
+  onReading: deliverReading
 });
 
 // Scan and Pairing show a problem themselves while Bluetooth is on. Elsewhere, a failed press of the

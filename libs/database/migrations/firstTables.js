@@ -1,8 +1,5 @@
-// Each entry runs once, in order. Released entries never change: add a new one instead.
-// Spectra are JSON text, because expo-sqlite corrupts BLOBs in the browser. Times are ISO 8601, UTC.
-// An empty userId marks what belongs to the phone.
-const MIGRATIONS = [
-  `CREATE TABLE settings (
+// Version 1, of release 0.1.0.
+const TABLES = `CREATE TABLE settings (
      userId TEXT NOT NULL, key TEXT NOT NULL, value TEXT NOT NULL, PRIMARY KEY (userId, key)
    );
    CREATE TABLE instruments (
@@ -44,18 +41,6 @@ const MIGRATIONS = [
      id TEXT PRIMARY KEY, userId TEXT NOT NULL, type TEXT NOT NULL, subject TEXT NOT NULL,
      attempts INTEGER NOT NULL DEFAULT 0, runAt INTEGER NOT NULL DEFAULT 0,
      error TEXT, refused INTEGER NOT NULL DEFAULT 0, UNIQUE (userId, subject)
-   );`
-];
+   );`;
 
-export class NewerDatabaseError extends Error {}
-
-/** Brings an open database to the current version, one transaction for each step. */
-export async function migrate(db) {
-  const { user_version: version } = await db.getFirstAsync('PRAGMA user_version');
-  if (version > MIGRATIONS.length) throw new NewerDatabaseError();
-  for (let step = version; step < MIGRATIONS.length; step++) {
-    await db.withTransactionAsync(() =>
-      db.execAsync(`${MIGRATIONS[step]}; PRAGMA user_version = ${step + 1}`)
-    );
-  }
-}
+export const createFirstTables = (db) => db.execAsync(TABLES);

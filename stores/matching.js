@@ -1,18 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { LIBRARY_CONDITIONS } from '../libs/color/index.js';
-import { loadLibraries } from '../libs/libraries/loadLibraries.js';
+import { colorValue, LIBRARY_CONDITIONS } from '../libs/color/index.js';
 import { usableLibraries } from '../libs/libraries/libraryList.js';
+import { loadLibraries } from '../libs/libraries/loadLibraries.js';
 import { createMatcher, prepareAllConditions, prepareMatcher } from '../libs/matching/index.js';
-import { usePreferences, useScreenPreferences } from './usePreferences.js';
-import { usePremium } from './usePremium.js';
-import { useShelf } from './useShelf.js';
+import { useLibraries } from './libraries.js';
+import { usePreferences } from './preferences.js';
+import { usePremium } from './premium.js';
 
-/** The shelf rows that can be matched against now, and those of them that are selected. */
+/** The libraries that can be matched against now, and those of them that are selected. */
 export function useLibraryChoice() {
-  const shelf = useShelf((state) => state.shelf);
+  const libraries = useLibraries((state) => state.libraries);
   const selectedIds = usePreferences((state) => state.selectedLibraryIds);
-  const usable = usableLibraries(shelf, usePremium().status === 'active');
+  const usable = usableLibraries(libraries, usePremium().status === 'active');
   return { usable, selected: usable.filter(({ id }) => selectedIds.includes(id)) };
 }
 
@@ -33,25 +33,26 @@ export function useMatcher(enabled = true) {
 }
 
 /**
- * The query of useMatcher and the top `matches` for a spectrum. Each adds to the matcher's row its
- * `library`, its color as a comparison `side`, and the `conditions` of its dE.
+ * The query of useMatcher and the top `matches` for a color. Each adds to the matcher's row its
+ * `library`, its `color`, and the `conditions` of its dE.
  */
-export function useMatches(reflectance, sort) {
-  const { illuminant, observer, formula } = useScreenPreferences();
+export function useMatches(target, { illuminant, observer, formula, sort }) {
   const query = useMatcher();
   const { matcher, sources } = query.data ?? {};
   useEffect(() => matcher && prepareAllConditions(matcher), [matcher]);
   const matches = useMemo(
     () =>
-      matcher?.find(reflectance, { illuminant, observer, formula, sort }).map((row) => {
+      matcher?.find(target, { illuminant, observer, formula, sort }).map((row) => {
         const [library, colors] = sources.get(row.libraryId);
-        const color = colors.colorAt(row.index);
-        const side = color.reflectance
-          ? { reflectance: color.reflectance }
-          : { lab: color.lab, conditions: LIBRARY_CONDITIONS };
-        return { ...row, library, side, conditions: side.conditions ?? { illuminant, observer } };
+        const origin = library.origin === 'measured' ? 'library' : library.origin;
+        const color = colorValue({
+          ...colors.colorAt(row.index),
+          conditions: LIBRARY_CONDITIONS,
+          origin
+        });
+        return { ...row, library, color, conditions: color.conditions ?? { illuminant, observer } };
       }),
-    [matcher, sources, reflectance, illuminant, observer, formula, sort]
+    [matcher, sources, target, illuminant, observer, formula, sort]
   );
   return { query, matches };
 }

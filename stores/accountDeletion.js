@@ -1,7 +1,7 @@
 import { JobType } from '../libs/database/jobs.js';
-import { instrument } from './useInstrument.js';
-import { enqueue } from './useJobs.js';
-import { signedInUser } from './useSession.js';
+import { instrument } from './instrument.js';
+import { enqueue } from './jobs.js';
+import { signedInUser } from './session.js';
 
 export async function requestAccountDeletion() {
   const { id } = signedInUser();

@@ -1,11 +1,13 @@
 import { create } from 'zustand';
 import { PHONE } from '../libs/database/connection.js';
-import { addJob, isBeingDeleted, removeJob } from '../libs/database/jobs.js';
+import { addJob, isBeingDeleted, JobType, removeJob } from '../libs/database/jobs.js';
 import { JOB_HANDLERS } from '../libs/queue/handlers.js';
 import { createQueue } from '../libs/queue/runner.js';
-import { signedInUser, useUser } from './useSession.js';
+import { signedInUser, useUser } from './session.js';
 
 const useJobStore = create(() => ({ jobs: [], progress: {} }));
+export { JobType };
+
 let queue;
 
 /** Starts the queue, which calls `onDone(job)` after each success. Returns it. */

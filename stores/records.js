@@ -1,24 +1,26 @@
+// What the stores of scans, saved colors and inspections share.
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { saveWithPhoto } from '../libs/photos/saveWithPhoto.js';
+import { advanceQueue } from './jobs.js';
 import { queryClient } from './queryClient.js';
-import { advanceQueue } from './useJobs.js';
-import { signedInUser, useUser } from './useSession.js';
+import { signedInUser, useUser } from './session.js';
 
 const PAGE_SIZE = 30;
+
 const flattenPages = ({ pages }) => pages.flat();
 
 /** The signed-in user's `read(userId, ...args)`, read again after each change to the records. */
-export function useRecords(name, read, ...args) {
+export function useRecordsQuery(name, read, args = [], { enabled = true, ...options } = {}) {
   const userId = useUser()?.id;
   return useQuery({
     queryKey: ['records', userId, name, ...args],
     queryFn: () => read(userId, ...args),
-    enabled: Boolean(userId)
+    enabled: enabled && Boolean(userId),
+    ...options
   });
 }
 
-/** Like useRecords for a timeline, a page at a time; `data` holds the records read so far. */
-export function useTimeline(name, timeline, filter = {}) {
+/** Like useRecordsQuery for a timeline, a page at a time; `data` holds the records read so far. */
+export function useTimeline(name, timeline, filter = {}, { enabled = true, ...options } = {}) {
   const userId = useUser()?.id;
   return useInfiniteQuery({
     queryKey: ['records', userId, name, filter],
@@ -27,17 +29,18 @@ export function useTimeline(name, timeline, filter = {}) {
     initialPageParam: null,
     getNextPageParam: (page) => (page.length === PAGE_SIZE ? page.at(-1) : null),
     select: flattenPages,
-    enabled: Boolean(userId)
+    enabled: enabled && Boolean(userId),
+    ...options
   });
 }
 
-/** Runs `change(userId)`, then refreshes the lists on screen and starts any job that it queued. */
-export async function changeRecords(change) {
-  await change(signedInUser().id);
+/**
+ * Runs `change(userId, ...args)` and resolves to its result. The lists on screen are refreshed,
+ * and any job that it queued is started.
+ */
+export async function changeRecords(change, ...args) {
+  const result = await change(signedInUser().id, ...args);
   queryClient.invalidateQueries({ queryKey: ['records'] });
   advanceQueue();
+  return result;
 }
-
-/** Like changeRecords for a form with a photo field; `change` also gets what linkPhoto takes. */
-export const changeRecordWithPhoto = (field, change) =>
-  changeRecords((userId) => saveWithPhoto(userId, field, (link) => change(userId, link)));

@@ -1,0 +1,27 @@
+import { judgeInFull } from './judge.js';
+
+/**
+ * An inspection of a scan against a saved standard. It holds its own copy of both, so that later
+ * edits never change it.
+ */
+export const inspect = (scan, standard) => ({
+  scanId: scan.id,
+  scanNote: scan.note,
+  color: scan.color,
+  readingCount: scan.readings?.length ?? 1,
+  spread: scan.spread ?? null,
+  instrumentSerial: scan.instrumentSerial ?? null,
+  standardId: standard.id,
+  standardName: standard.name,
+  standardColor: standard.color,
+  specification: standard.specification,
+  ...judgeInFull({ color: standard.color, ...standard.specification }, scan.color)
+});
+
+/** An inspection's dE to 4 decimals, or more where those would contradict its verdict. */
+export function formatVerdictDE({ dE, failed, specification: { tolerance } }) {
+  const holds = !failed.includes('dE');
+  let decimals = 4;
+  while (decimals < 10 && Number(dE.toFixed(decimals)) <= tolerance.dE !== holds) decimals++;
+  return dE.toFixed(decimals);
+}
