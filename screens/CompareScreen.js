@@ -13,7 +13,7 @@ import Notice from '../components/ui/Notice.js';
 import Page from '../components/ui/Page.js';
 import Txt from '../components/ui/Txt.js';
 import { Routes } from '../constants/routes.js';
-import { useHeaderButton } from '../hooks/useHeaderButton.js';
+import { useHeaderButtons } from '../components/ui/useHeaderButtons.js';
 import { useScreenPreferences } from '../hooks/useScreenPreferences.js';
 import { useSignedInNavigation } from '../hooks/useSignedInNavigation.js';
 import { conditionsLabel, hasSpectrum, lockedConditions } from '../libs/color/index.js';
@@ -93,7 +93,7 @@ export default function CompareScreen({ route }) {
   const typing = planTyping(pair, typingAt, preferences);
   const roles = [t('Reference'), t('Sample')];
 
-  useHeaderButton(
+  useHeaderButtons(
     !typing && {
       icon: 'swap-horiz',
       label: t('Swap reference and sample'),

@@ -7,7 +7,7 @@ import Dialog from '../components/ui/Dialog.js';
 import FormFooter from '../components/ui/FormFooter.js';
 import Page from '../components/ui/Page.js';
 import { useColorForm } from '../hooks/useColorForm.js';
-import { useHeaderButton } from '../hooks/useHeaderButton.js';
+import { useHeaderButtons } from '../components/ui/useHeaderButtons.js';
 import { useInspectionCount } from '../stores/inspections.js';
 import { archiveColor, deleteColor } from '../stores/savedColors.js';
 import { showToast } from '../stores/toasts.js';
@@ -52,7 +52,7 @@ export default function EditColorScreen({ navigation, route }) {
   const { saved } = route.params;
   const form = useColorForm(saved);
   const [isDeleting, setDeleting] = useState(false);
-  useHeaderButton({ icon: 'delete', label: t('Delete color'), onPress: () => setDeleting(true) });
+  useHeaderButtons({ icon: 'delete', label: t('Delete color'), onPress: () => setDeleting(true) });
 
   // Other edits are still unsaved, so leaving asks about them.
   function leaveArchived() {

@@ -13,7 +13,7 @@ import SwipeToDelete from '../components/ui/SwipeToDelete.js';
 import UndoBar from '../components/ui/UndoBar.js';
 import { Routes } from '../constants/routes.js';
 import { useDateRange } from '../hooks/useDateRange.js';
-import { useHeaderButton } from '../hooks/useHeaderButton.js';
+import { useHeaderButtons } from '../components/ui/useHeaderButtons.js';
 import { useScanTrash } from '../hooks/useScanTrash.js';
 import { useInspections } from '../stores/inspections.js';
 import { useScans } from '../stores/scans.js';
@@ -30,7 +30,7 @@ export default function HistoryScreen({ navigation }) {
   const showsScans = segment === 'scans';
   const scans = useScans({ range, onlyInspected }, { enabled: showsScans });
   const inspections = useInspections({ range }, { enabled: !showsScans });
-  useHeaderButton(
+  useHeaderButtons(
     user && {
       icon: 'ios-share',
       label: t('Export'),

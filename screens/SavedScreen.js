@@ -8,7 +8,7 @@ import RecordList from '../components/ui/RecordList.js';
 import Txt from '../components/ui/Txt.js';
 import { Routes } from '../constants/routes.js';
 import { Space } from '../constants/theme.js';
-import { useHeaderButton } from '../hooks/useHeaderButton.js';
+import { useHeaderButtons } from '../components/ui/useHeaderButtons.js';
 import { archiveColor, starColor, useSavedColors } from '../stores/savedColors.js';
 import { useUser } from '../stores/session.js';
 
@@ -16,7 +16,7 @@ export default function SavedScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
   const colors = useSavedColors();
-  useHeaderButton(
+  useHeaderButtons(
     user && {
       icon: 'ios-share',
       label: t('Export'),
