@@ -86,7 +86,7 @@ test('a deleted scan keeps its photo while it can be undone, and then loses it',
 
 test('a failed save leaves no copy of the photo', async () => {
   let copy;
-  const failToSave = (link) => {
+  const failToSave = (userId, record, link) => {
     copy = new File(link.uri);
     throw new Error('Disk full');
   };
