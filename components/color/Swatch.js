@@ -2,15 +2,19 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Palette, Size } from '../../constants/theme.js';
 import { swatchOf } from '../../libs/color/index.js';
+import SwatchStrip from './SwatchStrip.js';
 
-/** One color, or several that touch. `large` fills the width. */
-export default function Swatch({ colors, large = false }) {
+/** One color, or several that touch. `large` fills the width; otherwise it suits a list row. */
+export default function Swatch({ colors, large = false, style }) {
+  if (!large) {
+    const size = colors.length > 1 ? styles.pair : styles.single;
+    return <SwatchStrip colors={colors} style={[styles.frame, size, style]} />;
+  }
   const share = 100 / colors.length;
   return (
-    <View style={[styles.frame, large ? styles.large : styles.small]} aria-hidden>
+    <View style={[styles.frame, styles.large, style]} aria-hidden>
       <Svg width="100%" height="100%">
         {colors.map((color, position) => (
-          // Each runs on under the next, so that no seam shows between them.
           <Rect
             key={position}
             x={`${share * position}%`}
@@ -31,6 +35,7 @@ const styles = StyleSheet.create({
     borderColor: Palette.divider,
     overflow: 'hidden'
   },
-  small: { width: Size.touch, height: Size.touch },
+  single: { width: Size.touch, height: Size.touch },
+  pair: { width: 1.5 * Size.touch, height: Size.touch },
   large: { height: Size.swatch }
 });
