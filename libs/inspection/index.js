@@ -1,3 +1,4 @@
-export { formatVerdictDE, inspect } from './inspect.js';
+export { inspect } from './inspect.js';
 export { DIFFERENCES, judge } from './judge.js';
+export { formatVerdictDE } from './labels.js';
 export { specificationOf } from './specification.js';

@@ -17,11 +17,3 @@ export const inspect = (scan, standard) => ({
   specification: standard.specification,
   ...judgeInFull({ color: standard.color, ...standard.specification }, scan.color)
 });
-
-/** An inspection's dE to 4 decimals, or more where those would contradict its verdict. */
-export function formatVerdictDE({ dE, failed, specification: { tolerance } }) {
-  const holds = !failed.includes('dE');
-  let decimals = 4;
-  while (decimals < 10 && Number(dE.toFixed(decimals)) <= tolerance.dE !== holds) decimals++;
-  return dE.toFixed(decimals);
-}

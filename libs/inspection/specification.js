@@ -1,13 +1,28 @@
+import { CMC_FACTORS } from '../color/cmc.js';
 import { conditionsOf, lockedConditions } from '../color/index.js';
+
+const PARAMETRIC_FACTORS = { kL: 1, kC: 1, kH: 1 };
+
+/** The factors that each formula has, at the values that hold where a tolerance states none. */
+export const DEFAULT_FACTORS = {
+  dE76: {},
+  dE94: PARAMETRIC_FACTORS,
+  dE2000: PARAMETRIC_FACTORS,
+  CMC21: CMC_FACTORS
+};
 
 const DEFAULT_TOLERANCE = 1;
 
 /**
  * A saved color's `{ conditions, tolerance }`. One that has never been a standard has none of its
- * own, and starts from the preferences.
+ * own, and starts from the preferences. A Lab-only color can be judged only under its own conditions.
  */
-export const specificationOf = ({ color, specification }, preferences) =>
-  specification ?? {
-    conditions: conditionsOf(lockedConditions(color) ?? preferences),
-    tolerance: { formula: preferences.formula, factors: {}, dE: DEFAULT_TOLERANCE, limits: {} }
-  };
+export const specificationOf = ({ color, specification }, preferences) => ({
+  conditions: conditionsOf(lockedConditions(color) ?? specification?.conditions ?? preferences),
+  tolerance: specification?.tolerance ?? {
+    formula: preferences.formula,
+    factors: {},
+    dE: DEFAULT_TOLERANCE,
+    limits: {}
+  }
+});

@@ -1,0 +1,142 @@
+import { useController, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { measureLabel } from '../../libs/charts/measures.js';
+import { FORMULAS } from '../../libs/color/index.js';
+import { DIFFERENCES, isWithin } from '../../libs/inspection/judge.js';
+import { specificationSummary } from '../../libs/inspection/labels.js';
+import { DEFAULT_FACTORS } from '../../libs/inspection/specification.js';
+import { specificationSchema } from '../../libs/inspection/specificationForm.js';
+import { formulaLabel } from '../../libs/text/labels.js';
+import ConditionsPicker from '../color/ConditionsPicker.js';
+import Card from '../ui/Card.js';
+import Field, { SIGNED_KEYPAD } from '../ui/Field.js';
+import Fold from '../ui/Fold.js';
+import Inline from '../ui/Inline.js';
+import Notice from '../ui/Notice.js';
+import Segmented from '../ui/Segmented.js';
+import Txt from '../ui/Txt.js';
+
+function FactorFields({ control, formula }) {
+  const { t } = useTranslation();
+  const lightness = (factor) => t('Lightness {{factor}}', { factor });
+  const chroma = (factor) => t('Chroma {{factor}}', { factor });
+  const labels = {
+    kL: lightness('kL'),
+    kC: chroma('kC'),
+    kH: t('Hue kH'),
+    l: lightness('l'),
+    c: chroma('c')
+  };
+  const factors = Object.keys(DEFAULT_FACTORS[formula]);
+  if (factors.length === 0) return null;
+  return (
+    <>
+      <Txt variant="strong">{t('Factors')}</Txt>
+      <Inline style={styles.row}>
+        {factors.map((factor) => (
+          <Field
+            key={factor}
+            control={control}
+            name={`specification.factors.${factor}`}
+            label={labels[factor]}
+            inputMode="decimal"
+            style={styles.column}
+          />
+        ))}
+      </Inline>
+    </>
+  );
+}
+
+function LimitFields({ control }) {
+  const { t } = useTranslation();
+  const endsOf = (figure) => [
+    ['low', t('{{figure}} lower', { figure })],
+    ['high', t('{{figure}} upper', { figure })]
+  ];
+  return (
+    <>
+      <Txt variant="strong">{t('Limits')}</Txt>
+      <Txt variant="caption">
+        {t('Sample minus standard, such as -0.5 and 0.5. An empty field sets no limit.')}
+      </Txt>
+      {DIFFERENCES.map((measure) => (
+        <Inline key={measure} style={styles.row}>
+          {endsOf(measureLabel(measure)).map(([end, label]) => (
+            <Field
+              key={end}
+              control={control}
+              name={`specification.limits.${measure}.${end}`}
+              label={label}
+              keyboardType={SIGNED_KEYPAD}
+              style={styles.column}
+            />
+          ))}
+        </Inline>
+      ))}
+    </>
+  );
+}
+
+/**
+ * Edits a form's `specification`, as specificationToForm gives it. `locked` is the conditions of a
+ * color that has no spectrum.
+ */
+export default function SpecificationFields({ control, locked }) {
+  const { t } = useTranslation();
+  const { field: formula } = useController({ control, name: 'specification.formula' });
+  const { field: conditions } = useController({ control, name: 'specification.conditions' });
+  const errors = useFormState({ control, name: 'specification' }).errors.specification;
+  const typed = useWatch({ control, name: 'specification' });
+  const tolerance = specificationSchema.safeParse(typed).data?.tolerance;
+  const inForce = locked ?? conditions.value;
+  const nameOf = (option) =>
+    formulaLabel(option, option === formula.value ? tolerance?.factors : undefined);
+
+  return (
+    <>
+      <Card>
+        <Field
+          control={control}
+          name="specification.dE"
+          label={t('Tolerance (dE)')}
+          inputMode="decimal"
+        />
+        <Segmented
+          label={t('Tolerance formula')}
+          options={FORMULAS.map((option) => [option, nameOf(option)])}
+          value={formula.value}
+          onChange={formula.onChange}
+        />
+      </Card>
+      <Fold
+        title={t('Light, factors and limits')}
+        summary={tolerance && specificationSummary({ conditions: inForce, tolerance })}
+        forceOpen={Boolean(errors?.factors || errors?.limits)}
+      >
+        <Txt variant="strong">{t('Judged under')}</Txt>
+        <ConditionsPicker
+          value={inForce}
+          onChange={conditions.onChange}
+          disabled={Boolean(locked)}
+        />
+        {locked && (
+          <Txt variant="caption">
+            {t('A Lab value holds only for the illuminant and observer it was measured under.')}
+          </Txt>
+        )}
+        <FactorFields control={control} formula={formula.value} />
+        <LimitFields control={control} />
+      </Fold>
+      {Object.values(tolerance?.limits ?? {}).some((limit) => !isWithin(0, limit)) && (
+        <Notice>{t('An exact match would fail these limits. Check their signs.')}</Notice>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  column: { flex: 1 }
+});

@@ -1,0 +1,57 @@
+// A difference in words. Each word describes one figure, so none can contradict the sign beside it.
+import { t } from '../../i18n.js';
+import { labToLch } from '../color/index.js';
+
+// CIELAB units. Smaller differences are within an instrument's repeatability.
+const WORTH_NAMING = 0.1;
+// Below this chroma, or past this turn in degrees, there is no hue to be said to lean.
+const NEUTRAL_CHROMA = 3;
+const LARGE_TURN = 45;
+// A color this close to an axis, in degrees, already has that hue, so the next axis is named.
+const ON_AXIS = 20;
+
+const bySign = (difference, ifPositive, ifNegative) => {
+  if (Math.abs(difference) < WORTH_NAMING) return null;
+  return difference > 0 ? ifPositive : ifNegative;
+};
+
+function hueWord(reference, { dL, da, db, dH }) {
+  const [L, a, b] = reference;
+  const [, C1, h1] = labToLch(reference);
+  const [, C2, h2] = labToLch([L + dL, a + da, b + db]);
+  const turn = 180 - Math.abs(180 - Math.abs(h2 - h1));
+  if (Math.min(C1, C2) < NEUTRAL_CHROMA || turn > LARGE_TURN) return null;
+  const toward = [
+    t('hue toward red'),
+    t('hue toward yellow'),
+    t('hue toward green'),
+    t('hue toward blue')
+  ];
+  return bySign(
+    dH,
+    toward[Math.ceil((h1 + ON_AXIS) / 90) % 4],
+    toward[Math.floor((h1 - ON_AXIS + 360) / 90) % 4]
+  );
+}
+
+/** A word for each of `{ dL, da, db }` from a reference's [L, a, b]; null for one too small to name. */
+export const axisWords = ([, a, b], { dL, da, db }) => ({
+  dL: bySign(dL, t('lighter'), t('darker')),
+  da:
+    a < 0 ? bySign(da, t('less green'), t('more green')) : bySign(da, t('more red'), t('less red')),
+  db:
+    b < 0
+      ? bySign(db, t('less blue'), t('more blue'))
+      : bySign(db, t('more yellow'), t('less yellow'))
+});
+
+/** The same for `{ dL, da, db, dC, dH }`. */
+export const differenceWords = (reference, differences) => ({
+  ...axisWords(reference, differences),
+  dC: bySign(differences.dC, t('stronger'), t('duller')),
+  dH: hueWord(reference, differences)
+});
+
+/** The axis words as one phrase, such as "darker, less red". Empty if there are none. */
+export const directionLabel = (reference, differences) =>
+  Object.values(axisWords(reference, differences)).filter(Boolean).join(', ');
