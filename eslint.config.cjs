@@ -37,6 +37,19 @@ module.exports = defineConfig([
     }
   },
   {
+    files: ['screens/**', 'components/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable', 'TouchableOpacity', 'TouchableHighlight', 'Button'],
+          message: 'Use components/ui/Touchable.js, which takes a double tap as one.'
+        }
+      ]
+    }
+  },
+  {
     // The server, the scripts and the benchmarks run this code in plain Node.
     files: PURE.map((folder) => `${folder}/**`),
     rules: {

@@ -1,7 +1,8 @@
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CARD_SHADOW, Palette, PRESSED_OPACITY, Size, Space } from '../../constants/theme.js';
 import { useBusyPress } from '../../hooks/useBusyPress.js';
 import Icon from './Icon.js';
+import Touchable from './Touchable.js';
 import Txt from './Txt.js';
 
 const TONES = { filled: 'onFill', raised: 'link', text: 'link' };
@@ -22,7 +23,7 @@ export default function Button({
   const busy = pending || working;
   const shownTone = disabled ? 'muted' : tone;
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       aria-busy={busy}
@@ -44,7 +45,7 @@ export default function Button({
       <Txt variant="button" tone={shownTone} style={styles.title}>
         {title}
       </Txt>
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -4,6 +4,7 @@ import { Palette, Size, Space } from '../../constants/theme.js';
 import Button from './Button.js';
 import Card from './Card.js';
 import Inline from './Inline.js';
+import TapShields from './TapShields.js';
 import Txt from './Txt.js';
 
 /** A question. `confirm` is the props of the Button that says yes, if there is one. */
@@ -11,15 +12,22 @@ export default function Dialog({ title, message, confirm, cancelTitle, onCancel 
   const { t } = useTranslation();
   return (
     <Modal transparent aria-label={title} onRequestClose={onCancel}>
-      <View style={styles.scrim}>
-        <Card title={title} style={styles.dialog}>
-          <Txt>{message}</Txt>
-          <Inline wrap style={styles.buttons}>
-            <Button kind="text" tone="ink" title={cancelTitle ?? t('Cancel')} onPress={onCancel} />
-            {confirm && <Button kind="text" {...confirm} />}
-          </Inline>
-        </Card>
-      </View>
+      <TapShields>
+        <View style={styles.scrim}>
+          <Card title={title} style={styles.dialog}>
+            <Txt>{message}</Txt>
+            <Inline wrap style={styles.buttons}>
+              <Button
+                kind="text"
+                tone="ink"
+                title={cancelTitle ?? t('Cancel')}
+                onPress={onCancel}
+              />
+              {confirm && <Button kind="text" {...confirm} />}
+            </Inline>
+          </Card>
+        </View>
+      </TapShields>
     </Modal>
   );
 }

@@ -1,13 +1,14 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PRESSED_OPACITY, Size } from '../../constants/theme.js';
 import { useBusyPress } from '../../hooks/useBusyPress.js';
 import Icon from './Icon.js';
 import { pressOnSpace } from './pressOnSpace.js';
+import Touchable from './Touchable.js';
 
 export default function IconButton({ icon, label, tone, onPress, ...props }) {
   const [press] = useBusyPress(onPress);
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       onPress={press}
@@ -16,7 +17,7 @@ export default function IconButton({ icon, label, tone, onPress, ...props }) {
       {...props}
     >
       <Icon name={icon} tone={tone} />
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Palette, Size, Space } from '../../constants/theme.js';
+import Touchable from './Touchable.js';
 import Txt from './Txt.js';
 
 /**
@@ -34,13 +35,13 @@ export default function Row({
   return (
     <View style={styles.row}>
       {pressable.onPress ? (
-        <Pressable
+        <Touchable
           role="button"
           style={({ pressed }) => [styles.main, pressed && styles.pressed]}
           {...pressable}
         >
           {content}
-        </Pressable>
+        </Touchable>
       ) : (
         <View style={styles.main}>{content}</View>
       )}

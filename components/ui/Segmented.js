@@ -1,14 +1,15 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Palette, PRESSED_OPACITY, Size, Space } from '../../constants/theme.js';
 import { useSteadyHandler } from '../../hooks/useSteadyHandler.js';
 import { pressOnSpace } from './pressOnSpace.js';
+import Touchable from './Touchable.js';
 import Txt from './Txt.js';
 
 const Segment = memo(function Segment({ option, title, checked, disabled, onPick }) {
   const idleTone = disabled ? 'outline' : 'ink';
   return (
-    <Pressable
+    <Touchable
       role="radio"
       aria-checked={checked}
       aria-label={title}
@@ -24,7 +25,7 @@ const Segment = memo(function Segment({ option, title, checked, disabled, onPick
       <Txt tone={checked ? 'onFill' : idleTone} style={styles.title}>
         {title}
       </Txt>
-    </Pressable>
+    </Touchable>
   );
 });
 

@@ -1,19 +1,28 @@
+import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Palette, Size, Space } from '../../constants/theme.js';
+import { shieldVacated } from '../../stores/taps.js';
 import Button from './Button.js';
 import Txt from './Txt.js';
 
 export default function UndoBar({ message, onUndo }) {
   const { t } = useTranslation();
+  const place = useRef(null);
+  useLayoutEffect(() => {
+    const view = place.current;
+    return () => shieldVacated(view.getBoundingClientRect());
+  }, []);
   return (
-    <Animated.View entering={FadeInDown} role="status" style={styles.bar}>
-      <Txt tone="onFill" style={styles.message}>
-        {message}
-      </Txt>
-      <Button kind="text" tone="snackbarAction" title={t('Undo')} onPress={onUndo} />
-    </Animated.View>
+    <View ref={place} collapsable={false}>
+      <Animated.View entering={FadeInDown} role="status" style={styles.bar}>
+        <Txt tone="onFill" style={styles.message}>
+          {message}
+        </Txt>
+        <Button kind="text" tone="snackbarAction" title={t('Undo')} onPress={onUndo} />
+      </Animated.View>
+    </View>
   );
 }
 

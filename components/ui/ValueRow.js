@@ -1,10 +1,11 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Palette, Size, Space } from '../../constants/theme.js';
 import { reporting } from '../../libs/errors/reportError.js';
 import { showToast } from '../../stores/toasts.js';
 import Icon from './Icon.js';
+import Touchable from './Touchable.js';
 import Txt from './Txt.js';
 
 /** A label and its value, which a tap copies. */
@@ -15,7 +16,7 @@ export default function ValueRow({ label, value, testID }) {
     showToast(copied ? t('Copied {{value}}', { value }) : t('Copying failed'));
   }
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={t('Copy {{label}} {{value}}', { label, value })}
       onPress={copy}
@@ -26,7 +27,7 @@ export default function ValueRow({ label, value, testID }) {
         {value}
       </Txt>
       <Icon name="content-copy" size={Size.smallIcon} />
-    </Pressable>
+    </Touchable>
   );
 }
 
