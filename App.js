@@ -1,27 +1,41 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { initReactI18next } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { i18n } from './i18n.js';
+import TapShields from './components/ui/TapShields.js';
 import Toasts from './components/ui/Toasts.js';
 import { Palette } from './constants/theme.js';
-import { queryClient } from './stores/queryClient.js';
+import { useBrowserBack } from './hooks/useBrowserBack';
 import { useStartup } from './hooks/useStartup.js';
+import { i18n } from './i18n.js';
+import { reporting } from './libs/errors/reportError.js';
 import Navigation from './Navigation.js';
+import ErrorScreen from './screens/ErrorScreen.js';
 import StartupScreen from './screens/StartupScreen.js';
+import { navigationRef } from './stores/navigation.js';
+import { queryClient } from './stores/queryClient.js';
+import { shieldLastTouch } from './stores/taps.js';
 
 initReactI18next.init(i18n);
 
 export default function App() {
   const { ready, error } = useStartup();
+  useBrowserBack();
+  useEffect(() => navigationRef.addListener('state', shieldLastTouch), []);
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style={ready ? 'light' : 'dark'} />
-          {ready ? <Navigation /> : <StartupScreen error={error} />}
+          <TapShields>
+            <ErrorBoundary FallbackComponent={ErrorScreen} onError={reporting('Drawing a screen')}>
+              {ready ? <Navigation /> : <StartupScreen error={error} />}
+            </ErrorBoundary>
+          </TapShields>
           <Toasts />
         </QueryClientProvider>
       </SafeAreaProvider>

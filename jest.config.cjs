@@ -1,7 +1,8 @@
 const { readdirSync } = require('node:fs');
 const expoPreset = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = 'uuid|jose|p-limit|yocto-queue|env-paths|is-safe-filename|@exodus/bytes';
+const ES_MODULE_PACKAGES =
+  'uuid|jose|p-limit|yocto-queue|env-paths|is-safe-filename|@exodus/bytes|react-error-boundary';
 const [untransformed, ...otherUntransformed] = expoPreset.transformIgnorePatterns;
 const transformIgnorePatterns = [
   untransformed.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import EmptyState from '../components/ui/EmptyState.js';
 import { Palette } from '../constants/theme.js';
+import { shareErrorLog } from '../stores/errorLog.js';
 import { NewerDatabaseError } from '../stores/startup.js';
 
 export default function StartupScreen({ error }) {
@@ -13,6 +14,7 @@ export default function StartupScreen({ error }) {
   }
   return (
     <EmptyState
+      action={{ kind: 'text', title: t('Share the error log'), onPress: shareErrorLog }}
       icon="error-outline"
       message={t('Your records could not be opened')}
       detail={

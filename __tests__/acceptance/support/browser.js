@@ -29,6 +29,9 @@ export function setUpBrowserTests() {
     context.on('console', (message) => {
       const isExpected = cutsNetwork && message.text().startsWith('Failed to load resource');
       if (message.type() === 'error' && !isExpected) faults.push(message.text());
+      // The error log warns of what the app has caught. These kinds are the app's own bugs.
+      if (/\b(Type|Reference)Error: (?!Failed to fetch)/.test(message.text()))
+        faults.push(message.text());
     });
     context.on('request', (request) => {
       if (new URL(request.url()).origin !== backend.url) faults.push(`Called ${request.url()}`);

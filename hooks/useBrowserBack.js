@@ -1,0 +1,2 @@
+/** A phone's navigator handles Back itself. */
+export function useBrowserBack() {}
