@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { material } from 'react-native-typography';
 import { Palette, Size, Space } from '../../constants/theme.js';
+import Inline from './Inline.js';
 import Txt from './Txt.js';
 
 // The decimal pad on iOS has no minus.
@@ -10,8 +11,19 @@ export const SIGNED_KEYPAD = Platform.select({
   android: 'numeric'
 });
 
-/** A form's text field, with its label and error. `spokenLabel` tells like fields apart. */
-export default function Field({ control, name, label, spokenLabel = label, style, ...input }) {
+/**
+ * A form's text field, with its label and error. `spokenLabel` tells like fields apart, and
+ * `trailing` is a control beside it.
+ */
+export default function Field({
+  control,
+  name,
+  label,
+  spokenLabel = label,
+  trailing,
+  style,
+  ...input
+}) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error }
@@ -19,18 +31,21 @@ export default function Field({ control, name, label, spokenLabel = label, style
   return (
     <View style={[styles.field, style]}>
       <Txt variant="caption">{label}</Txt>
-      <TextInput
-        ref={ref}
-        aria-label={spokenLabel}
-        aria-invalid={Boolean(error)}
-        value={value}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        // iOS moves a multiline field clear of the keyboard only if it grows instead of scrolling.
-        scrollEnabled={!input.multiline}
-        style={[styles.input, input.multiline && styles.multiline, error && styles.invalid]}
-        {...input}
-      />
+      <Inline>
+        <TextInput
+          ref={ref}
+          aria-label={spokenLabel}
+          aria-invalid={Boolean(error)}
+          value={value}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          // iOS moves a multiline field clear of the keyboard only if it grows instead of scrolling.
+          scrollEnabled={!input.multiline}
+          style={[styles.input, input.multiline && styles.multiline, error && styles.invalid]}
+          {...input}
+        />
+        {trailing}
+      </Inline>
       {error && (
         <Txt variant="caption" tone="fail" role="alert">
           {error.message}
@@ -43,6 +58,8 @@ export default function Field({ control, name, label, spokenLabel = label, style
 const styles = StyleSheet.create({
   field: { gap: Space.xxs },
   input: {
+    flex: 1,
+    minWidth: 0,
     minHeight: Size.touch,
     padding: Space.s,
     borderWidth: Size.line,
