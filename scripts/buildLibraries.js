@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { format, resolveConfig } from 'prettier';
 import { describeLibrary } from '../libs/libraries/libraryFile.js';
 import { pagesOf } from '../libs/libraries/pages.js';
-import { stripOf } from '../libs/libraries/strip.js';
+import { previewOf } from '../libs/libraries/preview.js';
 import { ROOT } from '../server/root.js';
 import { readBundledLibraries } from './libraries/bundledLibraries.js';
 import { readNotices } from './libraries/notices.js';
@@ -29,11 +29,11 @@ const entries = catalog.map((library) => ({
   ...describeLibrary(library),
   sizeBytes: writeJson(library.id, library)
 }));
-const strips = Object.fromEntries(catalog.map(({ id, colors }) => [id, stripOf(colors)]));
+const previews = Object.fromEntries(catalog.map(({ id, colors }) => [id, previewOf(colors)]));
 const index = `// Written by \`npm run libraries:build\` from data/libraries. Do not edit.
 export const BUNDLED_LIBRARIES = ${JSON.stringify(entries)};
 
-export const BUNDLED_STRIPS = ${JSON.stringify(strips)};`;
+export const BUNDLED_PREVIEWS = ${JSON.stringify(previews)};`;
 const filepath = join(TARGET, 'index.js');
 writeFileSync(filepath, await format(index, { ...(await resolveConfig(filepath)), filepath }));
 console.log(`Wrote ${catalog.length} libraries to ${TARGET}`);

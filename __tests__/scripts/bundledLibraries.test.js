@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { BUNDLED_LIBRARIES, BUNDLED_STRIPS } from '../../constants/libraries/index.js';
+import { BUNDLED_LIBRARIES, BUNDLED_PREVIEWS } from '../../constants/libraries/index.js';
 import { describeLibrary, parseLibraryFile } from '../../libs/libraries/libraryFile.js';
 import { libraryFromPages } from '../../libs/libraries/pages.js';
 import { readBundledLibraries } from '../../scripts/libraries/bundledLibraries.js';
@@ -27,7 +27,8 @@ test('the index describes each file, and the pages hold its colors to the last b
     const text = readBuilt(description.id);
     expect(description).toEqual(describeLibrary(parseLibraryFile(text)));
     expect(sizeBytes).toBe(Buffer.byteLength(text));
-    expect(BUNDLED_STRIPS[description.id]).toMatch(/^#[\dA-F]{6}( #[\dA-F]{6})+$/);
+    expect(BUNDLED_PREVIEWS[description.id].strip).toMatch(/^#[\dA-F]{6}( #[\dA-F]{6})+$/);
+    expect(BUNDLED_PREVIEWS[description.id].codesOnly).toBe(description.id === 'benjamin-moore');
     const library = libraryFromPages(description.id, pages[description.id]);
     const rowOf = ({ code, name, lab, reflectance }) => [code, name, reflectance ?? lab].join();
     const packed = library.names.map((_, index) => rowOf(library.colorAt(index)));

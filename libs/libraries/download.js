@@ -1,35 +1,34 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+import { t } from '../../i18n.js';
 import { fetchCatalog, fetchLibraryText } from '../../network/libraries.js';
 import { sendEntitlement } from '../billing/entitlement.js';
 import { installDownload } from '../database/libraries.js';
-import { describeLibrary, parseLibraryFile } from './libraryFile.js';
+import { nextTurn } from './nextTurn.js';
+import { packLibraryFile } from './packFile.js';
 
 const finalError = (message) => Object.assign(new Error(message), { final: true });
 
-function parseAsListed(text, listed) {
-  let library;
-  try {
-    library = parseLibraryFile(text);
-  } catch (error) {
-    throw finalError(`The library is malformed. ${error.message}`);
+async function packAsListed(text, listed) {
+  const packed = await packLibraryFile(text).catch((error) => {
+    throw finalError(t('The library is malformed. {{reason}}', { reason: error.message }));
+  });
+  if (['id', 'version', 'premium'].some((field) => packed.description[field] !== listed[field])) {
+    throw finalError(t('The server sent another library than it listed'));
   }
-  if (['id', 'version', 'premium'].some((field) => library[field] !== listed[field])) {
-    throw finalError('The server sent another library than it listed');
-  }
-  return library;
+  return packed;
 }
 
 /** Downloads, verifies and installs the library that a job names. Any fault installs nothing. */
 export async function downloadLibrary(job, onProgress) {
   const listed = (await fetchCatalog()).find(({ id }) => id === job.subject);
-  if (!listed) throw finalError('The server no longer offers this library');
+  if (!listed) throw finalError(t('The server no longer offers this library'));
   if (listed.premium) await sendEntitlement(job);
 
   const text = await fetchLibraryText(job.userId, listed, onProgress);
+  await nextTurn();
   if ((await digestStringAsync(CryptoDigestAlgorithm.SHA256, text)) !== listed.sha256) {
-    throw new Error('The download was damaged');
+    throw new Error(t('The download was damaged'));
   }
-  const library = parseAsListed(text, listed);
-  const description = { ...describeLibrary(library), sizeBytes: listed.sizeBytes };
-  await installDownload(job.id, description, library.colors);
+  const { description, pages } = await packAsListed(text, listed);
+  await installDownload(job.id, { ...description, sizeBytes: listed.sizeBytes }, pages);
 }

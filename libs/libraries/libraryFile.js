@@ -1,5 +1,5 @@
 import { WAVELENGTHS } from '../../constants/cie.js';
-import { MAX_REFLECTANCE } from '../../constants/limits.js';
+import { MAX_AB, MAX_FILE_REFLECTANCE, MAX_LIGHTNESS } from '../../constants/limits.js';
 import { parseColorsInSlices } from './jsonSlices.js';
 
 export const LIBRARY_LIMITS = { characters: 32 * 1024 * 1024, colors: 100000, textLength: 120 };
@@ -7,9 +7,6 @@ export const LIBRARY_KINDS = ['house', 'hobby', 'reference'];
 export const LIBRARY_ORIGINS = ['measured', 'srgb', 'computed'];
 
 const BANDS = WAVELENGTHS.length;
-// A flat spectrum at MAX_REFLECTANCE has L = 107.3.
-const MAX_LIGHTNESS = 108;
-const MAX_AB = 200;
 
 const isText = (value) => typeof value === 'string' && value.length <= LIBRARY_LIMITS.textLength;
 const isTitle = (value) => isText(value) && value.trim() !== '';
@@ -28,9 +25,9 @@ const FIELD_RULES = {
   origin: oneOf(LIBRARY_ORIGINS)
 };
 
-const isLab = (lab) =>
-  Array.isArray(lab) &&
-  lab.length === 3 &&
+const isLab = (lab) => Array.isArray(lab) && lab.length === 3 && lab.every(Number.isFinite);
+
+const isInRange = (lab) =>
   isWithin(lab[0], 0, MAX_LIGHTNESS) &&
   isWithin(lab[1], -MAX_AB, MAX_AB) &&
   isWithin(lab[2], -MAX_AB, MAX_AB);
@@ -40,7 +37,7 @@ function isSpectrum(reflectance) {
   if (!Array.isArray(reflectance) || reflectance.length !== BANDS) return false;
   for (let band = 0; band < BANDS; band++) {
     const value = reflectance[band];
-    if (typeof value !== 'number' || value < 0 || value > MAX_REFLECTANCE) return false;
+    if (typeof value !== 'number' || value < 0 || value > MAX_FILE_REFLECTANCE) return false;
   }
   return true;
 }
@@ -51,12 +48,13 @@ export function findColorFault(color, hasSpectra) {
     return `needs a name, and its code and name must be text of up to ${LIBRARY_LIMITS.textLength} characters`;
   }
   if (hasSpectra && !isSpectrum(color.reflectance)) {
-    return `needs ${BANDS} reflectances from 0 to ${MAX_REFLECTANCE} (fractions, not percent)`;
+    return `needs ${BANDS} reflectances from 0 to ${MAX_FILE_REFLECTANCE} (fractions, not percent)`;
   }
   if (!hasSpectra && color.reflectance !== null) {
     return 'must have a null reflectance, as the first color has';
   }
-  if (!isLab(color.lab)) {
+  // A fluorescent spectrum can lie beyond the range, and its Lab is only derived from it.
+  if (!isLab(color.lab) || !(hasSpectra || isInRange(color.lab))) {
     return `needs an L from 0 to ${MAX_LIGHTNESS}, and an a and a b within ±${MAX_AB}`;
   }
   return null;

@@ -1,5 +1,5 @@
 import { compareVersions } from 'compare-versions';
-import { BUNDLED_LIBRARIES } from '../../constants/libraries/index.js';
+import { BUNDLED_LIBRARIES, BUNDLED_PREVIEWS } from '../../constants/libraries/index.js';
 
 // Holds the premium row until the server's catalog has been seen once.
 const UNLISTED_PREMIUM = {
@@ -15,7 +15,7 @@ const isNewer = (candidate, current) => compareVersions(candidate.version, curre
 /**
  * Every library that the phone has or could get, premium first and then by name. Each has the
  * description of its installed version, else of the one on offer, with `installedVersion` (or
- * null), `newerVersion` (or null), `bundled` and `downloaded`.
+ * null), `newerVersion` (or null), `bundled`, `downloaded` and, if the phone has it, its preview.
  */
 export function buildLibraryList({ downloads, removedIds, catalog }) {
   const offers = catalog ?? [UNLISTED_PREMIUM];
@@ -29,6 +29,7 @@ export function buildLibraryList({ downloads, removedIds, catalog }) {
     const downloaded = Boolean(download) && !(keptBundle && isNewer(keptBundle, download));
     const installed = downloaded ? download : keptBundle;
     return {
+      ...BUNDLED_PREVIEWS[id],
       ...(installed ?? bundle ?? offer),
       installedVersion: installed?.version ?? null,
       newerVersion: installed && offer?.version && isNewer(offer, installed) ? offer.version : null,

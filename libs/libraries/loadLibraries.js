@@ -1,27 +1,54 @@
-import { readDownloadedColors } from '../database/libraries.js';
+import { readDownload } from '../database/libraries.js';
+import { listColorsInFolders } from '../database/matchFolders.js';
+import { readOwnLibrary } from '../database/ownLibraries.js';
 import { libraryFromColors } from '../matching/index.js';
 import { libraryFromPages } from './pages.js';
 
-// One entry for each library, replaced when its version changes.
+// One entry for each source, replaced when its version changes.
 const loaded = new Map();
 
-async function load(row) {
-  if (row.downloaded) return libraryFromColors(row.id, await readDownloadedColors(row));
-  const { default: pages } = await import('../../constants/libraries/pages.json');
-  return libraryFromPages(row.id, pages[row.id]);
+const keyOf = ({ userId = '', id }) => `${userId} ${id}`;
+const isLoaded = (source) => loaded.get(keyOf(source))?.version === source.version;
+
+export const unloadLibrary = (source) => loaded.delete(keyOf(source));
+
+function loadOnce(source, load) {
+  if (!isLoaded(source)) {
+    const library = load(source);
+    loaded.set(keyOf(source), { version: source.version, library });
+    // The caller gets the error; this only lets the next one try again.
+    library.catch(() => unloadLibrary(source));
+  }
+  return loaded.get(keyOf(source)).library;
 }
 
-/** Resolves to the matcher's form of installed libraries. Each is read once. */
-export const loadLibraries = (rows) =>
-  Promise.all(
-    rows.map((row) => {
-      if (loaded.get(row.id)?.version !== row.installedVersion) {
-        const library = load(row);
-        loaded.set(row.id, { version: row.installedVersion, library });
-        library.catch(() => unloadLibrary(row.id));
-      }
-      return loaded.get(row.id).library;
-    })
-  );
+async function readLibrary(source) {
+  if (source.kind === 'own') return readOwnLibrary(source.userId, source);
+  if (source.downloaded) return readDownload(source);
+  const { default: pages } = await import('../../constants/libraries/pages.json');
+  return libraryFromPages(source.id, pages[source.id]);
+}
 
-export const unloadLibrary = (id) => loaded.delete(id);
+/** Resolves to the matcher's form of installed and own libraries. Each version is read once. */
+export const loadLibraries = (sources) =>
+  Promise.all(sources.map((source) => loadOnce(source, readLibrary)));
+
+async function readFolders(sources) {
+  const byFolder = new Map(sources.map(({ folder }) => [folder, []]));
+  for (const saved of await listColorsInFolders(sources[0].userId, [...byFolder.keys()])) {
+    byFolder.get(saved.folder).push(saved);
+  }
+  return byFolder;
+}
+
+/** The same for one user's folders, in one read. Each also has its colors' records, as `saved`. */
+export function loadFolders(sources) {
+  const stale = sources.filter((source) => !isLoaded(source));
+  const reading = stale.length > 0 && readFolders(stale);
+  async function readFolder({ id, folder }) {
+    const saved = (await reading).get(folder);
+    const colors = saved.map(({ code, name, color }) => ({ code, name, ...color }));
+    return { ...libraryFromColors(id, colors), saved };
+  }
+  return Promise.all(sources.map((source) => loadOnce(source, readFolder)));
+}

@@ -5,7 +5,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { libraryFromRuns, runsOf } from '../matching/index.js';
 
 // Few enough that the screen answers between pages.
-const COLORS_PER_PAGE = 1000;
+export const COLORS_PER_PAGE = 1000;
 const REFLECTANCE_SCALE = 10000;
 const LAB_SCALE = 100;
 

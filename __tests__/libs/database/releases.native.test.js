@@ -4,7 +4,7 @@ import { PHONE } from '../../../libs/database/connection.js';
 import { inspectionTimeline } from '../../../libs/database/inspections.js';
 import { instrumentMemory } from '../../../libs/database/instruments.js';
 import { listJobs } from '../../../libs/database/jobs.js';
-import { listDownloadedLibraries, readDownloadedColors } from '../../../libs/database/libraries.js';
+import { listDownloadedLibraries, readDownload } from '../../../libs/database/libraries.js';
 import { listSavedColors } from '../../../libs/database/savedColors.js';
 import { scanTimeline } from '../../../libs/database/scans.js';
 import { readSession } from '../../../libs/database/session.js';
@@ -48,9 +48,9 @@ test('the database of release 0.1.0 opens whole', async () => {
   expect((await listJobs()).map(({ subject }) => subject).sort()).toEqual(
     [batch.photoId, 'premium-atlas'].sort()
   );
-  expect(await readDownloadedColors((await listDownloadedLibraries())[0])).toEqual([
-    { code: '007', name: 'Cream', lab: [90.5, 1.25, 12], reflectance: null }
-  ]);
+  const spring = await readDownload((await listDownloadedLibraries())[0]);
+  expect(spring.size).toBe(1);
+  expect(spring.colorAt(0)).toMatchObject({ code: '007', name: 'Cream', lab: [90.5, 1.25, 12] });
   expect(await readEntitlement(user.id)).toMatchObject({ premium: true });
   expect(await readSetting(PHONE, 'preferences')).toMatchObject({ illuminant: 'A' });
   expect(await readSetting(PHONE, 'removedLibraries')).toEqual(['ak']);

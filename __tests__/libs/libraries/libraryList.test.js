@@ -1,12 +1,12 @@
 import { buildLibraryList, usableLibraries } from '../../../libs/libraries/libraryList.js';
 
 const behr = (version) => ({ id: 'behr', name: 'Behr', version, premium: false });
-const shelfOf = (state) =>
+const listOf = (state) =>
   buildLibraryList({ downloads: [], removedIds: [], catalog: null, ...state });
-const behrRow = (state) => shelfOf(state).find(({ id }) => id === 'behr');
+const behrRow = (state) => listOf(state).find(({ id }) => id === 'behr');
 
 test('a new phone has 39 libraries installed, under a premium row that is not', () => {
-  const [premium, ...free] = shelfOf();
+  const [premium, ...free] = listOf();
   expect(premium).toMatchObject({ premium: true, installedVersion: null });
   expect(free.filter((row) => row.installedVersion)).toHaveLength(39);
 });
@@ -24,10 +24,10 @@ test.each([
 });
 
 test('an installed premium library is usable only with a subscription', () => {
-  const shelf = shelfOf({
+  const libraries = listOf({
     downloads: [{ id: 'atlas', name: 'Atlas', version: '1', premium: true }]
   });
-  expect([false, true].map((hasPremium) => usableLibraries(shelf, hasPremium).length)).toEqual([
+  expect([false, true].map((hasPremium) => usableLibraries(libraries, hasPremium).length)).toEqual([
     39, 40
   ]);
 });

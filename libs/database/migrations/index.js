@@ -1,10 +1,11 @@
 import { storeColorValues } from './colorValues.js';
 import { createFirstTables } from './firstTables.js';
+import { packLibraries } from './libraries.js';
 
 // Each step runs once, in order. A released step never changes: add a new one instead.
 // Spectra are JSON text, because expo-sqlite corrupts BLOBs in the browser. Times are ISO 8601, UTC.
 // An empty userId marks what belongs to the phone.
-const STEPS = [createFirstTables, storeColorValues];
+const STEPS = [createFirstTables, storeColorValues, packLibraries];
 
 export class NewerDatabaseError extends Error {}
 
