@@ -21,6 +21,7 @@ export const Routes = Object.freeze({
   inspection: 'Inspection',
   inspectionRecord: 'InspectionRecord',
   inspectionNote: 'InspectionNote',
+  voidInspection: 'VoidInspection',
   run: 'Run',
   standard: 'Standard',
   typeLab: 'TypeLab',

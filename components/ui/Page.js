@@ -11,7 +11,7 @@ export function usePageStyle() {
 }
 
 /** A scrolling page that makes room for the keyboard. `footer` stays in view beneath it. */
-export default function Page({ children, footer }) {
+export default function Page({ children, footer, scrollRef }) {
   const headerHeight = useContext(HeaderHeightContext);
   const { bottom } = useSafeAreaInsets();
   return (
@@ -21,6 +21,7 @@ export default function Page({ children, footer }) {
       style={styles.page}
     >
       <ScrollView
+        ref={scrollRef}
         contentContainerStyle={usePageStyle()}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
