@@ -30,7 +30,7 @@ export function useSignIn(onSignedIn) {
   const withProvider = (provider) =>
     attempt(async () => {
       const idToken = await identityProviders[provider]();
-      return idToken && postIdentityToken(provider, idToken);
+      return idToken && postIdentityToken(provider, { idToken });
     }, provider);
 
   return {

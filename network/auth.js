@@ -10,5 +10,20 @@ async function authenticate(path, body) {
 // Each resolves to `{ token, user }`.
 export const postSignUp = (credentials) => authenticate('/auth/signup', credentials);
 export const postLogin = (credentials) => authenticate('/auth/login', credentials);
-export const postIdentityToken = (provider, idToken) =>
-  authenticate('/auth/oauth', { provider, idToken });
+export const postReset = (reset) => authenticate('/auth/reset', reset);
+export const postIdentityToken = (provider, { idToken, authorizationCode }) =>
+  authenticate('/auth/oauth', { provider, idToken, authorizationCode });
+
+/** Asks for a reset code. Resolves to how it comes: by 'email', or from the server's 'owner'. */
+export async function postForgot(email) {
+  const { data } = await client.post('/auth/forgot', { email });
+  if (!data?.delivery) throw unreachable();
+  return data.delivery;
+}
+
+export const postLogout = (token) =>
+  client.post(
+    '/auth/logout',
+    {},
+    { headers: { Authorization: `Bearer ${token}` }, validateStatus: (status) => status === 204 }
+  );

@@ -1,23 +1,37 @@
+import { ACCOUNT_KEY } from './accounts.js';
 import { PHONE, write } from './connection.js';
-
-// Inspections come before the standards that they refer to.
-const USER_TABLES = ['inspections', 'savedColors', 'scans', 'jobs', 'settings'];
-const PHONE_TABLES = ['libraries', 'instruments', 'jobs', 'settings'];
+import { JobType } from './jobs.js';
+import { putSession, selectSession } from './session.js';
+import { PHONE_TABLES, USER_TABLES } from './tables.js';
 
 async function anyUserHasRows(db) {
   for (const table of USER_TABLES) {
-    const sql = `SELECT 1 FROM ${table} WHERE userId <> ? LIMIT 1`;
+    const butAccounts = table === 'settings' ? `AND key <> '${ACCOUNT_KEY}'` : '';
+    const sql = `SELECT 1 FROM ${table} WHERE userId <> ? ${butAccounts} LIMIT 1`;
     if (await db.getFirstAsync(sql, [PHONE])) return true;
   }
   return false;
 }
 
-/** Deletes all that a user has here. With no other user on the phone, every table is emptied. */
+async function emptyEveryTable(db) {
+  for (const table of [...PHONE_TABLES, 'settings']) await db.runAsync(`DELETE FROM ${table}`);
+  // The server has yet to hear of these sign-outs.
+  await db.runAsync('DELETE FROM jobs WHERE type <> ?', [JobType.endSignIn]);
+}
+
+/**
+ * Deletes all that a user has here. With no other user's records on the phone, and no guest using
+ * it, every table is emptied.
+ */
 export const wipeUser = (userId) =>
   write(async (db) => {
+    const { status, user } = await selectSession(db);
     for (const table of USER_TABLES) {
       await db.runAsync(`DELETE FROM ${table} WHERE userId = ?`, [userId]);
     }
-    if (await anyUserHasRows(db)) return;
-    for (const table of PHONE_TABLES) await db.runAsync(`DELETE FROM ${table}`);
+    if (status === 'guest') {
+      if (user?.id === userId) await putSession(db, { status, user: null });
+    } else if (!(await anyUserHasRows(db))) {
+      await emptyEveryTable(db);
+    }
   });

@@ -1,0 +1,39 @@
+// The accounts that have used this phone, so that records can be found after the server forgets one.
+import { read } from './connection.js';
+import { readSetting, writeSetting } from './settings.js';
+import { RECORD_TABLES } from './tables.js';
+
+export const ACCOUNT_KEY = 'account';
+
+/** `{ email, provider, heirId? }`, where heirId is a later account that has proved to be theirs. */
+export const readAccount = (userId) => readSetting(userId, ACCOUNT_KEY);
+export const writeAccount = (userId, account) => writeSetting(userId, ACCOUNT_KEY, account);
+
+/** Every account, as `{ id, email, provider, heirId? }`. */
+export async function listAccounts() {
+  const rows = await read((db) =>
+    db.getAllAsync('SELECT userId, value FROM settings WHERE key = ?', [ACCOUNT_KEY])
+  );
+  return rows.map(({ userId, value }) => ({ ...JSON.parse(value), id: userId }));
+}
+
+export const hasRecords = (userId) =>
+  read(async (db) => {
+    for (const table of RECORD_TABLES) {
+      const sql = `SELECT 1 FROM ${table} WHERE userId = ? LIMIT 1`;
+      if (await db.getFirstAsync(sql, [userId])) return true;
+    }
+    return false;
+  });
+
+/** The ids of the photos that a user's records show, inside the caller's task. */
+export async function selectPhotoIds(db, userId) {
+  const from = (table) => `SELECT photoId FROM ${table} WHERE userId = ? AND photoId IS NOT NULL`;
+  const rows = await db.getAllAsync(`${from('scans')} UNION ${from('savedColors')}`, [
+    userId,
+    userId
+  ]);
+  return rows.map(({ photoId }) => photoId);
+}
+
+export const listPhotoIds = (userId) => read((db) => selectPhotoIds(db, userId));
