@@ -1,5 +1,6 @@
 import { t } from '../../i18n.js';
-import { summarize, limitsOf, valuesOf } from '../inspection/statistics.js';
+import { limitsOf } from '../inspection/judge.js';
+import { summarize, valuesOf } from '../inspection/statistics.js';
 import { formatCount } from '../text/numbers.js';
 import { bottomLabels, frameOf, leftAxis, multiples, roundStep, scale, ticks } from './axes.js';
 import { batchMarks, reachOf } from './marks.js';

@@ -2,8 +2,8 @@
 // standardColor, color.origin and voidedAt. Lists of batches run oldest first.
 import { CMC_FACTORS } from '../color/cmc.js';
 import { conditionsLabel, labOf } from '../color/index.js';
+import { limitsOf, MEASURES } from './judge.js';
 
-export const MEASURES = ['dE', 'dL', 'da', 'db', 'dC', 'dH'];
 export const LAB_AXES = ['dL', 'da', 'db'];
 
 /** Each batch's figure for one of MEASURES. */
@@ -11,10 +11,6 @@ export const valuesOf = (batches, measure) =>
   measure === 'dE'
     ? batches.map((batch) => batch.dE)
     : batches.map((batch) => batch.differences[measure]);
-
-/** The `[low, high]` that a tolerance allows for one of MEASURES. An open end is null. */
-export const limitsOf = (tolerance, measure) =>
-  measure === 'dE' ? [null, tolerance.dE] : (tolerance.limits?.[measure] ?? [null, null]);
 
 const limitsKey = ({ tolerance }) => MEASURES.map((name) => limitsOf(tolerance, name)).join();
 

@@ -1,1 +1,4 @@
-export const reportsScreens = (t) => [];
+import { Routes } from '../../constants/routes.js';
+import StandardScreen from '../StandardScreen.js';
+
+export const reportsScreens = (t) => [[Routes.standard, StandardScreen, t('Standard')]];

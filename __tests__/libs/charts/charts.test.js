@@ -3,7 +3,11 @@ import { spectrumChart } from '../../../libs/charts/spectrum.js';
 import { trendChart } from '../../../libs/charts/trend.js';
 import { Palette } from '../../../constants/theme.js';
 import { splitIntoSeries } from '../../../libs/inspection/statistics.js';
-import { batchAt, driftingBatches, specificationWith } from '../../support/batches.js';
+import {
+  batchAt,
+  driftingBatches,
+  specificationWith
+} from '../../../scripts/bench/standard/batches.js';
 import { patch } from '../../support/patches.js';
 
 const SIZE = { width: 340, height: 180 };

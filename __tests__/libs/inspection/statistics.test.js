@@ -1,6 +1,11 @@
 import { findCorrection, findDrifts } from '../../../libs/inspection/drift.js';
 import { splitIntoSeries, summarize, tally } from '../../../libs/inspection/statistics.js';
-import { batchAt, BLUE, driftingBatches, specificationWith } from '../../support/batches.js';
+import {
+  batchAt,
+  BLUE,
+  driftingBatches,
+  specificationWith
+} from '../../../scripts/bench/standard/batches.js';
 
 const VOIDED = { voidedAt: '2026-03-03T00:00:00.000Z' };
 const near = (number, fields) => batchAt([0.2, 0, 0], number, fields);

@@ -1,0 +1,110 @@
+import { formatPassRate } from '../../../libs/report/findings.js';
+import { folderReport } from '../../../libs/report/folderReport.js';
+import { inspectionReport } from '../../../libs/report/inspectionReport.js';
+import { standardReport } from '../../../libs/report/standardReport.js';
+import { ALL_DATES } from '../../../libs/text/dates.js';
+import { batchAt, BLUE, specificationWith } from '../../../scripts/bench/standard/batches.js';
+import { patch, patchLab } from '../../support/patches.js';
+
+const madeAt = '2026-03-09T12:00:00.000Z';
+const VOIDED = { voidedAt: madeAt, voidReason: 'Wrong panel' };
+const textOf = ({ html }) =>
+  html
+    .replace(/<(style|svg)[^]*?<\/\1\s*>/g, '')
+    .replace(/<[^>]*>/g, ' ')
+    .replace(/\s+/g, ' ');
+const ofStandard = (inspections, name = 'Harbour blue') =>
+  standardReport({ name, inspections, range: ALL_DATES, madeAt });
+
+const specification = specificationWith({ formula: 'dE76', dE: 2, limits: { dL: [-0.5, 0.5] } });
+const judged = (offset, number, fields) => batchAt(offset, number, { specification, ...fields });
+
+test("a standard's report gives its specification, its figures and a row for each batch", () => {
+  const text = textOf(
+    ofStandard([
+      judged([0.3, 0.4, 0], 1),
+      judged([9, 9, 9], 2, VOIDED),
+      judged([-0.504, 0, 0], 3),
+      judged([0, 0, 1], 4)
+    ])
+  );
+  expect(text).toContain('66.7% passed 2 of 3 passed · 1 voided');
+  expect(text).toContain('42.50, -8.20, -31.40 · Typed Conditions D65/10° Formula dE76');
+  expect(text).toContain('Limits dE ≤ 2.0 · ΔL ±0.5 Instrument CM2401042');
+  expect(text).toContain('Mean 0.67 -0.07 +0.13 +0.33');
+  expect(text).toContain('Std. dev. 0.29 0.41 0.23 0.58');
+  expect(text).toMatch(/1 LOT-001 [^.]+ 0\.5000 \+0\.30 \+0\.40 0\.00 \S+ \S+ PASS/);
+  expect(text).toMatch(/PASS LOT-002 .+ VOID Voided on .+: Wrong panel 2 LOT-003/);
+  expect(text).toMatch(/0\.5040 -0\.504 .+ FAIL ΔL -0\.504 is below -0\.5/);
+  expect(text).not.toContain('DEMO');
+});
+
+test('batches by two formulas get a part each, and no common pass rate', () => {
+  const cmc = specificationWith({ formula: 'CMC21', factors: { l: 1.4, c: 1 } });
+  const text = textOf(
+    ofStandard([judged([1, 0, 0], 1), batchAt([0, 0, 0], 2, { specification: cmc })])
+  );
+  expect(text).toMatch(/Part 1 of 2: 1 of 1 passed .+ CMC 1\.4:1 .+ Part 2 of 2: 0 of 1 passed/);
+  expect(text).not.toContain('% passed');
+});
+
+test('edited limits are each given, with the batches that they judged', () => {
+  const tighter = specificationWith({ formula: 'dE76', dE: 0.2 });
+  const batches = [1, 2, 3].map((n) =>
+    judged([0.3, 0, 0], n, n === 3 && { specification: tighter })
+  );
+  const text = textOf(ofStandard(batches));
+  expect(text).toContain('#1 – 2: dE ≤ 2.0 · ΔL ±0.5 #3: dE ≤ 0.2');
+  expect(text).toContain('Each batch keeps the verdict that it was given');
+});
+
+test('a voided inspection is headed VOID, on either report', () => {
+  const inspection = judged([0.1, 0, 0], 1, VOIDED);
+  for (const report of [ofStandard([inspection]), inspectionReport({ inspection, madeAt })]) {
+    expect(textOf(report)).toMatch(/(Harbour blue|LOT-001) VOID .+Wrong panel/);
+  }
+});
+
+test.each([{ origin: 'demo' }, { standardColor: { ...BLUE, origin: 'demo' } }])(
+  'demo data on either side is announced',
+  (fields) => {
+    const inspection = judged([0.1, 0, 0], 1, fields);
+    expect(textOf(ofStandard([inspection]))).toContain('DEMO DATA');
+    expect(textOf(inspectionReport({ inspection, madeAt }))).toContain('DEMO DATA');
+  }
+);
+
+test("a folder gives a spectrum's Lab under the chosen conditions, and a Lab under its own", () => {
+  const colors = [
+    { name: 'Wall', color: { reflectance: patch('orange'), origin: 'measured' } },
+    { name: 'Door', brand: 'Behr', code: 'M500-6', color: BLUE }
+  ];
+  const conditions = { illuminant: 'A', observer: 2 };
+  const text = textOf(folderReport({ name: 'Hall', colors, conditions, madeAt }));
+  const orange = patchLab('orange', 'A', 2).map((value) => value.toFixed(2));
+  expect(text).toContain(`Wall Lab, A/2° ${orange.join(', ')}`);
+  expect(text).toContain('Door Product Behr · M500-6 Lab, D65/10° 42.50, -8.20, -31.40');
+});
+
+test("users' text stays text wherever it is printed", () => {
+  const typed = `</title><img src=x> & "{{count}}" 青`;
+  const fields = ['batchLabel', 'note', 'voidReason', 'standardName', 'instrumentSerial'];
+  const inspection = judged([0, 0, 0], 1, {
+    ...VOIDED,
+    ...Object.fromEntries(fields.map((name) => [name, typed]))
+  });
+  const colors = [{ name: typed, brand: typed, code: typed, note: typed, color: BLUE }];
+  for (const { html } of [
+    ofStandard([inspection, judged([0, 0, 0], 2)], typed),
+    inspectionReport({ inspection, madeAt }),
+    folderReport({ name: typed, colors, madeAt })
+  ]) {
+    expect(html).not.toContain('<img');
+    expect(html).toContain('&lt;/title&gt;&lt;img src=x&gt; &amp; &quot;{{count}}&quot; 青');
+  }
+});
+
+test('a pass rate never rounds to all or none', () => {
+  const rates = [20000, 19999, 1, 0].map((passed) => formatPassRate({ count: 20000, passed }));
+  expect(rates).toEqual(['100%', '>99.9%', '<0.1%', '0%']);
+});

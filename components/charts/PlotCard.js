@@ -1,0 +1,21 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { differencePlot } from '../../libs/charts/differencePlot.js';
+import { marksKey, outlineKey } from '../../libs/report/findings.js';
+import Card from '../ui/Card.js';
+import Chart from './Chart.js';
+
+/** A series' Δa and Δb beside its ΔL, inside the tolerance. */
+function PlotCard({ series }) {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('Around the standard')}>
+      <Chart
+        layOut={(width) => differencePlot(series, { width })}
+        captionOf={({ beyond }) => `${marksKey(beyond)}\n${outlineKey(series)}`}
+      />
+    </Card>
+  );
+}
+
+export default memo(PlotCard);

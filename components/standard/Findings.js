@@ -1,0 +1,34 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { correctionFinding, driftFinding } from '../../libs/report/findings.js';
+import Icon from '../ui/Icon.js';
+import Inline from '../ui/Inline.js';
+import Txt from '../ui/Txt.js';
+
+/** Whether a series drifts, and which way to correct it. */
+function Findings({ series }) {
+  const { isDrifting, sentence } = driftFinding(series);
+  return (
+    <>
+      <Inline>
+        <Icon
+          name={isDrifting ? 'warning' : 'trending-flat'}
+          tone={isDrifting ? 'fail' : 'muted'}
+        />
+        <Txt variant={isDrifting ? 'strong' : 'body'} style={styles.sentence} testID="drift">
+          {sentence}
+        </Txt>
+      </Inline>
+      <Inline>
+        <Icon name="tune" />
+        <Txt style={styles.sentence} testID="correction">
+          {correctionFinding(series)}
+        </Txt>
+      </Inline>
+    </>
+  );
+}
+
+export default memo(Findings);
+
+const styles = StyleSheet.create({ sentence: { flex: 1 } });

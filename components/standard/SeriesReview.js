@@ -1,0 +1,70 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { judgeAlike, tally } from '../../libs/inspection/statistics.js';
+import { formatPassRate, tallyLabel } from '../../libs/report/findings.js';
+import { limitsLine, seriesLabel } from '../../libs/report/specificationFacts.js';
+import PlotCard from '../charts/PlotCard.js';
+import TrendCard from '../charts/TrendCard.js';
+import Card from '../ui/Card.js';
+import Inline from '../ui/Inline.js';
+import Notice from '../ui/Notice.js';
+import Txt from '../ui/Txt.js';
+import Findings from './Findings.js';
+import SeriesPicker from './SeriesPicker.js';
+import StatisticsCard from './StatisticsCard.js';
+
+/** A standard's figures and charts, for one of `allSeries` at a time. Each has a batch or more. */
+function SeriesReview({ standard, allSeries }) {
+  const { t } = useTranslation();
+  const [pickedKey, setPickedKey] = useState(null);
+  const series = allSeries.find(({ key }) => key === pickedKey) ?? allSeries[0];
+  const counts = tally(series.all);
+  const today = { standardColor: standard.color, specification: standard.specification };
+  const wasEdited = allSeries.some(
+    (other) => other.stages.length > 1 || (today.specification && !judgeAlike(other, today))
+  );
+  return (
+    <>
+      {wasEdited && (
+        <Notice>
+          {t('The specification was edited along the way. Each batch keeps its own verdict.')}
+        </Notice>
+      )}
+      {allSeries.length > 1 && (
+        <>
+          <Txt variant="caption">
+            {t(
+              'These batches were not all measured and judged alike, so each part has its own figures.'
+            )}
+          </Txt>
+          <SeriesPicker allSeries={allSeries} shown={series} onPick={setPickedKey} />
+        </>
+      )}
+      <Card>
+        <Inline testID="pass-rate">
+          <Txt variant="display">{formatPassRate(counts)}</Txt>
+          <View style={styles.tally}>
+            <Txt variant="strong">{tallyLabel(counts)}</Txt>
+            <Txt variant="caption">{seriesLabel(series)}</Txt>
+          </View>
+        </Inline>
+        {wasEdited && (
+          <Txt variant="caption">
+            {t('The last of these was judged by {{limits}}.', {
+              limits: limitsLine(series.specification.tolerance)
+            })}
+          </Txt>
+        )}
+        <Findings series={series} />
+      </Card>
+      <TrendCard series={series} title={t('Trend by batch')} />
+      <PlotCard series={series} />
+      <StatisticsCard series={series} />
+    </>
+  );
+}
+
+export default memo(SeriesReview);
+
+const styles = StyleSheet.create({ tally: { flex: 1 } });

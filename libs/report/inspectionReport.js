@@ -1,0 +1,79 @@
+import { t } from '../../i18n.js';
+import { differencePlot } from '../charts/differencePlot.js';
+import { spectrumChart } from '../charts/spectrum.js';
+import { hasSpectrum, labOf } from '../color/index.js';
+import { formatVerdictDE, inspectionLook } from '../inspection/labels.js';
+import { splitIntoSeries } from '../inspection/statistics.js';
+import { formatMoment } from '../text/dates.js';
+import { formulaLabel } from '../text/labels.js';
+import { formatFixed } from '../text/numbers.js';
+import { differencesTable, voidLabel } from './tables.js';
+import { outlineKey } from './findings.js';
+import { html, isolated } from './html.js';
+import { demoNotice, labWithOrigin, signsNote, specificationFacts } from './specificationFacts.js';
+import { chartFigure, facts, namedSwatches, sheet, smallPrint } from './template.js';
+
+// In the charts' own units. The page scales them to fit.
+const SPECTRUM = { width: 400, height: 324, zoomed: true };
+const PLOT = { width: 380 };
+
+const readingsLine = ({ readingCount, spread }) =>
+  spread === null
+    ? readingCount
+    : t('{{readings}}, averaged, with a spread of {{spread}} dE2000', {
+        readings: readingCount,
+        spread: formatFixed(spread)
+      });
+
+function curves({ standardColor, color }) {
+  const colors = [standardColor, color].filter(hasSpectrum);
+  if (colors.length === 0) return null;
+  const spectra = colors.map(({ reflectance }) => reflectance);
+  const alone = hasSpectrum(color) ? t('Solid: batch') : t('Solid: standard');
+  return [
+    chartFigure(t('Reflectance by wavelength (nm)'), spectrumChart(spectra, SPECTRUM)),
+    smallPrint(colors.length === 2 ? t('Solid: standard · Dashed: batch') : alone)
+  ];
+}
+
+/** One inspection as `{ title, html }`. */
+export function inspectionReport({ inspection, madeAt }) {
+  const { color, standardColor, specification, batchLabel, standardName, voidedAt } = inspection;
+  const { formula, factors } = specification.tolerance;
+  // Its own sheet still plots a voided batch.
+  const [series] = splitIntoSeries([{ ...inspection, voidedAt: null }]);
+  const plot = differencePlot(series, PLOT);
+  const { word, tone } = inspectionLook(inspection);
+  const detail = `dE ${formatVerdictDE(inspection)} (${formulaLabel(formula, factors)})`;
+  return sheet({
+    kind: t('Color inspection report'),
+    name: batchLabel || standardName,
+    outcome: { headline: word, detail, tone },
+    notices: [voidedAt && voidLabel(inspection), demoNotice([inspection])],
+    body: html`<div class="columns">
+        ${facts([
+          [t('Standard'), isolated(standardName)],
+          ...specificationFacts(series),
+          [t('Batch Lab'), labWithOrigin(labOf(color, specification.conditions), color)],
+          [t('Instrument'), isolated(inspection.instrumentSerial || t('Not recorded'))],
+          [t('Readings'), readingsLine(inspection)],
+          [t('Inspected'), formatMoment(inspection.createdAt)],
+          [t('Note'), inspection.note && isolated(inspection.note)]
+        ])}
+        <div class="narrow">
+          ${namedSwatches([
+            [t('Standard'), standardColor],
+            [t('Batch'), color]
+          ])}
+        </div>
+      </div>
+      <div class="columns">${differencesTable(inspection, series.standardLab)}</div>
+      <div class="columns">
+        <div>${chartFigure(t('Around the standard'), plot)} ${smallPrint(outlineKey(series))}</div>
+        <div>${curves(inspection)}</div>
+      </div>`,
+    notes: [signsNote()],
+    signed: true,
+    madeAt
+  });
+}

@@ -1,0 +1,8 @@
+// In characters of up to four bytes each, within the 255 bytes that a file's name may have.
+const LONGEST_NAME = 60;
+
+/** A file name from a title in any script, with nothing that a path or an address gives meaning. */
+export function pdfName(title) {
+  const words = title.match(/[\p{L}\p{M}\p{N}]+/gu);
+  return `${[...words.join('-')].slice(0, LONGEST_NAME).join('')}.pdf`;
+}

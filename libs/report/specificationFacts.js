@@ -1,0 +1,46 @@
+import { t } from '../../i18n.js';
+import { conditionsLabel, labOf } from '../color/index.js';
+import { allowedLabel, limitsLabel, specificationSummary } from '../inspection/labels.js';
+import { formulaLabel, joinDetails, originLabel } from '../text/labels.js';
+import { formatLab } from '../text/numbers.js';
+
+/** Every limit of a tolerance on one line. */
+export const limitsLine = (tolerance) =>
+  joinDetails(`dE ${allowedLabel(tolerance, 'dE')}`, limitsLabel(tolerance));
+
+export const labWithOrigin = (lab, { origin }) => joinDetails(formatLab(lab), originLabel(origin));
+
+/** The `[label, value]` pairs that say what a series was judged against, without its limits. */
+export const specificationFacts = ({ standardColor, standardLab, specification }) => [
+  [t('Standard Lab'), labWithOrigin(standardLab, standardColor)],
+  [t('Conditions'), conditionsLabel(specification.conditions)],
+  [t('Formula'), formulaLabel(specification.tolerance.formula, specification.tolerance.factors)]
+];
+
+/** A warning for a sheet on which any of these inspections has a side from the demo instrument. */
+export const demoNotice = (inspections) =>
+  inspections.some(({ color, standardColor }) =>
+    [color.origin, standardColor.origin].includes('demo')
+  ) &&
+  t(
+    'DEMO DATA. Values marked Demo come from the demo instrument, and no sample was measured for them.'
+  );
+
+export const signsNote = () => t('Differences are batch minus standard, in CIELAB units.');
+
+/** What sets a series apart from others of one standard color. */
+export const seriesLabel = ({ specification: { conditions, tolerance }, isDemo }) =>
+  joinDetails(
+    formulaLabel(tolerance.formula, tolerance.factors),
+    conditionsLabel(conditions),
+    isDemo && originLabel('demo')
+  );
+
+/** A saved standard's specification and its Lab, a line each. */
+export const standardLines = ({ color, specification }) =>
+  specification
+    ? [
+        specificationSummary(specification),
+        `Lab ${labWithOrigin(labOf(color, specification.conditions), color)}`
+      ]
+    : [];

@@ -1,0 +1,149 @@
+import { t } from '../../i18n.js';
+import { differencePlot } from '../charts/differencePlot.js';
+import { measureLabel } from '../charts/measures.js';
+import { trendChart } from '../charts/trend.js';
+import { LAB_AXES, splitIntoSeries, tally } from '../inspection/statistics.js';
+import { formatDay } from '../text/dates.js';
+import { formatCount, formatFixed } from '../text/numbers.js';
+import { driftFinding, formatPassRate, marksKey, outlineKey, tallyLabel } from './findings.js';
+import { html, isolated } from './html.js';
+import { demoNotice, limitsLine, signsNote, specificationFacts } from './specificationFacts.js';
+import { batchTable, differencesTable, statisticsTable } from './tables.js';
+import { chartFigure, facts, namedSwatches, sheet, smallPrint } from './template.js';
+
+// In the charts' own units. The page scales them to fit.
+const WIDE_TREND = { width: 500, height: 170 };
+const SMALL_TREND = { width: 270, height: 130 };
+const PLOT = { width: 330 };
+
+const distinct = (values) => [...new Set(values)];
+const span = (first, last) => distinct([first, last]).join(' – ');
+
+function limitFacts({ stages, specification }) {
+  if (stages.length < 2) return [[t('Limits'), limitsLine(specification.tolerance)]];
+  const lines = stages.map(
+    ({ from, to, specification: { tolerance } }) =>
+      html`<p><b>#${span(from + 1, to)}:</b> ${limitsLine(tolerance)}</p>`
+  );
+  return [[t('Limits'), lines]];
+}
+
+function readingsLine(batches) {
+  const counts = distinct(batches.map(({ readingCount }) => readingCount).filter(Boolean));
+  if (counts.length === 0) return null;
+  const readings = span(Math.min(...counts), Math.max(...counts));
+  const spread = Math.max(...batches.map((batch) => batch.spread ?? -1));
+  return spread < 0
+    ? t('{{readings}} per batch', { readings })
+    : t('{{readings}} per batch, largest spread {{spread}} dE2000', {
+        readings,
+        spread: formatFixed(spread)
+      });
+}
+
+function overview(series) {
+  const { all, batches, standardColor } = series;
+  const serials = distinct(all.map((batch) => batch.instrumentSerial || t('Not recorded')));
+  const latest = batches.slice(-1).map(({ color }) => [t('Latest batch'), color]);
+  return html`<div class="columns">
+    ${facts([
+      ...specificationFacts(series),
+      ...limitFacts(series),
+      [t('Instrument'), isolated(serials.join(', '))],
+      [t('Readings'), readingsLine(batches)],
+      [t('Inspected'), span(formatDay(all[0].createdAt), formatDay(all.at(-1).createdAt))]
+    ])}
+    <div class="narrow">${namedSwatches([[t('Standard'), standardColor], ...latest])}</div>
+  </div>`;
+}
+
+function analysis(series) {
+  const byBatch = (measure) => t('{{measure}} by batch', { measure: measureLabel(measure) });
+  const plot = differencePlot(series, PLOT);
+  const total = trendChart(series, 'dE', WIDE_TREND);
+  const axes = LAB_AXES.map((axis) => trendChart(series, axis, SMALL_TREND));
+  const beyond = Math.max(...[plot, total, ...axes].map((chart) => chart.beyond));
+  const isSingle = series.batches.length === 1;
+  const figures = isSingle
+    ? differencesTable(series.batches[0], series.standardLab)
+    : [
+        chartFigure(byBatch('dE'), total),
+        statisticsTable(series),
+        html`<p>${driftFinding(series).sentence}</p>`
+      ];
+  const trends = axes.map((chart, position) => chartFigure(byBatch(LAB_AXES[position]), chart));
+  return html`<div class="columns">
+      <div>${figures}</div>
+      <div class="narrow">
+        ${chartFigure(t('Around the standard'), plot)} ${smallPrint(outlineKey(series))}
+      </div>
+    </div>
+    ${!isSingle && html`<div class="columns">${trends}</div>`} ${smallPrint(marksKey(beyond))}`;
+}
+
+const section = (series, heading, name) =>
+  html`<section class="series">
+    ${heading && html`<h2>${heading}</h2>`} ${overview(series)}
+    ${series.batches.length > 0 && analysis(series)} ${batchTable(series, name)}
+  </section>`;
+
+function outcomeOf(allSeries) {
+  if (allSeries.length > 1) {
+    const total = allSeries.reduce((sum, { batches }) => sum + batches.length, 0);
+    return {
+      headline: t('{{shown}} batches', { count: total, shown: formatCount(total) }),
+      detail: t('in {{parts}} parts', { parts: allSeries.length })
+    };
+  }
+  const counts = tally(allSeries[0].all);
+  return {
+    headline: counts.count > 0 ? t('{{rate}} passed', { rate: formatPassRate(counts) }) : t('VOID'),
+    detail: tallyLabel(counts),
+    tone: counts.count > 0 && counts.failed === 0 && 'pass'
+  };
+}
+
+function periodNote({ from, to }) {
+  if (!from && !to) return null;
+  return t('Only batches from {{first}} to {{last}} are included.', {
+    first: from ? formatDay(from) : t('the first'),
+    last: to ? formatDay(to) : t('the latest')
+  });
+}
+
+/** A standard's inspections, one or more and oldest first, in `range`, as `{ title, html }`. */
+export function standardReport({ name, inspections, range, madeAt }) {
+  const allSeries = splitIntoSeries(inspections);
+  const isParted = allSeries.length > 1;
+  const headingOf = (series, position) =>
+    t('Part {{part}} of {{parts}}: {{tally}}', {
+      part: position + 1,
+      parts: allSeries.length,
+      tally: tallyLabel(tally(series.all))
+    });
+  return sheet({
+    kind: t('Color inspection report'),
+    name,
+    outcome: outcomeOf(allSeries),
+    notices: [
+      demoNotice(inspections),
+      isParted &&
+        t(
+          'These batches were not all measured and judged alike, so each part has its own figures.'
+        ),
+      allSeries.some(({ stages }) => stages.length > 1) &&
+        t('The limits changed along the way. Each batch keeps the verdict that it was given.')
+    ],
+    body: allSeries.map((series, position) =>
+      section(series, isParted && headingOf(series, position), name)
+    ),
+    notes: [
+      periodNote(range),
+      signsNote(),
+      inspections.some(({ voidedAt }) => voidedAt) &&
+        t('Voided batches are listed, and are left out of the charts and totals.')
+    ],
+    signed: true,
+    madeAt
+  });
+}

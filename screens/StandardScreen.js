@@ -1,0 +1,114 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import ColorRow from '../components/color/ColorRow.js';
+import SeriesReview from '../components/standard/SeriesReview.js';
+import Button from '../components/ui/Button.js';
+import DateRangePicker from '../components/ui/DateRangePicker.js';
+import EmptyState from '../components/ui/EmptyState.js';
+import Icon from '../components/ui/Icon.js';
+import Inline from '../components/ui/Inline.js';
+import Notice from '../components/ui/Notice.js';
+import Page from '../components/ui/Page.js';
+import QueryState from '../components/ui/QueryState.js';
+import { useHeaderButtons } from '../components/ui/useHeaderButtons.js';
+import { Routes } from '../constants/routes.js';
+import { useDateRange } from '../hooks/useDateRange.js';
+import { namedSavedColor } from '../libs/records/namedColor.js';
+import { standardLines } from '../libs/report/specificationFacts.js';
+import { shareStandardReport, useSeries, useStandard } from '../stores/reports.js';
+
+function Batches({ standard, allSeries, hasAllDates }) {
+  const { t } = useTranslation();
+  const counted = useMemo(() => allSeries.filter(({ batches }) => batches.length > 0), [allSeries]);
+  if (counted.length > 0) return <SeriesReview standard={standard} allSeries={counted} />;
+  if (allSeries.length > 0) return <EmptyState icon="block" message={t('Only voided batches')} />;
+  return hasAllDates ? (
+    <EmptyState
+      icon="show-chart"
+      message={t('No batches yet')}
+      detail={t('Inspect batches to see their pass rate and their drift here.')}
+    />
+  ) : (
+    <EmptyState icon="show-chart" message={t('No batches in these dates')} />
+  );
+}
+
+export default function StandardScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { standardId } = route.params;
+  const dates = useDateRange();
+  const { range } = dates;
+  const standardQuery = useStandard(standardId);
+  const standard = standardQuery.data;
+  // Under a run, this page would otherwise read all its batches again for each new one.
+  const seriesQuery = useSeries(standardId, range, { subscribed: useIsFocused() });
+  const allSeries = seriesQuery.data;
+
+  useHeaderButtons(
+    standard && {
+      icon: 'edit',
+      label: t('Edit'),
+      onPress: () => navigation.navigate(Routes.editColor, { saved: standard })
+    },
+    standard && {
+      icon: 'ios-share',
+      label: t('Export'),
+      onPress: () =>
+        navigation.navigate(Routes.export, { dataset: 'inspections', standardId, range })
+    }
+  );
+
+  if (!standard) {
+    return (
+      <Page>
+        <QueryState query={standardQuery}>
+          <EmptyState icon="star-border" message={t('This standard has been deleted.')} />
+        </QueryState>
+      </Page>
+    );
+  }
+
+  const footer = (
+    <Inline>
+      <Button
+        title={t('Report')}
+        disabled={!allSeries?.length}
+        onPress={() => shareStandardReport(standardId, range)}
+      />
+      <Button
+        kind="filled"
+        title={t('Inspect batches')}
+        disabled={!standard.isStandard}
+        onPress={() => navigation.navigate(Routes.run, { standardId })}
+        style={styles.main}
+      />
+    </Inline>
+  );
+  return (
+    <Page footer={footer}>
+      <ColorRow
+        color={standard.color}
+        title={standard.name}
+        details={standardLines(standard)}
+        trailing={<Icon name="chevron-right" />}
+        onPress={() => navigation.push(Routes.color, { named: namedSavedColor(standard) })}
+        testID="specification"
+      />
+      {!standard.isStandard && (
+        <Notice>
+          {t('This standard is archived. Star it on Saved to inspect against it again.')}
+        </Notice>
+      )}
+      <DateRangePicker dates={dates} />
+      <QueryState query={seriesQuery}>
+        {allSeries && (
+          <Batches standard={standard} allSeries={allSeries} hasAllDates={dates.preset === 'all'} />
+        )}
+      </QueryState>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ main: { flex: 1 } });

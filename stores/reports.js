@@ -1,0 +1,85 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { t } from '../i18n.js';
+import { findInspection, findStandard, listBatches } from '../libs/database/batches.js';
+import { inspectionTimeline } from '../libs/database/inspections.js';
+import { splitIntoSeries } from '../libs/inspection/statistics.js';
+import { folderReport } from '../libs/report/folderReport.js';
+import { inspectionReport } from '../libs/report/inspectionReport.js';
+import { printReport } from '../libs/report/printReport';
+import { standardReport } from '../libs/report/standardReport.js';
+import { ALL_DATES } from '../libs/text/dates.js';
+import { formatCount } from '../libs/text/numbers.js';
+import { usePreferences } from './preferences.js';
+import { useRecordsQuery } from './records.js';
+import { signedInUser } from './session.js';
+import { showToast, toastingFailure } from './toasts.js';
+
+// Over a hundred pages of batches, which a phone lays out in memory all at once.
+const MOST_ROWS = 5000;
+const RECENT_BATCHES = 30;
+
+const readSeries = async (...filter) => splitIntoSeries(await listBatches(...filter));
+
+const readOldestFirst = async (filter) => (await inspectionTimeline.page(filter)).reverse();
+
+const readRecentSeries = async (userId, standardId) =>
+  splitIntoSeries(await readOldestFirst({ userId, standardId, limit: RECENT_BATCHES }))[0] ?? null;
+
+export const useStandard = (id) => useRecordsQuery('standard', findStandard, [id]);
+
+/** A standard's batches in a range of days, as splitIntoSeries gives them. */
+export const useSeries = (standardId, range, options) =>
+  useRecordsQuery('series', readSeries, [standardId, range], {
+    placeholderData: keepPreviousData,
+    ...options
+  });
+
+/** The series of a standard's latest batch, among its last thirty; null if it has none. */
+export const useRecentSeries = (standardId) =>
+  useRecordsQuery('recentSeries', readRecentSeries, [standardId]);
+
+/** Shares what `make(userId, madeAt)` resolves to, unless that is null. A failure is a toast. */
+async function share(make) {
+  try {
+    const userId = signedInUser().id;
+    const report = await make(userId, new Date().toISOString());
+    if (report) await printReport(report, userId);
+  } catch (error) {
+    toastingFailure(t('The PDF could not be made. Try again.'))(error);
+  }
+}
+
+function refuse(message) {
+  showToast(message);
+  return null;
+}
+
+export const shareStandardReport = (standardId, range = ALL_DATES) =>
+  share(async (userId, madeAt) => {
+    const filter = { userId, standardId, range, limit: MOST_ROWS };
+    const count = await inspectionTimeline.count(filter);
+    if (count === 0) return refuse(t('No batches in these dates'));
+    if (count > MOST_ROWS) {
+      const most = formatCount(MOST_ROWS);
+      return refuse(t('A report holds up to {{most}} batches. Choose fewer dates.', { most }));
+    }
+    const { name } = await findStandard(userId, standardId);
+    return standardReport({ name, inspections: await readOldestFirst(filter), range, madeAt });
+  });
+
+export const shareInspectionReport = (id) =>
+  share(async (userId, madeAt) =>
+    inspectionReport({ inspection: await findInspection(userId, id), madeAt })
+  );
+
+/** `colors` are the folder's saved colors, in the order to print them. */
+export const shareFolderReport = (name, colors) =>
+  share((_, madeAt) => {
+    if (colors.length === 0) return refuse(t('Nothing to export'));
+    if (colors.length > MOST_ROWS) {
+      const most = formatCount(MOST_ROWS);
+      return refuse(t('A PDF holds up to {{most}} colors. Export the folder instead.', { most }));
+    }
+    const conditions = usePreferences.getState();
+    return folderReport({ name: name || t('Saved colors'), colors, conditions, madeAt });
+  });
