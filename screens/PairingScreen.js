@@ -5,21 +5,22 @@ import { ActivityIndicator } from 'react-native';
 import BluetoothExplainer, {
   isBluetoothBlocked
 } from '../components/instrument/BluetoothExplainer.js';
+import CalibrationCard from '../components/instrument/CalibrationCard.js';
 import InstrumentCard from '../components/instrument/InstrumentCard.js';
+import ProblemNotice, { shareLogAction } from '../components/instrument/ProblemNotice.js';
 import Button from '../components/ui/Button.js';
 import Card from '../components/ui/Card.js';
 import Inline from '../components/ui/Inline.js';
 import LinkRow from '../components/ui/LinkRow.js';
-import Notice from '../components/ui/Notice.js';
 import Page from '../components/ui/Page.js';
 import Txt from '../components/ui/Txt.js';
 import { Palette } from '../constants/theme.js';
-import { deviceLabel, problemLabel } from '../libs/text/instrumentLabels.js';
-import { hasBluetooth, instrument, useInstrument } from '../stores/instrument.js';
+import { deviceLabel } from '../libs/text/instrumentLabels.js';
+import { hasBluetooth, hasChooser, instrument, useInstrument } from '../stores/instrument.js';
 
 export default function PairingScreen({ navigation }) {
   const { t } = useTranslation();
-  const { adapter, source, connection, device, nearby, discovering, problem } = useInstrument();
+  const { adapter, source, connection, device, nearby, discovering } = useInstrument();
   const isConnected = connection === 'connected';
   const isConnecting = connection === 'connecting';
   const isDemo = source === 'demo';
@@ -42,28 +43,17 @@ export default function PairingScreen({ navigation }) {
   if (isConnected) {
     return (
       <Page footer={<Button kind="filled" title={t('Done')} onPress={navigation.goBack} />}>
-        {problem && <Notice error>{problemLabel(problem)}</Notice>}
+        <ProblemNotice />
         <InstrumentCard title={t('Connected')} device={device} />
-        <Button title={t('Calibrate on white tile')} onPress={instrument.calibrate} />
+        <CalibrationCard offered />
         <Button title={t('Disconnect')} onPress={instrument.disconnect} />
+        <Button kind="text" {...shareLogAction(t)} />
       </Page>
     );
   }
   return (
     <Page>
-      {problem && (
-        <Notice
-          error
-          action={
-            problem === 'discovery-failed' && {
-              title: t('Try again'),
-              onPress: instrument.startDiscovery
-            }
-          }
-        >
-          {problemLabel(problem)}
-        </Notice>
-      )}
+      <ProblemNotice />
       {(discovering || isConnecting) && (
         <Inline role="status">
           <ActivityIndicator color={Palette.action} aria-hidden />
@@ -81,9 +71,17 @@ export default function PairingScreen({ navigation }) {
         </Card>
       ))}
       {nearby.length === 0 && (
-        <Txt tone="muted">{t('Switch the instrument on and keep it near the phone.')}</Txt>
+        <Txt tone="muted">{t('Switch the instrument on and keep it nearby.')}</Txt>
       )}
-      {hasBluetooth && (
+      {hasChooser && (
+        <Button
+          kind={isDemo ? 'raised' : 'filled'}
+          icon="bluetooth"
+          title={t('Pair a real instrument')}
+          onPress={instrument.choose}
+        />
+      )}
+      {hasBluetooth && !(hasChooser && isDemo) && (
         <Button
           kind="text"
           title={isDemo ? t('Use a real instrument') : t('Try the demo instrument')}

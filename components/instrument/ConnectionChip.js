@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CARD_SHADOW, Palette, Size, Space } from '../../constants/theme.js';
 import { deviceLabel } from '../../libs/text/instrumentLabels.js';
 import { joinDetails } from '../../libs/text/labels.js';
 import { useInstrument } from '../../stores/instrument.js';
 import Icon from '../ui/Icon.js';
+import Touchable from '../ui/Touchable.js';
 import Txt from '../ui/Txt.js';
 
 export default function ConnectionChip({ onPress }) {
@@ -20,7 +21,7 @@ export default function ConnectionChip({ onPress }) {
       )
     : idleText;
   return (
-    <Pressable
+    <Touchable
       role="button"
       onPress={onPress}
       style={({ pressed }) => [styles.chip, pressed && styles.pressed]}
@@ -31,7 +32,7 @@ export default function ConnectionChip({ onPress }) {
         size={Size.smallIcon}
       />
       <Txt style={styles.text}>{text}</Txt>
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -19,7 +19,7 @@ export function createActivities({ getState, setState }, current, onReading) {
     setState({ activity, problem: null, capIsOn: false });
     const outcome = await work(connection, isWanted).catch((error) => {
       if (error instanceof InstrumentProblem) return { problem: error.code };
-      reportError(error, activity);
+      reportError(error, `While ${activity}`);
       return { problem: 'reading-dropped' };
     });
     const pressesDropped = connection.dropPresses() > 0;

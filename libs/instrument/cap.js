@@ -18,7 +18,7 @@ export async function learnCapSpectrum(instrument) {
   } catch (error) {
     if (error.code === 'disconnected') throw error;
     // The calibration itself was confirmed, and a model may refuse to measure its own tile.
-    reportError(error, 'learning the cap spectrum');
+    reportError(error, 'Learning the cap spectrum');
     return null;
   }
 }

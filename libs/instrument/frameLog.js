@@ -50,5 +50,9 @@ export function createFrameLog() {
     }
   });
 
-  return { watching, text: () => lines.map((line) => `${line}\n`).join('') };
+  return {
+    watching,
+    clear: () => lines.splice(0),
+    text: () => lines.map((line) => `${line}\n`).join('')
+  };
 }

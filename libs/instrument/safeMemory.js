@@ -12,7 +12,7 @@ export function createSafeMemory(memory) {
     (method) =>
     (...args) =>
       inOrder(() => within(PATIENCE_MS, Promise.resolve(memory[method](...args)), null)).catch(
-        reporting('remembering the instrument', null)
+        reporting('Remembering the instrument', null)
       );
 
   return {

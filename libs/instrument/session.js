@@ -85,7 +85,7 @@ export function createInstrumentSession({ transports, memory: appMemory, onReadi
     await attempt.setUp().catch((error) => {
       // A link that was lost or replaced has had its say.
       if (current !== attempt) return;
-      reportError(error, 'connecting to the instrument');
+      reportError(error, 'Connecting to the instrument');
       loseCurrent();
     });
   }
@@ -175,7 +175,13 @@ export function createInstrumentSession({ transports, memory: appMemory, onReadi
       closeCurrent({ problem: null });
       await memory.forgetLastUsed();
     },
-    ...activities,
+    calibrate: activities.calibrate,
+    scan: activities.scan,
+    /** For a change of user: the connection stays, and nothing that came over it does. */
+    abandon() {
+      activities.abandon();
+      frameLog.clear();
+    },
     frameLogText: frameLog.text
   };
 }

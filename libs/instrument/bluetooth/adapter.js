@@ -45,7 +45,7 @@ export function createAdapterWatcher(getManager) {
       subscription = getManager().onStateChange(noteRadio, true);
     } catch (error) {
       // A build without the native module, such as Expo Go.
-      reportError(error, 'starting Bluetooth');
+      reportError(error, 'Starting Bluetooth');
       noteRadio(State.Unsupported);
     }
     recheckAccess();

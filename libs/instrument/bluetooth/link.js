@@ -30,7 +30,7 @@ export function createLinkOpener(getManager) {
     const cancel = () =>
       manager
         .cancelDeviceConnection(id)
-        .catch(reportingUnless([DeviceNotConnected], 'disconnecting'));
+        .catch(reportingUnless([DeviceNotConnected], 'Disconnecting'));
 
     function requireOpen() {
       if (closed) throw new Error(`The link to ${id} is closed`);
@@ -53,7 +53,7 @@ export function createLinkOpener(getManager) {
       subscriptions.push(manager.onDeviceDisconnected(id, lose));
       // Not as an option of connecting, where a refusal would fail the connection. iOS asks by itself.
       if (Platform.OS === 'android') {
-        await manager.requestMTUForDevice(id, PREFERRED_MTU).catch(reporting('raising the MTU'));
+        await manager.requestMTUForDevice(id, PREFERRED_MTU).catch(reporting('Raising the MTU'));
       }
       await manager.discoverAllServicesAndCharacteristicsForDevice(id);
       requireOpen();
@@ -75,7 +75,7 @@ export function createLinkOpener(getManager) {
     async function readBattery() {
       const level = await manager
         .readCharacteristicForDevice(id, BATTERY.service, BATTERY.characteristic)
-        .catch(reportingUnless([ServiceNotFound, CharacteristicNotFound], 'reading the battery'));
+        .catch(reportingUnless([ServiceNotFound, CharacteristicNotFound], 'Reading the battery'));
       return level && batteryPercent(toByteArray(level.value));
     }
 

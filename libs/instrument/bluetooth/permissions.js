@@ -18,7 +18,7 @@ export async function hasPermissions() {
   const checks = runtimePermissions().map((permission) => PermissionsAndroid.check(permission));
   return Promise.all(checks).then(
     (grants) => grants.every(Boolean),
-    reporting('checking the Bluetooth permissions', false)
+    reporting('Checking the Bluetooth permissions', false)
   );
 }
 
@@ -27,6 +27,6 @@ export async function askForPermissions() {
   const permissions = runtimePermissions();
   if (permissions.length > 0)
     await PermissionsAndroid.requestMultiple(permissions).catch(
-      reporting('asking for the Bluetooth permissions')
+      reporting('Asking for the Bluetooth permissions')
     );
 }

@@ -23,7 +23,7 @@ export function createScanner(getManager) {
       if (stopped) return;
       // Up to Android 11, a scan needs Location to be switched on.
       if (error.errorCode === BleErrorCode.LocationServicesDisabled) return onError('location-off');
-      reportError(error, 'searching for instruments');
+      reportError(error, 'Searching for instruments');
       onError('discovery-failed');
     }
 
@@ -41,7 +41,7 @@ export function createScanner(getManager) {
     return () => {
       stopped = true;
       clearTimeout(timer);
-      manager.stopDeviceScan().catch(reporting('ending the search for instruments'));
+      manager.stopDeviceScan().catch(reporting('Ending the search for instruments'));
     };
   };
 }

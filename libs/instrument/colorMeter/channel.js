@@ -67,7 +67,7 @@ export function openChannel(transport, id, { onUnasked, onLost }) {
   async function requireOfLink(ms, step) {
     const succeeded = step.then(
       () => true,
-      (error) => !closed && reporting('talking to the instrument', false)(error)
+      (error) => !closed && reporting('Talking to the instrument', false)(error)
     );
     if (await within(ms, succeeded, false)) return;
     lose();
@@ -108,7 +108,7 @@ export function openChannel(transport, id, { onUnasked, onLost }) {
 
   function readBattery() {
     const level = within(SHORT_REPLY_MS, link.readBattery(), null);
-    return level.catch((error) => (closed ? null : reporting('reading the battery', null)(error)));
+    return level.catch((error) => (closed ? null : reporting('Reading the battery', null)(error)));
   }
 
   return {

@@ -20,7 +20,7 @@ export function createWebBluetoothTransport(bluetooth) {
       if (error.name === 'NotFoundError') {
         return (await bluetooth.getAvailability()) ? {} : { problem: 'no-radio' };
       }
-      reportError(error, "opening the browser's Bluetooth chooser");
+      reportError(error, "Opening the browser's Bluetooth chooser");
       return { problem: 'chooser-refused' };
     }
   }

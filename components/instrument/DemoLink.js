@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Routes } from '../../constants/routes.js';
+import { useInstrument } from '../../stores/instrument.js';
+import Card from '../ui/Card.js';
+import LinkRow from '../ui/LinkRow.js';
+
+/** The way to the demo's panel, while the demo is in use. */
+export default function DemoLink() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (useInstrument().source !== 'demo') return null;
+  return (
+    <Card flush>
+      <LinkRow
+        icon="science"
+        title={t('Demo instrument')}
+        details={[t('Readings are played back, not measured')]}
+        onPress={() => navigation.navigate(Routes.demo)}
+      />
+    </Card>
+  );
+}

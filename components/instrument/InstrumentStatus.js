@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Routes } from '../../constants/routes.js';
+import { useInstrument } from '../../stores/instrument.js';
+import Button from '../ui/Button.js';
+import BluetoothExplainer, { isBluetoothBlocked } from './BluetoothExplainer.js';
+import CalibrationCard from './CalibrationCard.js';
+import ConnectionChip from './ConnectionChip.js';
+import ProblemNotice from './ProblemNotice.js';
+
+/** Whatever stands between the user and a scan. A `quiet` one has no chip while connected. */
+export default function InstrumentStatus({ quiet = false }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { adapter, connection } = useInstrument();
+  const isConnected = connection === 'connected';
+  const openPairing = () => navigation.navigate(Routes.pairing);
+
+  if (isBluetoothBlocked(adapter)) return <BluetoothExplainer />;
+  return (
+    <>
+      {!(quiet && isConnected) && <ConnectionChip onPress={openPairing} />}
+      <ProblemNotice />
+      {isConnected ? (
+        <CalibrationCard />
+      ) : (
+        <Button kind="filled" title={t('Pair an instrument')} onPress={openPairing} />
+      )}
+    </>
+  );
+}
