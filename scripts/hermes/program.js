@@ -1,0 +1,33 @@
+/* global INPUT */
+import './phoneGlobals.js';
+import { deltaE, labOf, swatchOf } from '../../libs/color/index.js';
+import { readColorFile, writeColorFile } from '../../libs/formats/index.js';
+import { judge } from '../../libs/inspection/index.js';
+import { createMatcher, libraryFromColors } from '../../libs/matching/index.js';
+
+const { pairs, patches, conditions, standard, sample, files } = INPUT;
+const matcher = createMatcher([libraryFromColors('patches', patches)]);
+
+function read(bytes) {
+  try {
+    return readColorFile(Uint8Array.from(bytes));
+  } catch (error) {
+    return { refusal: error.message };
+  }
+}
+
+print(
+  JSON.stringify({
+    dE2000: pairs.map((pair) => deltaE('dE2000', ...pair)),
+    labs: patches.map((patch) => labOf(patch, conditions)),
+    white: swatchOf({ reflectance: new Array(31).fill(1) }).hex,
+    matches: ['dE76', 'dE94', 'dE2000', 'CMC21'].map((formula) =>
+      matcher.find(patches[0], { ...conditions, formula })
+    ),
+    verdict: judge(standard, sample),
+    read: files.map(read),
+    written: ['cxf', 'cgats', 'qtx', 'csv'].map((format) =>
+      writeColorFile(format, patches, conditions)
+    )
+  })
+);
