@@ -22,6 +22,7 @@ export const Routes = Object.freeze({
   inspectionRecord: 'InspectionRecord',
   inspectionNote: 'InspectionNote',
   voidInspection: 'VoidInspection',
+  formerRecords: 'FormerRecords',
   run: 'Run',
   standard: 'Standard',
   typeLab: 'TypeLab',
