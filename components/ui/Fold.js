@@ -6,7 +6,14 @@ import Icon from './Icon.js';
 import Row from './Row.js';
 
 /** A card of one line, which a tap opens. `forceOpen` keeps an error inside it in view. */
-export default function Fold({ title, summary, startsOpen = false, forceOpen = false, children }) {
+export default function Fold({
+  title,
+  summary,
+  startsOpen = false,
+  forceOpen = false,
+  children,
+  ...row
+}) {
   const [isOpen, setOpen] = useState(startsOpen);
   if (forceOpen && !isOpen) setOpen(true);
   return (
@@ -17,6 +24,7 @@ export default function Fold({ title, summary, startsOpen = false, forceOpen = f
         aria-expanded={isOpen}
         trailing={<Icon name={isOpen ? 'expand-less' : 'expand-more'} />}
         onPress={() => setOpen(!isOpen)}
+        {...row}
       />
       {isOpen && <View style={styles.content}>{children}</View>}
     </Card>
