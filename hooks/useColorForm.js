@@ -1,42 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { t } from '../i18n.js';
-import { specificationOf } from '../libs/inspection/index.js';
 import { photoFieldOf } from '../libs/photos/saveWithPhoto.js';
-import { savedColorSchema } from '../libs/records/schemas.js';
-import { formatTolerance } from '../libs/text/numbers.js';
+import { colorFromForm, colorToForm, savedColorSchema } from '../libs/records/colorForm.js';
 import { usePreferences } from '../stores/preferences.js';
 import { saveColor } from '../stores/savedColors.js';
 import { showToast } from '../stores/toasts.js';
 import { useSaveForm } from './useSaveForm.js';
 
 /** The useSaveForm that creates or edits a saved color, for SavedColorFields. */
-export function useColorForm(saved) {
-  const navigation = useNavigation();
-  const [{ conditions, tolerance }] = useState(() =>
-    specificationOf(saved, usePreferences.getState())
-  );
-  const { name, folder, note, isStandard } = saved;
+export function useColorForm(saved, { onSaved }) {
+  const [defaultValues] = useState(() => ({
+    ...colorToForm(saved, usePreferences.getState()),
+    photo: photoFieldOf(saved)
+  }));
   return useSaveForm({
     schema: savedColorSchema,
-    defaultValues: {
-      name,
-      folder,
-      note,
-      isStandard,
-      toleranceFormula: tolerance.formula,
-      toleranceDE: formatTolerance(tolerance.dE),
-      photo: photoFieldOf(saved)
-    },
-    save({ toleranceFormula: formula, toleranceDE: dE, ...fields }) {
-      const specification = fields.isStandard
-        ? { conditions, tolerance: { ...tolerance, formula, dE } }
-        : saved.specification;
-      return saveColor({ ...saved, ...fields, specification });
-    },
+    defaultValues,
+    save: (values) => saveColor(colorFromForm(saved, values)),
     onSaved() {
       showToast(t('Color saved'));
-      navigation.goBack();
+      onSaved();
     }
   });
 }

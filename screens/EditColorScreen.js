@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import SpectrumChart from '../components/charts/SpectrumChart.js';
-import ColorCard from '../components/color/ColorCard.js';
 import SavedColorFields from '../components/records/SavedColorFields.js';
 import Dialog from '../components/ui/Dialog.js';
 import FormFooter from '../components/ui/FormFooter.js';
 import Page from '../components/ui/Page.js';
+import { Routes } from '../constants/routes.js';
 import { useColorForm } from '../hooks/useColorForm.js';
 import { useHeaderButtons } from '../components/ui/useHeaderButtons.js';
 import { useInspectionCount } from '../stores/inspections.js';
@@ -50,7 +49,7 @@ function DeleteDialog({ saved, onDeleted, onArchived, onClose }) {
 export default function EditColorScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { saved } = route.params;
-  const form = useColorForm(saved);
+  const form = useColorForm(saved, { onSaved: navigation.goBack });
   const [isDeleting, setDeleting] = useState(false);
   useHeaderButtons({ icon: 'delete', label: t('Delete color'), onPress: () => setDeleting(true) });
 
@@ -60,15 +59,19 @@ export default function EditColorScreen({ navigation, route }) {
     navigation.goBack();
   }
 
+  function leaveDeleted() {
+    const below = navigation.getState().routes.at(-2);
+    // The color's own page has nothing left to show.
+    form.finish(() => navigation.pop(below.name === Routes.color ? 2 : 1));
+  }
+
   return (
     <Page footer={<FormFooter form={form} />}>
-      <ColorCard color={saved.color} />
-      <SavedColorFields control={form.control} />
-      <SpectrumChart colors={[saved.color]} />
+      <SavedColorFields control={form.control} saved={saved} />
       {isDeleting && (
         <DeleteDialog
           saved={saved}
-          onDeleted={() => form.finish(navigation.goBack)}
+          onDeleted={leaveDeleted}
           onArchived={leaveArchived}
           onClose={() => setDeleting(false)}
         />

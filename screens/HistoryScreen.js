@@ -34,7 +34,7 @@ export default function HistoryScreen({ navigation }) {
     user && {
       icon: 'ios-share',
       label: t('Export'),
-      onPress: () => navigation.navigate(Routes.export, { dataset: segment })
+      onPress: () => navigation.navigate(Routes.export, { dataset: segment, range })
     }
   );
 
@@ -82,13 +82,13 @@ export default function HistoryScreen({ navigation }) {
     <SwipeToDelete onDelete={() => trash.remove(scan)}>
       {(isSwiping) => (
         <ScanRow
-          disabled={isSwiping || trash.isSettling}
+          disabled={isSwiping}
           scan={scan}
           onPress={() => navigation.navigate(Routes.result, { scan })}
           action={
             <IconButton
               icon="delete-outline"
-              disabled={isSwiping || trash.isSettling}
+              disabled={isSwiping}
               label={t('Delete scan')}
               onPress={() => trash.remove(scan)}
             />

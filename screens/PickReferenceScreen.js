@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import SavedColorRow from '../components/records/SavedColorRow.js';
+import SavedColorList from '../components/records/SavedColorList.js';
 import ScanRow from '../components/records/ScanRow.js';
 import Card from '../components/ui/Card.js';
 import EmptyState from '../components/ui/EmptyState.js';
@@ -19,7 +19,11 @@ export default function PickReferenceScreen({ navigation, route }) {
   const user = useUser();
   const [source, setSource] = useState('colors');
   const colors = useSavedColors();
-  const scans = useScans();
+  const otherColors = useMemo(
+    () => colors.data?.filter(({ id }) => id !== sample.savedColorId),
+    [colors.data, sample]
+  );
+  const scans = useScans({}, { enabled: source === 'scans' });
   const compareWith = (reference) =>
     navigation.navigate(Routes.compare, { pair: [reference, sample] });
 
@@ -57,21 +61,21 @@ export default function PickReferenceScreen({ navigation, route }) {
       />
     );
   }
-  const message = user
-    ? t('Save a scan to create your first color')
-    : t('Sign in to compare with saved colors and earlier scans');
+  const noColors = sample.savedColorId
+    ? t('There is no other saved color yet')
+    : t('Save a scan to create your first color');
+  const message = user ? noColors : t('Sign in to compare with saved colors and earlier scans');
   const signIn = {
     title: t('Sign in'),
     onPress: () => navigation.navigate(Routes.signIn, { scan: latestScan() })
   };
   return (
-    <RecordList
+    <SavedColorList
       query={colors}
+      records={otherColors}
       header={header}
       empty={<EmptyState icon="bookmark" message={message} action={!user && signIn} />}
-      renderRecord={(saved) => (
-        <SavedColorRow saved={saved} onPress={() => compareWith(namedSavedColor(saved))} />
-      )}
+      onPick={(saved) => compareWith(namedSavedColor(saved))}
     />
   );
 }

@@ -1,79 +1,65 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import SpectrumChart from '../components/charts/SpectrumChart.js';
 import ColorCard from '../components/color/ColorCard.js';
-import PreferencesCard from '../components/color/PreferencesCard.js';
-import Photo from '../components/photos/Photo.js';
-import Button from '../components/ui/Button.js';
+import ColorPage from '../components/color/ColorPage.js';
+import NoteCard from '../components/records/NoteCard.js';
+import ReadingsCard from '../components/records/ReadingsCard.js';
 import Card from '../components/ui/Card.js';
-import Inline from '../components/ui/Inline.js';
 import LinkRow from '../components/ui/LinkRow.js';
 import Notice from '../components/ui/Notice.js';
-import Page from '../components/ui/Page.js';
 import Txt from '../components/ui/Txt.js';
 import { Routes } from '../constants/routes.js';
 import { useSignedInNavigation } from '../hooks/useSignedInNavigation.js';
+import { averageLabel } from '../libs/records/labels.js';
 import { namedScan } from '../libs/records/namedColor.js';
-import { formatMoment } from '../libs/text/dates.js';
-import { useMatcher } from '../stores/matching.js';
+import { modelLabel } from '../libs/text/instrumentLabels.js';
+import { joinDetails } from '../libs/text/labels.js';
 import { saveScan, useScan } from '../stores/scans.js';
 import { useUser } from '../stores/session.js';
 
-export default function ResultScreen({ navigation, route }) {
+export default function ResultScreen({ route }) {
   const { t } = useTranslation();
   const user = useUser();
   const { scan, isUnsaved } = useScan(route.params.scan);
   const navigateSignedIn = useSignedInNavigation();
   const named = namedScan(scan);
-  useMatcher();
+  const opening = (name, params) => () => navigateSignedIn(name, params);
 
-  const action = (title, navigate, name, params, kind) => (
-    <Button kind={kind} title={title} onPress={() => navigate(name, params)} style={styles.half} />
-  );
-  const footer = (
+  const top = (
     <>
-      <Inline style={styles.pair}>
-        {action(t('Match'), navigation.navigate, Routes.matches, { target: named }, 'filled')}
-        {action(t('Compare'), navigation.navigate, Routes.pickReference, { sample: named })}
-      </Inline>
-      <Inline style={styles.pair}>
-        {action(t('Save as color'), navigateSignedIn, Routes.saveColor, { source: named })}
-        {action(t('Inspect against standard'), navigateSignedIn, Routes.inspection, { scan })}
-      </Inline>
-    </>
-  );
-
-  return (
-    <Page footer={footer}>
       {isUnsaved && (
         <Notice error action={{ title: t('Try again'), onPress: () => saveScan(scan) }}>
           {t('This scan could not be saved to your history.')}
         </Notice>
       )}
-      <ColorCard color={scan.color} caption={formatMoment(scan.takenAt)} />
-      <PreferencesCard />
-      <SpectrumChart colors={[scan.color]} />
-      {(scan.note !== '' || scan.photoId) && (
-        <Card>
-          {scan.note !== '' && <Txt>{scan.note}</Txt>}
-          {scan.photoId && <Photo id={scan.photoId} />}
-        </Card>
-      )}
+      <ColorCard color={scan.color} caption={joinDetails(named.detail, averageLabel(scan))} />
+    </>
+  );
+  const actions = [
+    { title: t('Save as color'), onPress: opening(Routes.saveColor, { source: named }) },
+    { title: t('Inspect against standard'), onPress: opening(Routes.inspection, { scan }) }
+  ];
+  return (
+    <ColorPage named={named} top={top} actions={actions}>
+      {scan.readings && <ReadingsCard scan={scan} />}
+      <NoteCard record={scan} />
       {!isUnsaved && (
         <Card flush>
           <LinkRow
             icon="edit-note"
             title={t('Note and photo')}
             details={[!user && t('A guest’s results are temporary. Sign in to keep them.')]}
-            onPress={() => navigateSignedIn(Routes.scanNote, { scan })}
+            onPress={opening(Routes.scanNote, { scan })}
           />
         </Card>
       )}
-    </Page>
+      {scan.instrumentSerial && (
+        <Txt variant="caption">
+          {t('Instrument: {{model}}, serial {{serial}}', {
+            model: modelLabel({ model: scan.instrumentModel }),
+            serial: scan.instrumentSerial
+          })}
+        </Txt>
+      )}
+    </ColorPage>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { alignItems: 'stretch' },
-  half: { flex: 1 }
-});

@@ -1,22 +1,52 @@
-import { useState } from 'react';
-import Swatch from '../components/color/Swatch.js';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import SavedColorFields from '../components/records/SavedColorFields.js';
-import Card from '../components/ui/Card.js';
+import Button from '../components/ui/Button.js';
 import FormFooter from '../components/ui/FormFooter.js';
 import Page from '../components/ui/Page.js';
+import QueryState from '../components/ui/QueryState.js';
+import { Routes } from '../constants/routes.js';
 import { useColorForm } from '../hooks/useColorForm.js';
 import { draftColor } from '../libs/records/newColor.js';
+import { useLastFolder } from '../stores/savedColors.js';
 
-export default function SaveColorScreen({ route }) {
-  const { source, isStandard } = route.params;
-  const [draft] = useState(() => draftColor(source, isStandard));
-  const form = useColorForm(draft);
+function NewColorForm({ navigation, source, matchedTo, isStandard = !source, folder }) {
+  const { t } = useTranslation();
+  const [draft] = useState(() => draftColor(source, { folder, note: matchedTo?.note, isStandard }));
+  const scansNext = useRef(false);
+  const form = useColorForm(draft, {
+    onSaved: () =>
+      scansNext.current
+        ? navigation.popTo(Routes.tabs, { screen: Routes.scan })
+        : navigation.goBack()
+  });
+  function submit(thenScan) {
+    scansNext.current = thenScan;
+    return form.submit();
+  }
+  const footer = (
+    <>
+      <FormFooter form={{ ...form, submit: () => submit(false) }} />
+      {matchedTo?.scanId && (
+        <Button icon="colorize" title={t('Save and scan next')} onPress={() => submit(true)} />
+      )}
+    </>
+  );
   return (
-    <Page footer={<FormFooter form={form} />}>
-      <Card>
-        <Swatch large colors={[draft.color]} />
-      </Card>
-      <SavedColorFields control={form.control} />
+    <Page footer={footer}>
+      <SavedColorFields control={form.control} saved={draft} />
     </Page>
   );
+}
+
+/** Saves a copy of the named color `source`, or a typed Lab. `matchedTo` is what it was found for. */
+export default function SaveColorScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
+  const lastFolder = useLastFolder();
+  const isTyped = !params?.source;
+  useLayoutEffect(() => {
+    if (isTyped) navigation.setOptions({ title: t('New color') });
+  }, [isTyped, navigation, t]);
+  if (lastFolder.data === undefined) return <QueryState query={lastFolder} />;
+  return <NewColorForm navigation={navigation} folder={lastFolder.data ?? ''} {...params} />;
 }

@@ -1,57 +1,88 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import SignInPrompt from '../components/account/SignInPrompt.js';
-import SavedColorRow from '../components/records/SavedColorRow.js';
+import FolderCard from '../components/records/FolderCard.js';
+import NothingFound from '../components/records/NothingFound.js';
+import OpenableColorRow from '../components/records/OpenableColorRow.js';
 import EmptyState from '../components/ui/EmptyState.js';
-import IconButton from '../components/ui/IconButton.js';
 import RecordList from '../components/ui/RecordList.js';
-import Txt from '../components/ui/Txt.js';
-import { Routes } from '../constants/routes.js';
-import { Space } from '../constants/theme.js';
+import SearchField from '../components/ui/SearchField.js';
+import Segmented from '../components/ui/Segmented.js';
 import { useHeaderButtons } from '../components/ui/useHeaderButtons.js';
-import { archiveColor, starColor, useSavedColors } from '../stores/savedColors.js';
+import { Routes } from '../constants/routes.js';
+import { useSavedList } from '../hooks/useSavedList.js';
 import { useUser } from '../stores/session.js';
+
+const keyOf = ({ id, name }) => id ?? `folder ${name}`;
+
+const renderEntry = (entry) =>
+  entry.id ? (
+    <OpenableColorRow saved={entry} />
+  ) : (
+    <FolderCard name={entry.name} count={entry.count} strip={entry.strip} />
+  );
 
 export default function SavedScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
-  const colors = useSavedColors();
+  const [search, setSearch] = useState('');
+  const [onlyStandards, setOnlyStandards] = useState(false);
+  const { entries, query, isSearching, hasColors } = useSavedList({ search, onlyStandards });
+  const opening = (name, params) => () => navigation.navigate(name, params);
+  const typeLab = opening(Routes.saveColor, {});
   useHeaderButtons(
+    user && { icon: 'add', label: t('Add a color'), onPress: typeLab },
+    user && {
+      icon: 'save-alt',
+      label: t('Import'),
+      onPress: opening(Routes.import, { target: 'folder' })
+    },
     user && {
       icon: 'ios-share',
       label: t('Export'),
-      onPress: () => navigation.navigate(Routes.export, { dataset: 'savedColors' })
+      onPress: opening(Routes.export, { dataset: 'savedColors' })
     }
   );
 
-  const empty = { icon: 'bookmark', message: t('Save a scan to create your first color') };
-  if (!user) return <SignInPrompt {...empty} detail={t('Saving needs an account.')} />;
+  const noColors = { icon: 'bookmark', message: t('Save a scan to create your first color') };
+  if (!user) return <SignInPrompt {...noColors} detail={t('Saving needs an account.')} />;
 
-  const renderColor = (saved, index) => (
+  const noStandards = {
+    icon: 'star-border',
+    message: t('No standards yet'),
+    detail: t('Star a saved color to make it a standard.')
+  };
+  const empty =
+    hasColors && isSearching ? (
+      <NothingFound />
+    ) : (
+      <EmptyState
+        {...(hasColors ? noStandards : noColors)}
+        action={{ title: t('Type a Lab value'), onPress: typeLab }}
+      />
+    );
+  const header = hasColors && (
     <>
-      {saved.folder !== colors.data[index - 1]?.folder && (
-        <Txt variant="heading" role="heading" aria-level={2} style={styles.folder}>
-          {saved.folder || t('No folder')}
-        </Txt>
-      )}
-      <SavedColorRow
-        saved={saved}
-        showFolder={false}
-        onPress={() => navigation.navigate(Routes.editColor, { saved })}
-        action={
-          <IconButton
-            role="checkbox"
-            aria-checked={saved.isStandard}
-            label={t('Standard: {{name}}', { name: saved.name })}
-            icon={saved.isStandard ? 'star' : 'star-border'}
-            tone={saved.isStandard ? 'action' : 'muted'}
-            onPress={() => (saved.isStandard ? archiveColor : starColor)(saved)}
-          />
-        }
+      <SearchField value={search} onChange={setSearch} label={t('Search saved colors')} />
+      <Segmented
+        label={t('Show')}
+        options={[
+          [false, t('Folders')],
+          [true, t('Standards')]
+        ]}
+        value={onlyStandards}
+        onChange={setOnlyStandards}
       />
     </>
   );
-  return <RecordList query={colors} empty={<EmptyState {...empty} />} renderRecord={renderColor} />;
+  return (
+    <RecordList
+      query={query}
+      records={entries ?? []}
+      keyOf={keyOf}
+      header={header}
+      empty={empty}
+      renderRecord={renderEntry}
+    />
+  );
 }
-
-const styles = StyleSheet.create({ folder: { paddingVertical: Space.s } });

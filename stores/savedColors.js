@@ -1,23 +1,51 @@
 import {
   archiveStandard,
   deleteSavedColor,
+  findSavedColor,
   listFolders,
   listSavedColors,
   listStandards,
   makeStandard,
+  renameSavedFolder,
   storeSavedColor
 } from '../libs/database/savedColors.js';
+import { readSetting, writeSetting } from '../libs/database/settings.js';
 import { specificationOf } from '../libs/inspection/index.js';
 import { saveWithPhoto } from '../libs/photos/saveWithPhoto.js';
 import { usePreferences } from './preferences.js';
 import { changeRecords, useRecordsQuery } from './records.js';
 
-export const useSavedColors = () => useRecordsQuery('savedColors', listSavedColors);
-export const useRecentFolders = () => useRecordsQuery('folders', listFolders);
-export const useStandards = () => useRecordsQuery('standards', listStandards);
+const LAST_FOLDER = 'lastFolder';
+
+// `options` are those of useRecordsQuery.
+export const useSavedColors = (options) =>
+  useRecordsQuery('savedColors', listSavedColors, [], options);
+export const useFolderColors = (folder, options) =>
+  useRecordsQuery('savedColors', listSavedColors, [folder], options);
+export const useFolders = (options) => useRecordsQuery('folders', listFolders, [], options);
+export const useStandards = (options) => useRecordsQuery('standards', listStandards, [], options);
+
+/** Its `data` is null once the color is deleted. Without an `id` it reads nothing. */
+export const useSavedColor = (id) =>
+  useRecordsQuery('savedColor', findSavedColor, [id], { enabled: Boolean(id) });
+
+/** The folder that a color was last put in, or null. */
+export const useLastFolder = () => useRecordsQuery(LAST_FOLDER, readSetting, [LAST_FOLDER]);
 
 /** Creates or updates a saved color, whose `photo` is a form's photo field. */
-export const saveColor = (saved) => changeRecords(saveWithPhoto, storeSavedColor, saved);
+export const saveColor = (saved) =>
+  changeRecords(async (userId) => {
+    const before = await findSavedColor(userId, saved.id);
+    if (before?.folder !== saved.folder) await writeSetting(userId, LAST_FOLDER, saved.folder);
+    await saveWithPhoto(userId, storeSavedColor, saved);
+  });
+
+export const renameFolder = (folder, name) =>
+  changeRecords(async (userId) => {
+    await renameSavedFolder(userId, folder, name);
+    const wasLast = (await readSetting(userId, LAST_FOLDER)) === folder;
+    if (wasLast) await writeSetting(userId, LAST_FOLDER, name);
+  });
 
 export const starColor = (saved) =>
   changeRecords(makeStandard, saved.id, specificationOf(saved, usePreferences.getState()));

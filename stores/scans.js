@@ -15,11 +15,14 @@ import { changeRecords, useRecordsQuery, useTimeline } from './records.js';
 import { signedInUser } from './session.js';
 
 /** `latest` is the last good scan since the app started or its user changed. */
-const useScanStore = create(() => ({ latest: null, unsavedIds: [] }));
+const useScanStore = create(() => ({ latest: null, isLatestTrashed: false, unsavedIds: [] }));
 
-export const useLatestScan = () => useScanStore((state) => state.latest);
-export const latestScan = () => useScanStore.getState().latest;
-export const forgetLatestScan = () => useScanStore.setState({ latest: null });
+const selectLatest = ({ latest, isLatestTrashed }) => (isLatestTrashed ? null : latest);
+
+export const useLatestScan = () => useScanStore(selectLatest);
+export const latestScan = () => selectLatest(useScanStore.getState());
+export const setLatestScan = (latest) => useScanStore.setState({ latest, isLatestTrashed: false });
+export const forgetLatestScan = () => setLatestScan(null);
 
 /** The scan that an instrument's reading becomes. An average also has `readings` and `spread`. */
 export const scanFromReading = (reading) => ({
@@ -51,14 +54,20 @@ export async function acceptScan(scan) {
     reportError(error, 'Saving a scan');
     useScanStore.setState(({ unsavedIds }) => ({ unsavedIds: [...unsavedIds, scan.id] }));
   }
-  useScanStore.setState({ latest: scan });
+  setLatestScan(scan);
 }
 
 /** Takes `{ id, note, photo }`, with a form's photo field. */
 export const saveScanNote = (values) => changeRecords(saveWithPhoto, annotateScan, values);
 
-export const setScansTrashed = (ids, trashed) =>
-  changeRecords((userId) => Promise.all(ids.map((id) => setScanTrashed(userId, id, trashed))));
+export async function setScansTrashed(ids, trashed) {
+  await changeRecords((userId) =>
+    Promise.all(ids.map((id) => setScanTrashed(userId, id, trashed)))
+  );
+  if (ids.includes(useScanStore.getState().latest?.id)) {
+    useScanStore.setState({ isLatestTrashed: trashed });
+  }
+}
 
 export const emptyScanTrash = () => changeRecords(emptyTrash);
 

@@ -11,12 +11,16 @@ import {
 import { joinDetails, originLabel } from '../../libs/text/labels.js';
 import { formatFixed, formatHue, formatLab } from '../../libs/text/numbers.js';
 import Card from '../ui/Card.js';
+import Inline from '../ui/Inline.js';
 import Txt from '../ui/Txt.js';
 import ValueRow from '../ui/ValueRow.js';
 import Swatch from './Swatch.js';
 
-/** A color's swatch over its Lab, LCh and HEX, under its own or the preferred conditions. */
-export default function ColorCard({ color, caption }) {
+/**
+ * A color's swatch over its Lab, LCh and HEX, under its own or the preferred conditions.
+ * `action` is a control beside its `title` and `caption`.
+ */
+export default function ColorCard({ color, title, caption, action }) {
   const { t } = useTranslation();
   const preferences = useScreenPreferences();
   const conditions = lockedConditions(color) ?? preferences;
@@ -25,14 +29,24 @@ export default function ColorCard({ color, caption }) {
   const { hex, clipped } = swatchOf(color);
   const under = conditionsLabel(conditions);
   const details = joinDetails(
-    originLabel(color.origin),
     caption,
+    originLabel(color.origin),
     clipped && t('Outside sRGB: the swatch and HEX are clipped')
   );
   return (
     <Card style={styles.card}>
       <Swatch large colors={[color]} />
-      {details !== '' && <Txt variant="caption">{details}</Txt>}
+      <Inline>
+        <View style={styles.words}>
+          {title && (
+            <Txt variant="heading" role="heading" aria-level={2}>
+              {title}
+            </Txt>
+          )}
+          {details !== '' && <Txt variant="caption">{details}</Txt>}
+        </View>
+        {action}
+      </Inline>
       <View>
         <ValueRow label={`Lab ${under}`} value={formatLab(lab)} testID="lab" />
         <ValueRow
@@ -45,4 +59,4 @@ export default function ColorCard({ color, caption }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingBottom: 0 } });
+const styles = StyleSheet.create({ card: { paddingBottom: 0 }, words: { flex: 1 } });

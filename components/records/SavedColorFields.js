@@ -1,39 +1,39 @@
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useRecentFolders } from '../../stores/savedColors.js';
-import FormulaPicker from '../color/FormulaPicker.js';
+import { lockedConditions } from '../../libs/color/index.js';
+import { productLabel } from '../../libs/records/labels.js';
+import { joinDetails, originLabel } from '../../libs/text/labels.js';
+import Swatch from '../color/Swatch.js';
+import SpecificationFields from '../inspection/SpecificationFields.js';
 import PhotoField from '../photos/PhotoField.js';
-import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import CheckRow from '../ui/CheckRow.js';
 import Field from '../ui/Field.js';
-import Inline from '../ui/Inline.js';
+import Txt from '../ui/Txt.js';
+import FolderField from './FolderField.js';
+import TypedLabCard from './TypedLabCard.js';
 
-/** The fields of savedColorSchema. */
-export default function SavedColorFields({ control }) {
+function SwatchCard({ saved }) {
+  const details = joinDetails(productLabel(saved), originLabel(saved.color.origin));
+  return (
+    <Card>
+      <Swatch large colors={[saved.color]} />
+      {details !== '' && <Txt variant="caption">{details}</Txt>}
+    </Card>
+  );
+}
+
+/** The fields of a useColorForm for `saved`. */
+export default function SavedColorFields({ control, saved }) {
   const { t } = useTranslation();
-  const folders = useRecentFolders().data ?? [];
-  const { field: folder } = useController({ control, name: 'folder' });
   const { field: isStandard } = useController({ control, name: 'isStandard' });
-  const { field: formula } = useController({ control, name: 'toleranceFormula' });
+  const typedUnder = useWatch({ control, name: 'typed.conditions' });
   return (
     <>
+      {typedUnder ? <TypedLabCard control={control} /> : <SwatchCard saved={saved} />}
       <Card>
         <Field control={control} name="name" label={t('Name')} />
-        <Field control={control} name="folder" label={t('Folder')} />
-        {folder.value === '' && folders.length > 0 && (
-          <Inline wrap>
-            {folders.map((name) => (
-              <Button
-                key={name}
-                kind="text"
-                icon="folder-open"
-                title={name}
-                onPress={() => folder.onChange(name)}
-              />
-            ))}
-          </Inline>
-        )}
+        <FolderField control={control} />
         <Field control={control} name="note" label={t('Note')} multiline />
       </Card>
       <Card flush>
@@ -43,19 +43,12 @@ export default function SavedColorFields({ control }) {
           onChange={isStandard.onChange}
         />
       </Card>
-      <Card>
-        <Field
+      {isStandard.value && (
+        <SpecificationFields
           control={control}
-          name="toleranceDE"
-          label={t('Tolerance (dE)')}
-          inputMode="decimal"
+          locked={typedUnder ?? lockedConditions(saved.color)}
         />
-        <FormulaPicker
-          label={t('Tolerance formula')}
-          value={formula.value}
-          onChange={formula.onChange}
-        />
-      </Card>
+      )}
       <PhotoField control={control} />
     </>
   );

@@ -1,18 +1,28 @@
-import { useTranslation } from 'react-i18next';
-import { formulaLabel, joinDetails, originLabel } from '../../libs/text/labels.js';
-import { formatTolerance } from '../../libs/text/numbers.js';
+import { specificationSummary } from '../../libs/inspection/labels.js';
+import { productLabel } from '../../libs/records/labels.js';
+import { joinDetails, originLabel } from '../../libs/text/labels.js';
 import ColorRow from '../color/ColorRow.js';
 
+const NOTE_SHOWN = 60;
+
+function noteLine(note) {
+  const characters = [...note.replace(/\s+/g, ' ')];
+  return characters.slice(0, NOTE_SHOWN).join('') + (characters.length > NOTE_SHOWN ? '…' : '');
+}
+
 export default function SavedColorRow({ saved, showFolder = true, ...row }) {
-  const { t } = useTranslation();
-  const { tolerance } = saved.specification ?? {};
   const details = [
-    saved.isStandard &&
-      t('Tolerance {{tolerance}} ({{formula}})', {
-        tolerance: formatTolerance(tolerance.dE),
-        formula: formulaLabel(tolerance.formula, tolerance.factors)
-      }),
-    joinDetails(showFolder && saved.folder, originLabel(saved.color.origin))
+    joinDetails(productLabel(saved), showFolder && saved.folder, originLabel(saved.color.origin)),
+    saved.isStandard && specificationSummary(saved.specification),
+    noteLine(saved.note)
   ];
-  return <ColorRow color={saved.color} title={saved.name} details={details} {...row} />;
+  return (
+    <ColorRow
+      color={saved.color}
+      title={saved.name}
+      details={details}
+      testID="saved-row"
+      {...row}
+    />
+  );
 }

@@ -1,13 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { formatMoment } from '../../libs/text/dates.js';
+import { useScreenPreferences } from '../../hooks/useScreenPreferences.js';
+import { conditionsLabel, labOf } from '../../libs/color/index.js';
+import { averageLabel } from '../../libs/records/labels.js';
+import { formatSecond } from '../../libs/text/dates.js';
 import { joinDetails, originLabel, scanLabel } from '../../libs/text/labels.js';
+import { formatLab } from '../../libs/text/numbers.js';
 import ColorRow from '../color/ColorRow.js';
 
+// Apart from the row, so that a change of screen or of conditions draws only these words again.
+function LabWords({ color }) {
+  const conditions = useScreenPreferences();
+  return `Lab ${formatLab(labOf(color, conditions))} · ${conditionsLabel(conditions)}`;
+}
+
+/** Scans of like samples, taken within a minute, differ by their Lab and their seconds. */
 export default function ScanRow({ scan, ...row }) {
   const { t } = useTranslation();
-  const details = joinDetails(
-    formatMoment(scan.takenAt),
+  const circumstances = joinDetails(
+    formatSecond(scan.takenAt),
     scan.note && originLabel(scan.color.origin),
+    averageLabel(scan),
     scan.inspected && t('Inspected')
   );
   return (
@@ -15,7 +27,7 @@ export default function ScanRow({ scan, ...row }) {
       color={scan.color}
       title={scanLabel(scan)}
       titleLines={2}
-      details={[details]}
+      details={[<LabWords key="lab" color={scan.color} />, circumstances]}
       testID="scan-row"
       {...row}
     />

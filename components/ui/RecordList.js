@@ -21,6 +21,7 @@ export default function RecordList({
       ListEmptyComponent={<QueryState query={query}>{empty}</QueryState>}
       onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
       contentContainerStyle={usePageStyle()}
+      keyboardShouldPersistTaps="handled"
       windowSize={5}
       tabIndex={0}
     />

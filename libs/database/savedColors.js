@@ -1,24 +1,61 @@
+import { inNaturalOrder } from '../records/naturalOrder.js';
 import { write } from './connection.js';
 import { linkPhoto } from './photoLinks.js';
-import { selectRecords, timeline, upsert } from './rows.js';
+import { selectRecord, selectRecords, timeline, upsert } from './rows.js';
 
 export const savedColorTimeline = timeline('savedColors', 'updatedAt');
 
-/** By folder, then by name. */
-export const listSavedColors = (userId) =>
-  selectRecords(
-    'SELECT * FROM savedColors WHERE userId = ? ORDER BY folder COLLATE NOCASE, name COLLATE NOCASE',
-    [userId]
-  );
+// How many of a folder's colors its strip shows.
+const STRIP_LENGTH = 12;
 
-// "walls" joins an existing "Walls" instead of starting a second folder.
-async function spellFolder(db, userId, { id, folder }) {
+export const findSavedColor = (userId, id) =>
+  selectRecord('SELECT * FROM savedColors WHERE id = ? AND userId = ?', [id, userId]);
+
+/** The user's colors in natural order: all of them, or those of one folder ('' for none). */
+export async function listSavedColors(userId, folder = null) {
+  const colors = await selectRecords(
+    'SELECT * FROM savedColors WHERE userId = ? AND folder = coalesce(?, folder) ORDER BY rowid',
+    [userId, folder]
+  );
+  return inNaturalOrder(colors);
+}
+
+/**
+ * `{ name, count, updatedAt, strip }` for each folder, in natural order; '' is no folder.
+ * `strip` is its first colors as JSON, to be parsed only for the folders that come into view.
+ */
+export async function listFolders(userId) {
+  const folders = await selectRecords(
+    `SELECT folder AS name, count(*) AS count, max(updatedAt) AS updatedAt,
+       '[' || group_concat(iif(place <= ?, color, NULL)) || ']' AS strip
+     FROM (
+       SELECT folder, color, updatedAt, row_number() OVER (PARTITION BY folder ORDER BY rowid) AS place
+       FROM savedColors WHERE userId = ?
+     ) GROUP BY folder`,
+    [STRIP_LENGTH, userId]
+  );
+  return inNaturalOrder(folders);
+}
+
+/**
+ * The spelling of the user's folder, so that "walls" joins "Walls" instead of starting another.
+ * The color `exceptId` has no say, since a folder of one color may be respelled through it.
+ */
+export async function spellFolder(db, userId, folder, exceptId = '') {
   const rows = await db.getAllAsync(
     'SELECT DISTINCT folder FROM savedColors WHERE userId = ? AND id <> ?',
-    [userId, id]
+    [userId, exceptId]
   );
   return rows.find((row) => row.folder.toLowerCase() === folder.toLowerCase())?.folder ?? folder;
 }
+
+export const renameSavedFolder = (userId, folder, name) =>
+  write((db) =>
+    db.runAsync(
+      'UPDATE savedColors SET folder = ?, updatedAt = ? WHERE folder = ? AND userId = ?',
+      [name, new Date().toISOString(), folder, userId]
+    )
+  );
 
 /** Creates or updates a saved color. `photo` is as for linkPhoto. */
 export const storeSavedColor = (userId, saved, photo) =>
@@ -29,7 +66,7 @@ export const storeSavedColor = (userId, saved, photo) =>
       name: saved.name,
       code: saved.code,
       brand: saved.brand,
-      folder: await spellFolder(db, userId, saved),
+      folder: await spellFolder(db, userId, saved.folder, saved.id),
       color: saved.color,
       isStandard: saved.isStandard,
       specification: saved.specification,
@@ -50,12 +87,13 @@ export const makeStandard = (userId, id, specification) =>
   );
 
 /** The user's standards, the most recently used first. */
-export const listStandards = (userId) =>
-  selectRecords(
-    `SELECT * FROM savedColors WHERE userId = ? AND isStandard
-     ORDER BY lastUsed DESC, name COLLATE NOCASE`,
+export async function listStandards(userId) {
+  const standards = await selectRecords(
+    'SELECT * FROM savedColors WHERE userId = ? AND isStandard ORDER BY rowid',
     [userId]
   );
+  return inNaturalOrder(standards).sort((one, other) => other.lastUsed - one.lastUsed);
+}
 
 export const archiveStandard = (userId, id) =>
   write((db) =>
@@ -71,13 +109,3 @@ export const deleteSavedColor = (userId, id) =>
     await linkPhoto(db, 'savedColors', { id, userId }, null);
     await db.runAsync('DELETE FROM savedColors WHERE id = ? AND userId = ?', [id, userId]);
   });
-
-/** The names of the five folders used most recently. */
-export async function listFolders(userId) {
-  const rows = await selectRecords(
-    `SELECT folder FROM savedColors WHERE userId = ? AND folder <> ''
-     GROUP BY folder ORDER BY max(updatedAt) DESC LIMIT 5`,
-    [userId]
-  );
-  return rows.map((row) => row.folder);
-}

@@ -11,21 +11,22 @@ export const scanTimeline = timeline('scans', 'takenAt', ({ onlyInspected }) => 
 export const findScan = (userId, id) =>
   selectRecord('SELECT * FROM scans WHERE id = ? AND userId = ? AND NOT trashed', [id, userId]);
 
-export const storeScan = (userId, scan) =>
-  write((db) =>
-    upsert(db, 'scans', {
-      id: scan.id,
-      userId,
-      takenAt: scan.takenAt,
-      updatedAt: scan.takenAt,
-      color: scan.color,
-      deviceId: scan.deviceId,
-      instrumentSerial: scan.instrumentSerial,
-      instrumentModel: scan.instrumentModel,
-      readings: scan.readings,
-      spread: scan.spread
-    })
-  );
+/** For a transaction that stores more than the scan. */
+export const insertScan = (db, userId, scan) =>
+  upsert(db, 'scans', {
+    id: scan.id,
+    userId,
+    takenAt: scan.takenAt,
+    updatedAt: scan.takenAt,
+    color: scan.color,
+    deviceId: scan.deviceId,
+    instrumentSerial: scan.instrumentSerial,
+    instrumentModel: scan.instrumentModel,
+    readings: scan.readings,
+    spread: scan.spread
+  });
+
+export const storeScan = (userId, scan) => write((db) => insertScan(db, userId, scan));
 
 /** `photo` is as for linkPhoto. */
 export const annotateScan = (userId, { id, note }, photo) =>

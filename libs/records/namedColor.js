@@ -1,19 +1,21 @@
-// A named color is `{ color, name, detail, code?, brand?, scanId?, savedColorId? }`: any color, as
-// the screens that compare, match and save one take it.
+// A named color is `{ color, name, detail, code?, brand?, note?, scanId?, savedColorId? }`: any color,
+// as the screens that compare, match and save one take it.
 import { formatMoment } from '../text/dates.js';
 import { joinDetails, scanLabel } from '../text/labels.js';
+import { productLabel } from './labels.js';
 
 export const namedScan = (scan) => ({
   color: scan.color,
   name: scanLabel(scan),
   detail: formatMoment(scan.takenAt),
+  note: scan.note,
   scanId: scan.id
 });
 
 export const namedSavedColor = ({ id, color, name, code, brand, folder }) => ({
   color,
   name,
-  detail: joinDetails(brand, code !== name && code, folder),
+  detail: joinDetails(productLabel({ brand, code, name }), folder),
   code,
   brand,
   savedColorId: id

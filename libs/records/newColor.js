@@ -1,15 +1,21 @@
 import { v4 as uuid } from 'uuid';
 
-/** The starting values of a saved color that copies a named color. A scan has yet to be named. */
-export const draftColor = ({ color, name, code = '', brand = '', scanId = null }, isStandard) => ({
+/**
+ * The starting values of a saved color that copies a named color, or without one, of a color whose
+ * Lab is yet to be typed. A scan has yet to be named.
+ */
+export const draftColor = (
+  { color = null, name = '', code = '', brand = '', scanId = null } = {},
+  { folder = '', note = '', isStandard = false } = {}
+) => ({
   id: uuid(),
   color,
   name: scanId ? '' : name,
   code,
   brand,
   sourceScanId: scanId,
-  folder: '',
-  note: '',
-  isStandard: Boolean(isStandard),
+  folder,
+  note,
+  isStandard,
   specification: null
 });

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { TEXT_LIMITS } from '../../constants/limits.js';
 import { t } from '../../i18n.js';
-import { FORMULAS } from '../color/index.js';
-import { text, typedLab, typedNumber } from './fields.js';
+import { text, typedLab } from './fields.js';
 
 const note = text(TEXT_LIMITS.note);
 
@@ -11,21 +10,9 @@ const photo = z.any();
 
 export const scanNoteSchema = z.object({ note, photo });
 
-export const savedColorSchema = z.object({
-  name: text(TEXT_LIMITS.name).refine(Boolean, { error: () => t('Enter a name') }),
-  folder: text(TEXT_LIMITS.folder),
-  isStandard: z.boolean(),
-  toleranceDE: typedNumber(0.1, 10),
-  toleranceFormula: z.enum(FORMULAS),
-  note,
-  photo
-});
-
 export const inspectionSchema = z.object({ batchLabel: text(TEXT_LIMITS.batchLabel), note });
 
 export const typedLabsSchema = z.object({ labs: z.array(typedLab) });
-
-export const driftSchema = z.object({ driftDE: typedNumber(0, 10) });
 
 export const deletionSchema = z.object({
   confirmation: z

@@ -71,6 +71,13 @@ export function driveApp(page) {
       await marked('lab').waitFor();
     },
 
+    /** Picks an illuminant, observer or formula on a screen whose pickers fold into one line. */
+    async choose(...options) {
+      const line = marked('pickers');
+      if ((await line.getAttribute('aria-expanded')) === 'false') await line.click();
+      for (const option of options) await radio(option).click();
+    },
+
     /** From Result, and back to it. */
     async saveColor(name, { standard = false } = {}) {
       await tap('Save as color');

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Routes } from '../../constants/routes.js';
+import { hasSpectrum } from '../../libs/color/index.js';
+import { useMatcher } from '../../stores/matching.js';
+import SpectrumChart from '../charts/SpectrumChart.js';
+import Button from '../ui/Button.js';
+import Inline from '../ui/Inline.js';
+import Page from '../ui/Page.js';
+import PreferencesLine from './PreferencesLine.js';
+
+function ButtonRow({ buttons }) {
+  return (
+    <Inline style={styles.row}>
+      {buttons.filter(Boolean).map((button) => (
+        <Button key={button.title} {...button} style={styles.button} />
+      ))}
+    </Inline>
+  );
+}
+
+/**
+ * The page of a named color: `top`, the pickers and curve if it has a spectrum, then `children`.
+ * `actions` are the props of the buttons beneath Match and Compare.
+ */
+export default function ColorPage({ named, top, actions, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // Match is the likely next tap.
+  useMatcher();
+  const firstRow = [
+    {
+      title: t('Match'),
+      kind: actions.some((action) => action?.kind === 'filled') ? 'raised' : 'filled',
+      onPress: () => navigation.navigate(Routes.matches, { target: named })
+    },
+    {
+      title: t('Compare'),
+      onPress: () => navigation.navigate(Routes.pickReference, { sample: named })
+    }
+  ];
+  const footer = (
+    <>
+      <ButtonRow buttons={firstRow} />
+      <ButtonRow buttons={actions} />
+    </>
+  );
+  return (
+    <Page footer={footer}>
+      {top}
+      {hasSpectrum(named.color) && <PreferencesLine />}
+      <SpectrumChart colors={[named.color]} />
+      {children}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch' },
+  button: { flex: 1 }
+});

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Routes } from '../../constants/routes.js';
+import { Palette, Space } from '../../constants/theme.js';
+import { folderLabel } from '../../libs/records/labels.js';
+import { colorCountLabel } from '../../libs/text/labels.js';
+import SwatchStrip from '../color/SwatchStrip.js';
+import Card from '../ui/Card.js';
+import Inline from '../ui/Inline.js';
+import Touchable from '../ui/Touchable.js';
+import Txt from '../ui/Txt.js';
+
+/** A folder of listFolders as a strip of its swatches, which opens it. */
+function FolderCard({ name, count, strip }) {
+  const navigation = useNavigation();
+  return (
+    <Card flush>
+      <Touchable
+        role="button"
+        testID="folder"
+        onPress={() => navigation.navigate(Routes.folder, { folder: name })}
+        style={({ pressed }) => pressed && styles.pressed}
+      >
+        <SwatchStrip colors={JSON.parse(strip)} />
+        <Inline style={styles.line}>
+          <Txt variant="large" style={styles.name}>
+            {folderLabel(name)}
+          </Txt>
+          <Txt variant="caption">{colorCountLabel(count)}</Txt>
+        </Inline>
+      </Touchable>
+    </Card>
+  );
+}
+
+export default memo(FolderCard);
+
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: Space.m, paddingVertical: Space.s },
+  name: { flex: 1 },
+  pressed: { backgroundColor: Palette.pressed }
+});

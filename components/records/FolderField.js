@@ -1,0 +1,41 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { searchRecords } from '../../libs/records/search.js';
+import { useFolders } from '../../stores/savedColors.js';
+import Button from '../ui/Button.js';
+import Field from '../ui/Field.js';
+import Inline from '../ui/Inline.js';
+
+const SUGGESTIONS = 3;
+
+/** A form's `folder`, over the latest of the other folders that fit what is typed. */
+export default function FolderField({ control }) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'folder' });
+  const suggestions = searchRecords(useFolders().data ?? [], field.value)
+    .filter(({ name }) => name !== '' && name !== field.value)
+    .sort((one, other) => (one.updatedAt < other.updatedAt ? 1 : -1))
+    .slice(0, SUGGESTIONS);
+  return (
+    <>
+      <Field control={control} name="folder" label={t('Folder')} selectTextOnFocus />
+      {suggestions.length > 0 && (
+        <Inline wrap>
+          {suggestions.map(({ name }) => (
+            <Button
+              key={name}
+              kind="text"
+              icon="folder-open"
+              title={name}
+              onPress={() => field.onChange(name)}
+              style={styles.suggestion}
+            />
+          ))}
+        </Inline>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ suggestion: { flexShrink: 1 } });

@@ -1,0 +1,72 @@
+// A saved color as the values of its form, and back.
+import { z } from 'zod';
+import { TEXT_LIMITS } from '../../constants/limits.js';
+import { t } from '../../i18n.js';
+import { conditionsOf } from '../color/index.js';
+import { specificationOf } from '../inspection/index.js';
+import { specificationSchema, specificationToForm } from '../inspection/specificationForm.js';
+import { text, typedLab } from './fields.js';
+
+const requiredText = (limit) => text(limit).refine(Boolean, { error: () => t('Enter a name') });
+
+/** Reads the form's `typed` as a color. */
+export const typedColorSchema = z
+  .object({ lab: typedLab, conditions: z.any() })
+  .transform(({ lab: { L, a, b }, conditions }) => ({
+    lab: [L, a, b],
+    conditions,
+    origin: 'typed'
+  }));
+
+const anyColor = z.object({
+  name: requiredText(TEXT_LIMITS.name),
+  folder: text(TEXT_LIMITS.folder),
+  note: text(TEXT_LIMITS.note),
+  photo: z.any(),
+  typed: typedColorSchema.nullable()
+});
+
+// Only a standard shows its specification, so only there may a fault in it stop a save.
+export const savedColorSchema = z.discriminatedUnion('isStandard', [
+  anyColor.extend({ isStandard: z.literal(false) }),
+  anyColor.extend({ isStandard: z.literal(true), specification: specificationSchema })
+]);
+
+/** For renaming the folder `present`. Another folder's name would merge the two for good. */
+export const folderNameSchema = (present, folders) =>
+  z.object({
+    name: requiredText(TEXT_LIMITS.folder).refine(
+      (typed) =>
+        !folders.some(({ name }) => name !== present && name.toLowerCase() === typed.toLowerCase()),
+      { error: () => t('Another folder has this name') }
+    )
+  });
+
+function typedToForm(color, preferences) {
+  const [L, a, b] = color?.lab.map(String) ?? ['', '', ''];
+  return { lab: { L, a, b }, conditions: color?.conditions ?? conditionsOf(preferences) };
+}
+
+/** The form's values but for the photo. A Lab that was typed, or is yet to be, can be edited. */
+export function colorToForm(saved, preferences) {
+  const { name, folder, note, isStandard, color } = saved;
+  return {
+    name,
+    folder,
+    note,
+    isStandard,
+    specification: specificationToForm(specificationOf(saved, preferences)),
+    typed: !color || color.origin === 'typed' ? typedToForm(color, preferences) : null
+  };
+}
+
+/** `saved` with what savedColorSchema read. A standard that is unticked keeps its specification. */
+export function colorFromForm(saved, { typed, specification = saved.specification, ...fields }) {
+  const color = typed ?? saved.color;
+  return {
+    ...saved,
+    ...fields,
+    color,
+    specification: specification && specificationOf({ color, specification })
+  };
+}
