@@ -1,12 +1,15 @@
-import { join } from 'node:path';
 import cors from '@fastify/cors';
 import staticFiles from '@fastify/static';
 import Fastify from 'fastify';
+import { OWN_ANSWER_HEADER } from '../constants/api.js';
+import { t } from '../i18n.js';
+import { openAppleGrants } from './auth/appleGrants.js';
+import { createResetCodes } from './auth/resetCodes.js';
 import { createSessions } from './auth/sessions.js';
 import { openDatabase } from './database.js';
 import { Refusal, replyWithError } from './errors.js';
 import { openCatalog } from './libraries/catalog.js';
-import { createPhotoStore } from './photos/photoStore.js';
+import { openPhotoStore } from './photos/photoStore.js';
 import { accountRoutes } from './routes/account.js';
 import { authRoutes } from './routes/auth.js';
 import { libraryRoutes } from './routes/libraries.js';
@@ -20,14 +23,21 @@ const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
 async function openServices(app, settings) {
   const { dataDir, tokenTtlSeconds } = settings;
   const database = openDatabase(dataDir);
-  app.addHook('onClose', async () => database.close());
+  const warn = (message) => app.log.warn(message);
+  const appleGrants = await openAppleGrants(database, settings, warn);
+  app.addHook('onClose', async () => {
+    await appleGrants.stop();
+    database.close();
+  });
   const users = createUserStore(database);
   return {
     settings,
     users,
     sessions: createSessions({ database, users, tokenTtlSeconds }),
-    photos: createPhotoStore(database, join(dataDir, 'photos')),
-    catalog: await openCatalog(dataDir, (message) => app.log.warn(message))
+    resetCodes: createResetCodes(database, users),
+    appleGrants,
+    photos: await openPhotoStore(database, settings, warn),
+    catalog: await openCatalog(dataDir, warn)
   };
 }
 
@@ -40,7 +50,11 @@ async function api(app, services) {
   app.addContentTypeParser('*', (request, payload, done) => done(null));
 
   app.addHook('onRequest', async (request, reply) => {
-    reply.headers({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
+    reply.headers({
+      [OWN_ANSWER_HEADER]: '1',
+      'Cache-Control': 'no-store',
+      'X-Content-Type-Options': 'nosniff'
+    });
   });
   app.get('/health', (request, reply) => reply.code(204).send());
   for (const routes of [authRoutes, accountRoutes, photoRoutes, libraryRoutes]) {
@@ -61,10 +75,14 @@ export async function createApp(settings, webFolder) {
   });
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(async () => {
-    throw new Refusal(404, 'There is nothing at this address');
+    throw new Refusal(404, t('There is nothing at this address'));
   });
   // Any origin may call: no cookie is used, so a page can act only with a token that it holds.
-  await app.register(cors, { methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'], maxAge: 7200 });
+  await app.register(cors, {
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],
+    exposedHeaders: [OWN_ANSWER_HEADER],
+    maxAge: 7200
+  });
   await app.register(api, await openServices(app, settings));
   if (webFolder) await app.register(staticFiles, { root: webFolder });
   return app;

@@ -1,3 +1,5 @@
+import { t } from '../i18n.js';
+
 /** A request that the server turns down, with a message fit to show a user. */
 export class Refusal extends Error {
   constructor(statusCode, message, options) {
@@ -6,7 +8,16 @@ export class Refusal extends Error {
   }
 }
 
-export const signInRequired = () => new Refusal(401, 'Sign in to continue');
+export const signInRequired = (cause) => new Refusal(401, t('Sign in to continue'), { cause });
+
+/** A 429 that names the wait, which is given in ms. */
+export const tooManyAttempts = (waitMs) =>
+  new Refusal(
+    429,
+    t('Too many attempts. Try again in {{count}} minutes', {
+      count: Math.max(1, Math.ceil(waitMs / 60000))
+    })
+  );
 
 /** `input` as the zod schema reads it, or a 400 with the first fault's message. */
 export function validate(schema, input) {
@@ -17,7 +28,7 @@ export function validate(schema, input) {
 
 /** The request's JSON object as the zod schema reads it, or a 400. */
 export function validateBody(schema, { body }) {
-  if (body?.constructor !== Object) throw new Refusal(400, 'The request must be a JSON object');
+  if (body?.constructor !== Object) throw new Refusal(400, t('The request must be a JSON object'));
   return validate(schema, body);
 }
 
@@ -25,9 +36,9 @@ export function validateBody(schema, { body }) {
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
   const { statusCode } = error;
-  if (statusCode === 413) return new Refusal(413, 'The request is too large');
-  if (statusCode < 500) return new Refusal(statusCode, 'The server could not read the request');
-  return new Refusal(500, 'Something went wrong on the server. Try again later');
+  if (statusCode === 413) return new Refusal(413, t('The request is too large'));
+  if (statusCode < 500) return new Refusal(statusCode, t('The server could not read the request'));
+  return new Refusal(500, t('Something went wrong on the server. Try again later'));
 }
 
 /** Fastify's error handler: every failure is answered as `{ message }`. */

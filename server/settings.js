@@ -20,11 +20,24 @@ const schema = z.object({
   SANDBOX_BILLING: z.enum(['0', '1'], 'must be 0 or 1').default('0'),
   TOKEN_TTL_SECONDS: wholeNumber(1, 86400).default(3600),
   TRUST_PROXY: list,
+  PHOTO_QUOTA_MB: wholeNumber(1, 10 ** 7).default(5000),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }).optional(),
+  MAIL_FROM: z.string().optional(),
   APPLE_CLIENT_IDS: list,
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_KEY_FILE: z.string().optional(),
+  APPLE_AUTH_URL: z.url('must be a URL').default('https://appleid.apple.com/auth'),
   GOOGLE_CLIENT_IDS: list,
   APPLE_KEYS_URL: z.url('must be a URL').default('https://appleid.apple.com/auth/keys'),
   GOOGLE_KEYS_URL: z.url('must be a URL').default('https://www.googleapis.com/oauth2/v3/certs')
 });
+
+function appleKeyIn({ APPLE_TEAM_ID: teamId, APPLE_KEY_ID: keyId, APPLE_KEY_FILE: file }) {
+  if (teamId && keyId && file) return { teamId, keyId, file };
+  if (!teamId && !keyId && !file) return null;
+  throw new Error('Set all of APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_KEY_FILE, or none');
+}
 
 /** Settings from the environment, else from ./.env, else from `defaults`. Empty means unset. */
 export function readSettings(defaults = {}) {
@@ -39,6 +52,11 @@ export function readSettings(defaults = {}) {
     sandboxBilling: data.SANDBOX_BILLING === '1',
     tokenTtlSeconds: data.TOKEN_TTL_SECONDS,
     trustedProxies: data.TRUST_PROXY,
+    photoQuotaMb: data.PHOTO_QUOTA_MB,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    appleKey: appleKeyIn(data),
+    appleAuthUrl: data.APPLE_AUTH_URL,
     providers: {
       apple: { clientIds: data.APPLE_CLIENT_IDS, keysUrl: data.APPLE_KEYS_URL },
       google: { clientIds: data.GOOGLE_CLIENT_IDS, keysUrl: data.GOOGLE_KEYS_URL }

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { scrubDeletedRows } from './database.js';
+
+export const passwordIdentity = (email) => ({ provider: 'password', subject: email });
 
 /** Whether the stored user's subscription is running now. */
 export const isEntitled = (user) =>
@@ -8,6 +11,8 @@ export const isEntitled = (user) =>
 export const describeUser = (user) => ({
   id: user.id,
   email: user.email,
+  provider: user.provider,
+  mustUnlinkApple: user.provider === 'apple' && user.appleGrant === null,
   createdAt: user.createdAt,
   entitlementPremium: isEntitled(user),
   entitlementExpiresAt: user.premiumExpiresAt
@@ -29,6 +34,10 @@ export function createUserStore(database) {
   const updateEntitlement = database.prepare(
     'UPDATE users SET premium = ?, premiumExpiresAt = ? WHERE id = ?'
   );
+  const updatePassword = database.prepare(
+    `UPDATE users SET passwordHash = ?, passwordResets = passwordResets + 1
+     WHERE id = ? RETURNING *`
+  );
   const deleteById = database.prepare('DELETE FROM users WHERE id = ?');
 
   return {
@@ -42,14 +51,20 @@ export function createUserStore(database) {
       return selectById.get(id);
     },
 
+    /** Also ends the account's sign-ins, whose tokens hold the earlier count of resets. */
+    resetPassword: (id, passwordHash) => updatePassword.get(passwordHash, id),
+
+    /** A phone that has not heard of a longer subscription does not shorten it. */
     setEntitlement(id, { premium, expiresAt }) {
+      const user = selectById.get(id);
+      const isRunning = premium && Date.parse(expiresAt) > Date.now();
+      if (isRunning && isEntitled(user) && expiresAt < user.premiumExpiresAt) return;
       updateEntitlement.run(Number(premium), expiresAt, id);
     },
 
     remove(id) {
       deleteById.run(id);
-      // Until it is emptied, the write-ahead log still holds the deleted rows.
-      database.pragma('wal_checkpoint(TRUNCATE)');
+      scrubDeletedRows(database);
     }
   };
 }

@@ -86,6 +86,15 @@ describe('the entitlement', () => {
     }
   });
 
+  test('is not shortened by a phone that knows only a shorter one', async () => {
+    const { token } = await api.signUp();
+    const yearly = inDays(365);
+    await api.subscribe(token, yearly);
+    expect((await api.subscribe(token, inDays(30))).status).toBe(204);
+    const { body } = await api.call('GET', '/account', { token });
+    expect(body).toMatchObject({ entitlementPremium: true, entitlementExpiresAt: yearly });
+  });
+
   test('needs a real date, unless it is not premium', async () => {
     const { token } = await api.signUp();
     for (const expiresAt of [null, 'next month', '2027-02-30T00:00:00Z', 1800000000000]) {

@@ -49,6 +49,7 @@ test.each([
   ['gzip, deflate, br', 'gzip'],
   ['br;q=1.0, gzip;q=0.9', 'gzip'],
   ['gzip;q=0, identity', null],
+  ['*', 'gzip'],
   ['identity', null]
 ])('Accept-Encoding "%s" gets %s', async (accepted, encoding) => {
   const { headers, body } = await download('kilz', { headers: { 'accept-encoding': accepted } });
@@ -82,6 +83,17 @@ describe("the owner's folder", () => {
     expect((await download('behr')).body.version).toBe('1.9.0');
     rmSync(folder, { recursive: true });
     expect(await listed('behr')).toMatchObject({ version: '1.0.0', colorCount: 4656 });
+  });
+
+  test('has only the version on offer loaded, wherever a file keeps its fields', async () => {
+    place('house-1.0.0.json', { colors: ['would be logged as a fault, if it were read'] });
+    const { colors, ...fields } = { ...HOUSE, version: '1.1.0' };
+    writeFileSync(join(folder, 'house-0.json'), JSON.stringify({ colors, ...fields }, null, 2));
+    expect(await listed('house')).toMatchObject({ version: '1.1.0' });
+    place('logged-last.json', { id: 'other', colors: [] });
+    await list();
+    await until(() => api.log().includes('logged-last.json'));
+    expect(api.log()).not.toMatch('house-1.0.0.json');
   });
 
   test('may hold bad files, which are logged and harm no other', async () => {
@@ -126,7 +138,7 @@ describe('add-library', () => {
     ['--id behr', undefined, 'behr is at version 1.0.0 already'],
     ['--id house --brand House', undefined, 'origin must be one of'],
     ['--id ../house --brand House --origin srgb', undefined, 'id must be'],
-    [FIRST, '1,Cream,ninety,1,2', 'Row 2 has "ninety" under L']
+    [FIRST, '1,Cream,ninety,1,2', 'Line 2: "ninety" under L is not a number']
   ])('refuses %s with row %s, and writes nothing', (options, row, message) => {
     expect(add(options, row)).toMatchObject({
       status: 1,

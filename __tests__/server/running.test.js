@@ -26,6 +26,18 @@ test("a page on another origin may use the app's methods and headers, and read e
   expect(headers.get('access-control-allow-headers')).toBe('authorization,idempotency-key');
   const refusal = await api.call('DELETE', '/account', { headers: { origin } });
   expect(refusal.headers.get('access-control-allow-origin')).toBe('*');
+  expect(refusal.headers.get('access-control-expose-headers')).toBe('companion-api');
+});
+
+test.each([
+  ['GET', '/health', '1'],
+  ['GET', '/libraries/unknown/download', '1'],
+  ['DELETE', '/photos/any', '1'],
+  ['POST', '/auth/login', '1'],
+  // As when a proxy rewrites the path: this 404 says nothing about the photo.
+  ['DELETE', '/api/photos/any', null]
+])("%s %s is marked as the API's own answer: %s", async (method, path, mark) => {
+  expect((await api.call(method, path)).headers.get('companion-api')).toBe(mark);
 });
 
 test.each([
@@ -49,6 +61,10 @@ test('says why it cannot start', async () => {
   await expect(startBackend({ env: { PORT: 'http' } })).rejects.toThrow(
     'PORT must be a whole number'
   );
+  await expect(startBackend({ env: { SMTP_URL: '127.0.0.1' } })).rejects.toThrow(
+    'SMTP_URL must be an smtp://'
+  );
+  await expect(startBackend({ env: { APPLE_KEY_ID: 'KEY' } })).rejects.toThrow('Set all of');
   const PORT = new URL(api.url).port;
   await expect(startBackend({ env: { PORT } })).rejects.toThrow(`Port ${PORT} is in use`);
 });
@@ -65,6 +81,13 @@ test('opens the database of release 0.1.0, and refuses one from a later release'
     });
     const photo = await old.call('GET', '/photos/00000000-0000-4000-8000-000000000001', { token });
     expect([photo.status, photo.headers.get('content-type')]).toEqual([200, 'image/png']);
+    const signedInBefore = await old.expiredToken(user, 30);
+    const renewed = await old.call('POST', '/auth/refresh', { token: signedInBefore });
+    expect((await old.call('GET', '/account', renewed.body)).body).toEqual(user);
+    const counted = old.withDatabase((database) =>
+      database.prepare('SELECT bytes FROM photos').pluck().all()
+    );
+    expect(counted).toEqual([photo.bytes.length]);
     old.withDatabase((database) => database.pragma('user_version = 1000'));
     await expect(old.restart()).rejects.toThrow('written by a newer release');
   } finally {

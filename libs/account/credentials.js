@@ -1,18 +1,34 @@
 import { z } from 'zod';
+import { t } from '../../i18n.js';
 
-// The sign-in form and the server both check against these.
+export const RESET_CODE_DIGITS = 8;
+
+// The app's forms and the server both check against these.
 const email = z
-  .string('Enter your e-mail address')
+  .string(t('Enter your e-mail address'))
   .trim()
   .toLowerCase()
-  .max(254, 'An e-mail address has at most 254 characters')
-  .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: 'Enter a valid e-mail address' }));
+  .max(254, t('An e-mail address has at most 254 characters'))
+  .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: t('Enter a valid e-mail address') }));
 
-const password = z.string('Enter your password').max(256, 'A password has at most 256 characters');
+const password = z
+  .string(t('Enter your password'))
+  .max(256, t('A password has at most 256 characters'));
 
-export const signInSchema = z.object({ email, password: password.min(1, 'Enter your password') });
+const newPassword = password.min(8, t('Use a password of at least 8 characters'));
 
-export const signUpSchema = z.object({
+const codeFault = t('Enter the {{digits}} digits of the code', { digits: RESET_CODE_DIGITS });
+
+// The code is sent in two groups, and some keyboards type full-width digits.
+const code = z
+  .string(codeFault)
+  .overwrite((text) => text.normalize('NFKC').replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${RESET_CODE_DIGITS}}$`), codeFault);
+
+export const signInSchema = z.object({
   email,
-  password: password.min(8, 'Use a password of at least 8 characters')
+  password: password.min(1, t('Enter your password'))
 });
+export const signUpSchema = z.object({ email, password: newPassword });
+export const forgotPasswordSchema = z.object({ email });
+export const resetPasswordSchema = z.object({ email, code, password: newPassword });

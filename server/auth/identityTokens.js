@@ -1,4 +1,5 @@
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
+import { t } from '../../i18n.js';
 import { Refusal } from '../errors.js';
 
 const PROVIDERS = {
@@ -16,7 +17,9 @@ function createKeyFinder(title, keysUrl) {
   return (header, token) =>
     keySet(header, token).catch((cause) => {
       if (KEY_MISMATCHES.some((type) => cause instanceof type)) throw cause;
-      throw new Refusal(503, `${title} could not be reached. Try again later`, { cause });
+      throw new Refusal(503, t('{{title}} could not be reached. Try again later', { title }), {
+        cause
+      });
     });
 }
 
@@ -24,7 +27,7 @@ function createVerifier({ title, issuer }, { clientIds, keysUrl }) {
   const findKey = createKeyFinder(title, keysUrl);
   return async (idToken) => {
     if (clientIds.length === 0) {
-      throw new Refusal(403, `Sign-in with ${title} is not set up on this server`);
+      throw new Refusal(403, t('Sign-in with {{title}} is not set up on this server', { title }));
     }
     try {
       const { payload } = await jwtVerify(idToken, findKey, {
@@ -34,15 +37,19 @@ function createVerifier({ title, issuer }, { clientIds, keysUrl }) {
         requiredClaims: ['sub', 'exp'],
         clockTolerance: CLOCK_TOLERANCE_SECONDS
       });
-      return { subject: payload.sub, email: payload.email ?? '' };
+      return { subject: payload.sub, email: payload.email ?? '', clientId: payload.aud };
     } catch (error) {
       if (error instanceof Refusal) throw error;
-      throw new Refusal(401, `The sign-in with ${title} could not be confirmed. Try again`);
+      throw new Refusal(
+        401,
+        t('The sign-in with {{title}} could not be confirmed. Try again', { title }),
+        { cause: error }
+      );
     }
   };
 }
 
-/** For each provider, a function from an identity token to `{ subject, email }`, or a refusal. */
+/** For each provider, a function from an identity token to `{ subject, email, clientId }`. */
 export const createIdentityVerifiers = (settings) =>
   Object.fromEntries(
     PROVIDER_NAMES.map((name) => [name, createVerifier(PROVIDERS[name], settings[name])])

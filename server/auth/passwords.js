@@ -1,5 +1,6 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
+import pLimit from 'p-limit';
 
 // 32 MB a hash, and quick enough that 100 sign-ins at once end within the app's 10 s timeout.
 // The cost is stored with each hash, so it can rise later.
@@ -8,9 +9,12 @@ const MAX_MEMORY_BYTES = 2 ** 28;
 const SALT_BYTES = 16;
 const KEY_BYTES = 32;
 
+// Node has four worker threads, and files and tokens need one of them.
+const whenThreadIsFree = pLimit(3);
+
 // Keyboards differ in how they compose an accented letter.
 const deriveKey = (password, salt, cost) =>
-  promisify(scrypt)(password.normalize('NFKC'), salt, KEY_BYTES, {
+  whenThreadIsFree(promisify(scrypt), password.normalize('NFKC'), salt, KEY_BYTES, {
     ...cost,
     maxmem: MAX_MEMORY_BYTES
   });

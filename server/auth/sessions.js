@@ -4,6 +4,13 @@ import { signInRequired } from '../errors.js';
 import { describeUser } from '../users.js';
 
 const ALGORITHM = 'HS256';
+const DAY_SECONDS = 24 * 60 * 60;
+const REFRESH_GRACE_SECONDS = 90 * DAY_SECONDS;
+const ANY_AGE = Number.MAX_SAFE_INTEGER;
+// A token is valid for a day at most, so after this no token of an ended sign-in can be refreshed.
+const REMEMBER_ENDED_SECONDS = REFRESH_GRACE_SECONDS + 2 * DAY_SECONDS;
+
+const nowInSeconds = () => Math.ceil(Date.now() / 1000);
 
 function loadSecret(database) {
   database.prepare("INSERT OR IGNORE INTO secrets VALUES ('token', ?)").run(randomBytes(32));
@@ -11,40 +18,63 @@ function loadSecret(database) {
 }
 
 /**
- * Signed bearer tokens. The server stores none, so a refresh whose reply is lost can be repeated,
- * and all of an account's tokens end with the account. `graceSeconds` admits an expired token.
+ * Signed bearer tokens. All tokens of one sign-in share an id, so that signing out ends them
+ * together. The server stores no token, so a refresh whose reply is lost can be repeated.
  */
 export function createSessions({ database, users, tokenTtlSeconds }) {
   const secret = loadSecret(database);
+  const selectEnded = database.prepare('SELECT 1 FROM endedSignIns WHERE id = ?');
+  const insertEnded = database.prepare('INSERT OR IGNORE INTO endedSignIns VALUES (?, ?)');
+  const forgetEnded = database.prepare('DELETE FROM endedSignIns WHERE keepUntil < ?');
 
-  /** The user id in the request's token, whether or not that account still exists, or a 401. */
-  async function readUserId(request, graceSeconds = 0) {
+  async function readToken(request, graceSeconds) {
     const token = request.headers.authorization?.replace(/^Bearer +/i, '');
-    try {
-      const options = { algorithms: [ALGORITHM], clockTolerance: graceSeconds };
-      return (await jwtVerify(token, secret, options)).payload.sub;
-    } catch {
-      throw signInRequired();
-    }
+    const options = { algorithms: [ALGORITHM], clockTolerance: graceSeconds };
+    const { payload } = await jwtVerify(token, secret, options).catch((cause) => {
+      throw signInRequired(cause);
+    });
+    return { userId: payload.sub, signInId: payload.jti, passwordResets: payload.resets ?? 0 };
   }
 
-  /** The stored user whose token the request bears, or a 401. */
-  async function requireUser(request, graceSeconds) {
-    const user = users.findById(await readUserId(request, graceSeconds));
-    if (!user) throw signInRequired();
+  function userOf({ userId, signInId, passwordResets }) {
+    const user = users.findById(userId);
+    if (user?.passwordResets !== passwordResets || selectEnded.get(signInId)) {
+      throw signInRequired();
+    }
     return user;
   }
 
-  /** The reply to a sign-in: `{ token, user }`. */
-  async function open(user) {
-    const token = await new SignJWT()
+  async function issue(user, signInId) {
+    const token = await new SignJWT({ resets: user.passwordResets })
       .setProtectedHeader({ alg: ALGORITHM })
       .setSubject(user.id)
-      .setJti(randomUUID())
-      .setExpirationTime(Math.ceil(Date.now() / 1000) + tokenTtlSeconds)
+      .setJti(signInId)
+      .setExpirationTime(nowInSeconds() + tokenTtlSeconds)
       .sign(secret);
     return { token, user: describeUser(user) };
   }
 
-  return { readUserId, requireUser, open };
+  return {
+    /** The reply to a new sign-in: `{ token, user }`. */
+    open: (user) => issue(user, randomUUID()),
+
+    /** The same sign-in with a new token, or a 401. */
+    async refresh(request) {
+      const claims = await readToken(request, REFRESH_GRACE_SECONDS);
+      return issue(userOf(claims), claims.signInId);
+    },
+
+    /** Ends the sign-in of the request's token, however old that is. */
+    async end(request) {
+      const { signInId } = await readToken(request, ANY_AGE);
+      forgetEnded.run(nowInSeconds());
+      insertEnded.run(signInId, nowInSeconds() + REMEMBER_ENDED_SECONDS);
+    },
+
+    /** The stored user whose current token the request bears, or a 401. */
+    requireUser: async (request) => userOf(await readToken(request, 0)),
+
+    /** The user id in any token that this server ever signed, or a 401. It grants nothing. */
+    readUserId: async (request) => (await readToken(request, ANY_AGE)).userId
+  };
 }

@@ -1,35 +1,15 @@
-import { createHash } from 'node:crypto';
-import { mkdirSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { mkdirSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
 import { compareVersions } from 'compare-versions';
 import { BUNDLED_LIBRARIES } from '../../constants/libraries/index.js';
-import {
-  describeLibrary,
-  LIBRARY_LIMITS,
-  parseLibraryFile
-} from '../../libs/libraries/libraryFile.js';
 import { ensurePremiumAtlas } from '../atlas/ensurePremiumAtlas.js';
 import { ROOT } from '../root.js';
-
-function readEntry(path, size) {
-  if (size > LIBRARY_LIMITS.characters) throw new Error('The library file is too large');
-  // Decoding drops a byte order mark, so that the text a phone receives has the stated hash.
-  const text = new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path));
-  const body = Buffer.from(text);
-  const summary = {
-    ...describeLibrary(parseLibraryFile(text)),
-    installedVersion: null,
-    sizeBytes: body.length,
-    sha256: createHash('sha256').update(body).digest('hex')
-  };
-  return { summary, body, gzipped: gzipSync(body) };
-}
+import { identifyLibrary, loadLibrary } from './readLibrary.js';
 
 /**
  * The libraries on offer: the bundled ones, the premium atlas and the files in the owner's
- * `folder`. `read()` maps each id to `{ summary, body, gzipped }` of its highest version. It reads
- * a file again only if it has changed, and leaves out a faulty one, which it tells `warn` once.
+ * `folder`. `read()` maps each id to `{ summary, body, gzipped }` of its highest version, and loads
+ * no other. It reads a file again only if it has changed, and tells `warn` once of a faulty one.
  */
 export async function openCatalog(dataDir, warn) {
   const folder = join(dataDir, 'libraries');
@@ -50,31 +30,40 @@ export async function openCatalog(dataDir, warn) {
     }
   }
 
-  function readIfChanged(path) {
+  function identifyIfChanged(path) {
     const known = files.get(path);
     let stamp = 'unreadable';
     try {
       const { ino, size, ctimeMs } = statSync(path);
       stamp = `${ino} ${size} ${ctimeMs}`;
-      return stamp === known?.stamp ? known : { stamp, entry: readEntry(path, size) };
+      return stamp === known?.stamp ? known : { path, stamp, ...identifyLibrary(path) };
     } catch (error) {
       if (stamp !== known?.stamp) warn(`Skipped ${path}: ${error.message}`);
-      return { stamp, entry: null };
+      return { stamp, isFaulty: true };
     }
+  }
+
+  function load(file) {
+    try {
+      file.library ??= loadLibrary(file.path);
+    } catch (error) {
+      warn(`Skipped ${file.path}: ${error.message}`);
+      file.isFaulty = true;
+    }
+    return file.library;
   }
 
   function read() {
     files = new Map(
-      [...shippedPaths, ...listOwnerPaths()].map((path) => [path, readIfChanged(path)])
+      [...shippedPaths, ...listOwnerPaths()].map((path) => [path, identifyIfChanged(path)])
     );
-    const newest = new Map();
-    for (const { entry } of files.values()) {
-      if (!entry) continue;
-      const { id, version } = entry.summary;
-      const rival = newest.get(id)?.summary;
-      if (!rival || compareVersions(version, rival.version) > 0) newest.set(id, entry);
+    const usable = [...files.values()].filter(({ isFaulty }) => !isFaulty);
+    const onOffer = new Map(usable.map(({ id }) => [id, null]));
+    for (const file of usable.sort((one, other) => compareVersions(other.version, one.version))) {
+      if (onOffer.get(file.id)) file.library = null;
+      else onOffer.set(file.id, load(file));
     }
-    return newest;
+    return new Map([...onOffer].filter(([, library]) => library));
   }
 
   return { folder, read };

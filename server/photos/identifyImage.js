@@ -1,10 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
+import { t } from '../../i18n.js';
 import { Refusal } from '../errors.js';
 
 // Above the 200 megapixels of the largest phone cameras.
 const MAX_MEGAPIXELS = 210;
+const MAX_DECODING_BYTES = 100 * 2 ** 20;
+// Of the raw pixels. The most measured was 3.3, for a wide 16-bit PNG.
+const COPIES_WHILE_DECODING = 3.5;
+const LONGEST_DECODED_SIDE = 20000;
 const LOADERS = ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Tiff', 'Heif'];
 
 // No other decoder, such as SVG's, gets to see an upload.
@@ -13,7 +18,7 @@ sharp.unblock({ operation: LOADERS.map((loader) => `VipsForeignLoad${loader}File
 // Each file is read once, and the cache would hold it open.
 sharp.cache(false);
 
-// Bounds the memory that decoding takes.
+// However many uploads there are, decoding takes at most twice MAX_DECODING_BYTES.
 const whenDecoderIsFree = pLimit(2);
 
 // ISO 14496-12: a file is a row of boxes, each led by its size. 0 means "to the end", and 1 means
@@ -27,31 +32,45 @@ function requireWholeBoxes(bytes) {
   }
 }
 
-async function decode(path) {
-  // Phones write JPEG files that decode with warnings.
-  const image = sharp(path, { failOn: 'error', limitInputPixels: false });
-  const { format, compression, width, height } = await image.metadata();
-  if (width * height > MAX_MEGAPIXELS * 1e6) {
-    throw new Refusal(413, `A photo can have at most ${MAX_MEGAPIXELS} megapixels`);
-  }
-  // sharp comes without an HEVC decoder, so only the structure of an iPhone's HEIC is checked.
-  if (compression === 'hevc') {
-    requireWholeBoxes(await readFile(path));
-    return 'image/heic';
-  }
-  await image.resize(64, 64, { fit: 'fill' }).raw().toBuffer();
-  return format === 'heif' ? 'image/avif' : `image/${format}`;
+// A file's header says what decoding it would take, so one that would take too much is not decoded.
+function isCheapToDecode({ format, isProgressive, width, height, channels, depth }) {
+  // A TIFF's tiles may be far larger than its image.
+  if (format === 'tiff' || Math.max(width, height) > LONGEST_DECODED_SIDE) return false;
+  // A baseline JPEG is read a few rows at a time.
+  if (format === 'jpeg' && !isProgressive) return true;
+  const pixelBytes = channels * (depth === 'ushort' ? 2 : 1);
+  return width * height * pixelBytes * COPIES_WHILE_DECODING <= MAX_DECODING_BYTES;
 }
 
-/** The media type of the image in a file, found by decoding it, or a refusal. */
+async function check(path) {
+  // Phones write JPEG files that decode with warnings.
+  const image = sharp(path, { failOn: 'error', limitInputPixels: false });
+  const header = await image.metadata();
+  if (header.width * header.height > MAX_MEGAPIXELS * 1e6) {
+    throw new Refusal(
+      413,
+      t('A photo can have at most {{size}} megapixels', { size: MAX_MEGAPIXELS })
+    );
+  }
+  // sharp comes without HEIC's decoder, and AVIF's header does not bound what its own takes.
+  if (header.format === 'heif') {
+    requireWholeBoxes(await readFile(path));
+    return header.compression === 'hevc' ? 'image/heic' : 'image/avif';
+  }
+  if (isCheapToDecode(header)) await image.resize(64, 64, { fit: 'fill' }).raw().toBuffer();
+  return `image/${header.format}`;
+}
+
+/** The media type of the image in a file, found from its content, or a refusal. */
 export async function identifyImage(path) {
   try {
-    return await whenDecoderIsFree(decode, path);
-  } catch (error) {
-    if (error instanceof Refusal) throw error;
+    return await whenDecoderIsFree(check, path);
+  } catch (cause) {
+    if (cause instanceof Refusal) throw cause;
     throw new Refusal(
       415,
-      'The photo is damaged, or is not a JPEG, PNG, HEIC, WebP, AVIF, GIF or TIFF image'
+      t('The photo is damaged, or is not a JPEG, PNG, HEIC, WebP, AVIF, GIF or TIFF image'),
+      { cause }
     );
   }
 }

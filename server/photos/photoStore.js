@@ -1,40 +1,65 @@
 import { randomUUID } from 'node:crypto';
-import { accessSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
-import { open, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { signInRequired } from '../errors.js';
+import { t } from '../../i18n.js';
+import { Refusal, signInRequired } from '../errors.js';
 import { identifyImage } from './identifyImage.js';
 
+// A file takes a block of the disk, however small it is.
+const BLOCK_BYTES = 4096;
+
 /**
- * Photos as files in `folder`, each with a row in the database. A file is written before its row
- * and removed after it, so a crash can leave only a file with no row, which the next start removes.
+ * Photos as files in DATA_DIR/photos, each with a row in the database. From before its first byte
+ * until it has that row, and again once the row is deleted, a file is listed in `leftoverFiles`.
+ * A start removes those files and no others, so a lost or older database costs no photo.
  */
-export function createPhotoStore(database, folder) {
-  const insert = database.prepare('INSERT INTO photos VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING');
+export async function openPhotoStore(database, { dataDir, photoQuotaMb }, warn) {
+  const folder = join(dataDir, 'photos');
+  const insert = database.prepare(
+    'INSERT INTO photos VALUES (:userId, :id, :file, :contentType, :bytes)'
+  );
   const select = database.prepare('SELECT * FROM photos WHERE userId = ? AND id = ?');
   const deleteRow = database.prepare('DELETE FROM photos WHERE userId = ? AND id = ?');
   const selectFilesOf = database.prepare('SELECT file FROM photos WHERE userId = ?').pluck();
-  const selectAllFiles = database.prepare('SELECT file FROM photos').pluck();
+  const selectBytesOf = database
+    .prepare(`SELECT total(max(bytes, ${BLOCK_BYTES})) FROM photos WHERE userId = ?`)
+    .pluck();
+  const listLeftover = database.prepare('INSERT INTO leftoverFiles VALUES (?)');
+  const unlistLeftover = database.prepare('DELETE FROM leftoverFiles WHERE file = ?');
+  const unlistLeftovers = database.transaction((files) =>
+    files.forEach((file) => unlistLeftover.run(file))
+  );
+  const filesIn = (table) => database.prepare(`SELECT file FROM ${table}`).pluck().all();
 
-  const removeFiles = (files) =>
-    Promise.all(files.map((file) => rm(join(folder, file), { force: true })));
+  async function removeLeftovers(files) {
+    await Promise.all(files.map((file) => rm(join(folder, file), { force: true })));
+    unlistLeftovers(files);
+  }
 
-  const removeStrayFiles = database.transaction(() => {
-    const kept = new Set(selectAllFiles.all());
-    for (const entry of readdirSync(folder, { withFileTypes: true })) {
-      if (entry.isFile() && !kept.has(entry.name)) rmSync(join(folder, entry.name));
+  async function warnOfUnknownFiles() {
+    const known = new Set(filesIn('photos'));
+    const { length } = (await readdir(folder)).filter((name) => !known.has(name));
+    if (length === 0) return;
+    warn(`server.db does not list ${length} of the files in ${folder}. They are left as they are`);
+  }
+
+  /** Whether the photo is new. */
+  const record = database.transaction((photo) => {
+    if (select.get(photo.userId, photo.id)) return false;
+    if (selectBytesOf.get(photo.userId) + photo.bytes > photoQuotaMb * 2 ** 20) {
+      const size = photoQuotaMb;
+      throw new Refusal(403, t('Your {{size}} MB for photos are full. Remove some', { size }));
     }
+    if (unlistLeftover.run(photo.file).changes === 0) {
+      throw new Error('Another server started on this DATA_DIR, and removed an upload under way');
+    }
+    insert.run(photo);
+    return true;
   });
 
-  const record = database.transaction((userId, id, file, contentType) => {
-    const isNew = insert.run(userId, id, file, contentType).changes === 1;
-    // A second server that starts on this folder would take an upload under way for a stray.
-    accessSync(join(folder, file));
-    return isNew;
-  });
-
-  mkdirSync(folder, { recursive: true, mode: 0o700 });
-  removeStrayFiles.immediate();
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  await removeLeftovers(filesIn('leftoverFiles'));
+  await warnOfUnknownFiles();
 
   return {
     /** Stores the chunks if they are an image. A photo that has this id already is kept instead. */
@@ -42,14 +67,22 @@ export function createPhotoStore(database, folder) {
       const file = randomUUID();
       const path = join(folder, file);
       let isKept = false;
+      listLeftover.run(file);
       try {
         await writeFile(path, chunks, { flush: true });
-        isKept = record(userId, id, file, await identifyImage(path));
+        const contentType = await identifyImage(path);
+        isKept = record.immediate({
+          userId,
+          id,
+          file,
+          contentType,
+          bytes: (await stat(path)).size
+        });
       } catch (error) {
         // The account was deleted during the upload.
         throw error.code === 'SQLITE_CONSTRAINT_FOREIGNKEY' ? signInRequired() : error;
       } finally {
-        if (!isKept) await removeFiles([file]);
+        if (!isKept) await removeLeftovers([file]);
       }
     },
 
@@ -71,11 +104,11 @@ export function createPhotoStore(database, folder) {
       const photo = select.get(userId, id);
       if (!photo) return false;
       deleteRow.run(userId, id);
-      await removeFiles([photo.file]);
+      await removeLeftovers([photo.file]);
       return true;
     },
 
     filesOf: (userId) => selectFilesOf.all(userId),
-    removeFiles
+    removeLeftovers
   };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { t } from '../../i18n.js';
 import { Refusal, validateBody } from '../errors.js';
-
-const ANY_AGE = Number.MAX_SAFE_INTEGER;
+import { describeUser } from '../users.js';
 
 const entitlementSchema = z
   .object({
@@ -13,14 +13,17 @@ const entitlementSchema = z
   })
   .refine(({ premium, expiresAt }) => !premium || expiresAt, 'A subscription needs an expiry');
 
-export async function accountRoutes(app, { settings, users, sessions, photos }) {
+export async function accountRoutes(app, { settings, users, sessions, photos, appleGrants }) {
+  app.get('/account', async (request) => describeUser(await sessions.requireUser(request)));
+
   app.delete('/account', async (request, reply) => {
     // A phone that missed the first reply must still learn that the account is gone.
-    if (users.findById(await sessions.readUserId(request, ANY_AGE))) {
-      const id = await sessions.readUserId(request);
+    if (users.findById(await sessions.readUserId(request))) {
+      const { id } = await sessions.requireUser(request);
       const files = photos.filesOf(id);
       users.remove(id);
-      await photos.removeFiles(files);
+      await photos.removeLeftovers(files);
+      appleGrants.revokePending();
     }
     return reply.code(204).send();
   });
@@ -28,7 +31,7 @@ export async function accountRoutes(app, { settings, users, sessions, photos }) 
   app.put('/account/entitlement', async (request, reply) => {
     const { id } = await sessions.requireUser(request);
     if (!settings.sandboxBilling) {
-      throw new Refusal(403, 'This server does not accept sandbox purchases');
+      throw new Refusal(403, t('This server does not accept sandbox purchases'));
     }
     users.setEntitlement(id, validateBody(entitlementSchema, request));
     return reply.code(204).send();

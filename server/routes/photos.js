@@ -2,14 +2,16 @@ import { randomUUID } from 'node:crypto';
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_MB } from '../../constants/limits.js';
+import { t } from '../../i18n.js';
 import { Refusal, validate } from '../errors.js';
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 
 const keySchema = z.guid('The Idempotency-Key must be a UUID').default(randomUUID);
 
-const tooLarge = () => new Refusal(413, `A photo can be at most ${MAX_PHOTO_MB} MB`);
-const notFound = () => new Refusal(404, 'There is no such photo');
+const tooLarge = () =>
+  new Refusal(413, t('A photo can be at most {{size}} MB', { size: MAX_PHOTO_MB }));
+const notFound = () => new Refusal(404, t('There is no such photo'));
 
 /** The bytes of the form's photo. Ends only once the whole form has arrived. */
 async function* readPhoto(request) {
@@ -22,7 +24,7 @@ async function* readPhoto(request) {
     if (!part) throw new Error('No file');
   } catch (cause) {
     if (part?.file.truncated) throw tooLarge();
-    throw new Refusal(400, 'Send one whole file, in the form field "photo"', { cause });
+    throw new Refusal(400, t('Send one whole file, in the form field "photo"'), { cause });
   } finally {
     // A client reads the reply only once it has sent the rest.
     request.raw.unpipe().resume();

@@ -20,7 +20,11 @@ export function makeImage(format = 'jpeg', side = 200) {
 }
 
 export async function until(condition) {
-  while (!condition()) await sleep(10);
+  const deadline = Date.now() + 30000;
+  while (!condition()) {
+    if (Date.now() > deadline) throw new Error(`Never true: ${condition}`);
+    await sleep(10);
+  }
 }
 
 /** A real server with a plain HTTP client for it. Calls resolve to `{ status, body, ... }`. */
@@ -91,12 +95,16 @@ export async function startApi(env) {
     }
   }
 
-  /** A token such as this server would have issued long ago. */
+  /** A token with the claims of release 0.1.0, which expired `daysAgo`. */
   function expiredToken(user, daysAgo) {
     const secret = withDatabase((database) =>
       database.prepare('SELECT value FROM secrets').pluck().get()
     );
-    return new SignJWT({ sub: user.id, exp: Math.floor((Date.now() - daysAgo * DAY_MS) / 1000) })
+    return new SignJWT({
+      sub: user.id,
+      jti: randomUUID(),
+      exp: Math.floor((Date.now() - daysAgo * DAY_MS) / 1000)
+    })
       .setProtectedHeader({ alg: 'HS256' })
       .sign(Uint8Array.from(secret));
   }

@@ -1,0 +1,56 @@
+import { statSync } from 'node:fs';
+import { join } from 'node:path';
+
+function createTables(database) {
+  database.exec(`
+    CREATE TABLE secrets (name TEXT PRIMARY KEY, value BLOB NOT NULL) STRICT;
+    CREATE TABLE users (
+      id TEXT PRIMARY KEY,
+      provider TEXT NOT NULL,
+      subject TEXT NOT NULL,
+      email TEXT NOT NULL,
+      passwordHash TEXT,
+      createdAt TEXT NOT NULL,
+      premium INTEGER NOT NULL DEFAULT 0,
+      premiumExpiresAt TEXT,
+      UNIQUE (provider, subject)
+    ) STRICT;
+    CREATE TABLE photos (
+      userId TEXT NOT NULL REFERENCES users ON DELETE CASCADE,
+      id TEXT NOT NULL,
+      file TEXT NOT NULL UNIQUE,
+      contentType TEXT NOT NULL,
+      PRIMARY KEY (userId, id)
+    ) STRICT;`);
+}
+
+// The triggers fire on an account's deletion too, so what it leaves to do outlasts a crash.
+function addRevocationAndQuota(database, dataDir) {
+  database.exec(`
+    ALTER TABLE users ADD COLUMN passwordResets INTEGER NOT NULL DEFAULT 0;
+    CREATE TABLE resetCodes (
+      userId TEXT PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+      hash TEXT NOT NULL,
+      expiresAt INTEGER NOT NULL,
+      triesLeft INTEGER NOT NULL
+    ) STRICT;
+    CREATE TABLE endedSignIns (id TEXT PRIMARY KEY, keepUntil INTEGER NOT NULL) STRICT;
+
+    ALTER TABLE users ADD COLUMN appleGrant TEXT;
+    CREATE TABLE appleGrantsToRevoke (appleGrant TEXT NOT NULL) STRICT;
+    CREATE TRIGGER revokeAppleGrant AFTER DELETE ON users WHEN old.appleGrant IS NOT NULL
+      BEGIN INSERT INTO appleGrantsToRevoke VALUES (old.appleGrant); END;
+
+    ALTER TABLE photos ADD COLUMN bytes INTEGER NOT NULL DEFAULT 0;
+    CREATE TABLE leftoverFiles (file TEXT PRIMARY KEY) STRICT;
+    CREATE TRIGGER leavePhotoFile AFTER DELETE ON photos
+      BEGIN INSERT INTO leftoverFiles VALUES (old.file); END;`);
+  const setBytes = database.prepare('UPDATE photos SET bytes = ? WHERE file = ?');
+  for (const file of database.prepare('SELECT file FROM photos').pluck().all()) {
+    const stats = statSync(join(dataDir, 'photos', file), { throwIfNoEntry: false });
+    setBytes.run(stats?.size ?? 0, file);
+  }
+}
+
+/** Append only: a database at version n has run the first n of these. */
+export const MIGRATIONS = [createTables, addRevocationAndQuota];
