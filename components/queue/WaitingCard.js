@@ -8,7 +8,7 @@ import JobStatus from './JobStatus.js';
 /** What the queue has yet to do, by kind. Nothing shows when it is empty. */
 export default function WaitingCard() {
   const { t } = useTranslation();
-  const jobs = useJobs();
+  const jobs = useJobs().filter(({ type }) => type !== JobType.endSignIn);
   if (jobs.length === 0) return null;
   const kinds = [
     [JobType.uploadPhoto, t('Photo uploads')],

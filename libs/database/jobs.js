@@ -7,7 +7,8 @@ export const JobType = Object.freeze({
   sendEntitlement: 'sendEntitlement',
   uploadPhoto: 'uploadPhoto',
   deletePhoto: 'deletePhoto',
-  deleteAccount: 'deleteAccount'
+  deleteAccount: 'deleteAccount',
+  endSignIn: 'endSignIn'
 });
 
 /**

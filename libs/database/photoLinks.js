@@ -20,9 +20,13 @@ export async function linkPhoto(db, table, { id, userId }, photo) {
 }
 
 /** Swaps a photo's local URI for its address on the server. */
-export const recordUploadedPhoto = (photoId, photoUrl) =>
+export const recordUploadedPhoto = (userId, photoId, photoUrl) =>
   write(async (db) => {
     for (const table of ['scans', 'savedColors']) {
-      await db.runAsync(`UPDATE ${table} SET photoUrl = ? WHERE photoId = ?`, [photoUrl, photoId]);
+      await db.runAsync(`UPDATE ${table} SET photoUrl = ? WHERE photoId = ? AND userId = ?`, [
+        photoUrl,
+        photoId,
+        userId
+      ]);
     }
   });

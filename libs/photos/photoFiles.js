@@ -27,6 +27,20 @@ export async function photoFormPart(userId, id) {
   return uri && { uri, name: `${id}.jpg`, type: 'image/jpeg' };
 }
 
+/** Resolves to a stored photo as a Uint8Array, or to null if the file is gone. */
+export async function readPhotoBytes(userId, id) {
+  const file = fileOf(userId, id);
+  return file.exists ? file.bytes() : null;
+}
+
+/** Stores a Uint8Array as a photo, and resolves to its lasting URI. */
+export async function writePhotoBytes(userId, id, bytes) {
+  const file = fileOf(userId, id);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(bytes);
+  return file.uri;
+}
+
 function removeIfPresent(entry) {
   if (entry.exists) entry.delete();
 }

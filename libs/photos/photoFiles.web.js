@@ -12,6 +12,14 @@ export async function photoUri(userId, id) {
   return file ? URL.createObjectURL(file) : null;
 }
 
+export async function readPhotoBytes(userId, id) {
+  const file = await photoFormPart(userId, id);
+  return file ? new Uint8Array(await file.arrayBuffer()) : null;
+}
+
+export const writePhotoBytes = (userId, id, bytes) =>
+  storePhotoFile(userId, id, { file: new Blob([bytes], { type: 'image/jpeg' }) });
+
 export const removePhotoFile = (userId, id) => del([userId, id]);
 
 // An array sorts after every string, so this range holds all of a user's keys.

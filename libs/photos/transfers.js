@@ -5,7 +5,7 @@ import { photoFormPart, removePhotoFile } from './photoFiles';
 export async function uploadPhoto({ userId, subject: photoId }, onProgress) {
   const part = await photoFormPart(userId, photoId);
   if (!part) return;
-  await recordUploadedPhoto(photoId, await postPhoto(userId, photoId, part, onProgress));
+  await recordUploadedPhoto(userId, photoId, await postPhoto(userId, photoId, part, onProgress));
 }
 
 export async function deletePhoto({ userId, subject: photoId }) {

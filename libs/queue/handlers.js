@@ -1,4 +1,5 @@
 import { deleteAccount } from '../account/deletion.js';
+import { endSignIn } from '../account/logout.js';
 import { sendEntitlement } from '../billing/entitlement.js';
 import { JobType } from '../database/jobs.js';
 import { downloadLibrary } from '../libraries/download.js';
@@ -12,5 +13,6 @@ export const JOB_HANDLERS = {
   [JobType.sendEntitlement]: { run: sendEntitlement, isRefusal },
   [JobType.uploadPhoto]: { run: uploadPhoto },
   [JobType.deletePhoto]: { run: deletePhoto },
-  [JobType.deleteAccount]: { run: deleteAccount }
+  [JobType.deleteAccount]: { run: deleteAccount },
+  [JobType.endSignIn]: { run: endSignIn }
 };
