@@ -1,54 +1,40 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ConditionsPicker from '../components/color/ConditionsPicker.js';
-import Button from '../components/ui/Button.js';
+import ExportFooter from '../components/files/ExportFooter.js';
+import ScopePicker from '../components/files/ScopePicker.js';
 import Card from '../components/ui/Card.js';
 import DateRangePicker from '../components/ui/DateRangePicker.js';
-import Notice from '../components/ui/Notice.js';
 import Page from '../components/ui/Page.js';
-import ProgressBar from '../components/ui/ProgressBar.js';
 import Segmented from '../components/ui/Segmented.js';
+import Txt from '../components/ui/Txt.js';
 import { useDateRange } from '../hooks/useDateRange.js';
+import { FORMAT_NAMES } from '../libs/formats/index.js';
 import { isReversed } from '../libs/text/dates.js';
-import { formatCount } from '../libs/text/numbers.js';
-import { useExport } from '../stores/export.js';
+import { useExport, useExportScopes } from '../stores/export.js';
 import { usePreferences } from '../stores/preferences.js';
-import { useSession } from '../stores/session.js';
 
-export default function ExportScreen({ route }) {
+const FORMATS = [
+  ['csv', 'CSV'],
+  ['json', 'JSON'],
+  ...['cxf', 'cgats', 'qtx'].map((format) => [format, FORMAT_NAMES[format]])
+];
+
+export default function ExportScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
-  // Also the user whose token has expired.
-  const userId = useSession(({ user }) => user?.id);
-  const [dataset, setDataset] = useState(route.params.dataset);
-  const dates = useDateRange();
+  const [dataset, setDataset] = useState(params.dataset ?? 'scans');
+  const [folder, setFolder] = useState(params.folder ?? null);
+  const [standardId, setStandardId] = useState(params.standardId ?? null);
+  const { folders, standards } = useExportScopes(params.standardId);
+  const dates = useDateRange(params.range);
   const { range } = dates;
   const [conditions, setConditions] = useState(usePreferences.getState);
   const [format, setFormat] = useState('csv');
-  const { run, progress, outcome } = useExport({ userId, dataset, range, conditions, format });
-  const count = outcome?.count;
+  const task = useExport({ dataset, range, folder, standardId, conditions, format });
+  const isForPrograms = format !== 'csv' && format !== 'json';
 
-  const footer = (
-    <>
-      {progress !== null && <ProgressBar label={t('Exporting')} fraction={progress} />}
-      {outcome?.failed && (
-        <Notice error>
-          {t('The export failed. Check that there is free storage, and try again.')}
-        </Notice>
-      )}
-      {count === 0 && <Notice>{t('Nothing to export')}</Notice>}
-      {count > 0 && !outcome.shared && (
-        <Notice>
-          {t('The share sheet was closed. Unless you saved or sent the file, export again.')}
-        </Notice>
-      )}
-      {outcome?.shared && (
-        <Notice>{t('Exported {{shown}} records', { count, shown: formatCount(count) })}</Notice>
-      )}
-      <Button kind="filled" title={t('Export')} disabled={isReversed(range)} onPress={run} />
-    </>
-  );
   return (
-    <Page footer={footer}>
+    <Page footer={<ExportFooter task={task} disabled={isReversed(range)} />}>
       <Card title={t('Records')}>
         <Segmented
           label={t('Dataset')}
@@ -62,21 +48,42 @@ export default function ExportScreen({ route }) {
         />
         <DateRangePicker dates={dates} />
       </Card>
+      {dataset === 'inspections' && (
+        <ScopePicker
+          label={t('Standard')}
+          options={[
+            { value: null, title: t('All standards') },
+            ...standards.map(({ id, name, folder }) => ({ value: id, title: name, detail: folder }))
+          ]}
+          value={standardId}
+          onChange={setStandardId}
+        />
+      )}
+      {dataset === 'savedColors' && (
+        <ScopePicker
+          label={t('Folder')}
+          options={[
+            { value: null, title: t('All folders') },
+            ...folders.map((name) => ({ value: name, title: name || t('No folder') }))
+          ]}
+          value={folder}
+          onChange={setFolder}
+        />
+      )}
+      <Card title={t('Format')}>
+        <Segmented label={t('Format')} options={FORMATS} value={format} onChange={setFormat} />
+        {isForPrograms && (
+          <Txt variant="caption">
+            {dataset === 'inspections'
+              ? t('For other color programs: each standard with its batches, without verdicts.')
+              : t('For other color programs: names and color values only.')}
+          </Txt>
+        )}
+      </Card>
       <Card title={t('Lab values under')}>
         <ConditionsPicker
           value={conditions}
           onChange={(picked) => setConditions({ ...conditions, ...picked })}
-        />
-      </Card>
-      <Card title={t('Format')}>
-        <Segmented
-          label={t('Format')}
-          options={[
-            ['csv', 'CSV'],
-            ['json', 'JSON']
-          ]}
-          value={format}
-          onChange={setFormat}
         />
       </Card>
     </Page>

@@ -1,31 +1,35 @@
-import { useEffect, useRef, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { listFolderNames, listInspectedStandards } from '../libs/database/exports.js';
 import { exportRecords } from '../libs/export/exportRecords.js';
+import { useLongTask } from './longTask.js';
+import { useSession } from './session.js';
 
-/** `run()` exports; `outcome` is null, its result or `{ failed }`. Leaving cancels it. */
-export function useExport(request) {
-  const [progress, setProgress] = useState(null);
-  const [outcome, setOutcome] = useState(null);
-  const choices = JSON.stringify(request);
-  const running = useRef(null);
-  useEffect(() => () => running.current?.abort(), []);
+// Also the user whose token has expired, who can still export.
+const useOwnerId = () => useSession(({ user }) => user?.id);
 
-  async function run() {
-    running.current = new AbortController();
-    setOutcome(null);
-    setProgress(0);
-    try {
-      const result = await exportRecords(request, {
-        signal: running.current.signal,
-        // Whole percents, so that a long export draws a hundred times at most.
-        onProgress: (fraction) => setProgress(Math.floor(fraction * 100) / 100)
-      });
-      setOutcome({ ...result, choices });
-    } catch {
-      setOutcome({ failed: true, choices });
-    }
-    setProgress(null);
-  }
-
+/** A long task for the `choices` of exportRecords, which `run()` starts. */
+export function useExport(choices) {
+  const request = { ...choices, userId: useOwnerId() };
+  const task = useLongTask(exportRecords);
   // What was said of one export does not hold for other choices.
-  return { run, progress, outcome: outcome?.choices === choices ? outcome : null };
+  const isCurrent = JSON.stringify(task.input) === JSON.stringify(request);
+  return {
+    ...task,
+    ...(!isCurrent && { data: null, error: null }),
+    run: () => task.start(request)
+  };
+}
+
+/** What an export can be narrowed to: `{ folders, standards }`, with the standard `standardId`. */
+export function useExportScopes(standardId) {
+  const userId = useOwnerId();
+  const { data } = useQuery({
+    queryKey: ['records', userId, 'exportScopes', standardId],
+    queryFn: async () => ({
+      folders: await listFolderNames(userId),
+      standards: await listInspectedStandards(userId, standardId)
+    }),
+    enabled: Boolean(userId)
+  });
+  return data ?? { folders: [], standards: [] };
 }

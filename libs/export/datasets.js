@@ -1,68 +1,110 @@
-import { WAVELENGTHS } from '../../constants/cie.js';
-import { labOf, lockedConditions } from '../color/index.js';
+import { labOf } from '../color/index.js';
+import { folderTimeline } from '../database/exports.js';
 import { inspectionTimeline } from '../database/inspections.js';
-import { savedColorTimeline } from '../database/savedColors.js';
 import { scanTimeline } from '../database/scans.js';
-import { specificationOf } from '../inspection/index.js';
+import { DIFFERENCES, specificationOf } from '../inspection/index.js';
+import { DEFAULT_FACTORS } from '../inspection/specification.js';
 import { scanLabel } from '../text/labels.js';
 
-const BAND_COLUMNS = WAVELENGTHS.map((nm) => `R${nm}`);
+const FACTORS = { kL: 'kL', kC: 'kC', kH: 'kH', l: 'cmcL', c: 'cmcC' };
 
-// A scan has no origin column, so its name says when it came from the demo instrument.
-const scanName = (note, color) =>
-  note && color.origin === 'demo' ? `${note} (demo)` : scanLabel({ note, color });
+/** Other programs show no origin, so a name says when its color came from the demo instrument. */
+export const markingDemo = (name, { origin }) => (origin === 'demo' ? `${name} (demo)` : name);
 
-/** For each dataset: where it is read, its date and name, and its columns after R700. */
+export const scanName = (note, color) =>
+  note ? markingDemo(note, color) : scanLabel({ note, color });
+
+const toFourDecimals = (value) => Number(value.toFixed(4)) || 0;
+
+/** A tolerance's factors and limits, each in a column that is empty where it does not apply. */
+function toleranceColumns(tolerance) {
+  const factors = tolerance && { ...DEFAULT_FACTORS[tolerance.formula], ...tolerance.factors };
+  const columns = {};
+  for (const factor in FACTORS) columns[FACTORS[factor]] = factors?.[factor] ?? null;
+  for (const name of DIFFERENCES) {
+    columns[`${name}Low`] = tolerance?.limits?.[name]?.[0] ?? null;
+    columns[`${name}High`] = tolerance?.limits?.[name]?.[1] ?? null;
+  }
+  return columns;
+}
+
+function inspectionColumns(record) {
+  const { conditions, tolerance } = record.specification;
+  const { dL, da, db, dC, dH } = record.differences;
+  const [standardL, standardA, standardB] = labOf(record.standardColor, conditions).map(
+    toFourDecimals
+  );
+  return {
+    standard: record.standardName,
+    judgedIlluminant: conditions.illuminant,
+    judgedObserver: conditions.observer,
+    formula: tolerance.formula,
+    dE: record.dE,
+    tolerance: tolerance.dE,
+    pass: record.pass,
+    batchLabel: record.batchLabel,
+    note: record.note,
+    origin: record.color.origin,
+    standardOrigin: record.standardColor.origin,
+    ...{ dL, da, db, dC, dH, standardL, standardA, standardB },
+    ...toleranceColumns(tolerance),
+    failed: record.failed.join(' '),
+    readingCount: record.readingCount,
+    spread: record.spread,
+    instrumentSerial: record.instrumentSerial,
+    voidedAt: record.voidedAt,
+    voidReason: record.voidReason
+  };
+}
+
+function savedColorColumns(saved, preferences) {
+  const { tolerance } = specificationOf(saved, preferences);
+  return {
+    folder: saved.folder,
+    isStandard: saved.isStandard,
+    toleranceDE: tolerance.dE,
+    toleranceFormula: tolerance.formula,
+    note: saved.note,
+    origin: saved.color.origin,
+    code: saved.code,
+    brand: saved.brand,
+    judgedIlluminant: saved.specification?.conditions.illuminant ?? null,
+    judgedObserver: saved.specification?.conditions.observer ?? null,
+    ...toleranceColumns(saved.specification?.tolerance)
+  };
+}
+
+/**
+ * For each dataset: where it is read, a record's `{ id, date, name }`, and its columns after R700.
+ * A new column goes last, so that a spreadsheet built on an earlier file keeps working.
+ */
 export const DATASETS = {
   scans: {
     fileName: 'scans',
     timeline: scanTimeline,
-    head: (scan) => ({ date: scan.takenAt, name: scanName(scan.note, scan.color) }),
-    tail: () => ({})
+    head: ({ id, takenAt, note, color }) => ({ id, date: takenAt, name: scanName(note, color) }),
+    tail: (scan) => ({
+      origin: scan.color.origin,
+      readingCount: scan.readings?.length ?? 1,
+      spread: scan.spread,
+      instrumentSerial: scan.instrumentSerial,
+      instrumentModel: scan.instrumentModel
+    })
   },
   inspections: {
     fileName: 'inspections',
     timeline: inspectionTimeline,
-    head: (record) => ({ date: record.createdAt, name: scanName(record.scanNote, record.color) }),
-    tail: (record) => ({
-      standard: record.standardName,
-      judgedIlluminant: record.specification.conditions.illuminant,
-      judgedObserver: record.specification.conditions.observer,
-      formula: record.specification.tolerance.formula,
-      dE: record.dE,
-      tolerance: record.specification.tolerance.dE,
-      pass: record.pass,
-      batchLabel: record.batchLabel,
-      note: record.note,
-      origin: record.color.origin
-    })
+    head: ({ id, createdAt, scanNote, color }) => ({
+      id,
+      date: createdAt,
+      name: scanName(scanNote, color)
+    }),
+    tail: inspectionColumns
   },
   savedColors: {
     fileName: 'saved-colors',
-    timeline: savedColorTimeline,
-    head: (color) => ({ date: color.updatedAt, name: color.name }),
-    tail(saved, preferences) {
-      const { tolerance } = specificationOf(saved, preferences);
-      return {
-        folder: saved.folder,
-        isStandard: saved.isStandard,
-        toleranceDE: tolerance.dE,
-        toleranceFormula: tolerance.formula,
-        note: saved.note,
-        origin: saved.color.origin
-      };
-    }
+    timeline: folderTimeline,
+    head: ({ id, updatedAt, name }) => ({ id, date: updatedAt, name }),
+    tail: savedColorColumns
   }
 };
-
-/** A record as an export row, with its keys in column order and Lab to 4 decimals. */
-export function toExportRow(dataset, record, preferences) {
-  const { illuminant, observer } = lockedConditions(record.color) ?? preferences;
-  const lab = labOf(record.color, { illuminant, observer });
-  const [L, a, b] = lab.map((value) => Number(value.toFixed(4)));
-  const row = { id: record.id, ...dataset.head(record), L, a, b, illuminant, observer };
-  BAND_COLUMNS.forEach((column, band) => {
-    row[column] = record.color.reflectance?.[band] ?? null;
-  });
-  return Object.assign(row, dataset.tail(record, preferences));
-}

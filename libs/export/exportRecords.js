@@ -1,38 +1,84 @@
+import { pacing } from '../files/pace.js';
+import { writeColorFileInSteps } from '../formats/index.js';
 import { dayOf } from '../text/dates.js';
-import { DATASETS, toExportRow } from './datasets.js';
+import { DATASETS } from './datasets.js';
 import { createExportFile } from './exportFile';
-import { FORMATS } from './formats.js';
+import { FORMATS, pageText } from './formats.js';
+import { tradeColors } from './tradeColors.js';
 
-// Each page waits for the database, which lets the screen draw in between.
-const RECORDS_PER_PAGE = 200;
-const NOTHING = { count: 0, shared: false };
+const RECORDS_PER_PAGE = 400;
+const CHARACTERS_PER_WRITE = 128 * 1024;
+
+/** Calls `take(records, isFirst)` for each page, newest first. Resolves to the number of records. */
+async function eachPage({ dataset, userId, range, folder, standardId }, pause, take) {
+  const { timeline } = DATASETS[dataset];
+  const filter = { userId, range, folder, standardId, limit: RECORDS_PER_PAGE };
+  const total = await timeline.count(filter);
+  let count = 0;
+  let records = await timeline.page(filter);
+  while (records.length > 0) {
+    const page = records;
+    // The database reads the next page on its own thread, while this one is written.
+    [records] = await Promise.all([
+      timeline.page({ ...filter, after: page.at(-1) }),
+      pause(count / total).then(() => take(page, count === 0))
+    ]);
+    count += page.length;
+  }
+  return count;
+}
+
+async function writeRows(request, file, pause) {
+  const format = FORMATS[request.format];
+  const layout = { format, dataset: DATASETS[request.dataset], conditions: request.conditions };
+  const count = await eachPage(request, pause, (records, isFirst) =>
+    file.append(pageText(layout, records, isFirst))
+  );
+  file.append(format.end);
+  return { count, notes: [] };
+}
+
+async function writeColors(request, file, pause) {
+  const pages = [];
+  await eachPage(
+    request,
+    (progress) => pause(progress / 2),
+    (records) => pages.push(records)
+  );
+  const { colors, notes } = await tradeColors(pages.splice(0).flat().reverse(), request);
+  if (colors.length === 0) return { count: 0, notes };
+  let text = '';
+  let written = 0;
+  for (const part of writeColorFileInSteps(request.format, colors, request.conditions)) {
+    text += part;
+    written++;
+    if (text.length < CHARACTERS_PER_WRITE) continue;
+    file.append(text);
+    text = '';
+    await pause(0.5 + written / colors.length / 2);
+  }
+  file.append(text);
+  return { count: colors.length, notes };
+}
 
 /**
- * Writes a user's records to a file, newest first, and opens the share sheet. `dataset` and
- * `format` are keys of DATASETS and FORMATS. `onProgress` gets 0–1. Resolves to
- * `{ count, shared }`; with no records, or once `signal` is aborted, the count is 0.
+ * Writes a user's records to a file and opens the share sheet. `request` is `{ userId, dataset,
+ * format, range, conditions, folder?, standardId? }`, with keys of DATASETS and FORMATS; `task` is
+ * as for `pacing`. Resolves to `{ count, shared, notes }`, where the notes say what was left out.
  */
-export async function exportRecords(request, { onProgress, signal } = {}) {
-  const { userId, range, conditions } = request;
-  const dataset = DATASETS[request.dataset];
-  const format = FORMATS[request.format];
-  const total = await dataset.timeline.count({ userId, range });
-  if (total === 0) return NOTHING;
-
-  const name = `${dataset.fileName}-${dayOf(new Date())}.${request.format}`;
-  const file = createExportFile(userId, name, format.mediaType);
-  let written = 0;
-  let after;
-  for (;;) {
-    const records = await dataset.timeline.page({ userId, range, after, limit: RECORDS_PER_PAGE });
-    if (signal?.aborted) return NOTHING;
-    if (records.length === 0) break;
-    const rows = records.map((record) => toExportRow(dataset, record, conditions));
-    file.append(format.page(rows, written === 0));
-    written += records.length;
-    after = records.at(-1);
-    onProgress?.(Math.min(1, written / total));
+export async function exportRecords(request, task) {
+  const { extension, mediaType, page } = FORMATS[request.format];
+  const name = `${DATASETS[request.dataset].fileName}-${dayOf(new Date())}.${extension}`;
+  const file = createExportFile(request.userId, name, mediaType);
+  const pause = pacing(task);
+  try {
+    const written = await (page ? writeRows : writeColors)(request, file, pause);
+    await pause(1);
+    if (written.count > 0) return { ...written, shared: await file.share() };
+    file.discard();
+    return { ...written, shared: false };
+  } catch (error) {
+    file.discard();
+    throw error;
   }
-  file.append(format.end);
-  return { count: written, shared: await file.share() };
 }

@@ -1,23 +1,36 @@
-import Papa from 'papaparse';
+import { csvHeader, csvLine, FIRST_COLUMNS, firstCells } from '../formats/index.js';
 
-// Papa's own pattern misses a formula that holds a line break.
-const STARTS_LIKE_A_FORMULA = /^[=+\-@\t\r]/;
+const toObject = (titles, cells) => Object.fromEntries(titles.map((title, n) => [title, cells[n]]));
 
-/** For each format: its media type, the text of a page of rows, and the text that ends the file. */
+/** A format with a `page` holds whole records in rows. The others hold colors, for other programs. */
 export const FORMATS = {
   csv: {
+    extension: 'csv',
     mediaType: 'text/csv',
-    page: (rows, isFirst) =>
-      // The byte order mark tells Excel that the file is UTF-8.
-      (isFirst ? Papa.BYTE_ORDER_MARK : '') +
-      Papa.unparse(rows, { header: isFirst, escapeFormulae: STARTS_LIKE_A_FORMULA }) +
-      '\r\n',
+    page: (titles, rows, isFirst) =>
+      (isFirst ? csvHeader(titles) : '') + rows.map(csvLine).join(''),
     end: ''
   },
   json: {
+    extension: 'json',
     mediaType: 'application/json',
-    page: (rows, isFirst) =>
-      (isFirst ? '[\n' : ',\n') + rows.map((row) => JSON.stringify(row)).join(',\n'),
+    page: (titles, rows, isFirst) =>
+      (isFirst ? '[\n' : ',\n') +
+      rows.map((cells) => JSON.stringify(toObject(titles, cells))).join(',\n'),
     end: '\n]\n'
-  }
+  },
+  cxf: { extension: 'cxf', mediaType: 'application/octet-stream' },
+  cgats: { extension: 'txt', mediaType: 'text/plain' },
+  qtx: { extension: 'qtx', mediaType: 'application/octet-stream' }
 };
+
+/** The text of one page of `records` in a format that has pages. */
+export function pageText({ format, dataset, conditions }, records, isFirst) {
+  const titles = [...FIRST_COLUMNS, ...Object.keys(dataset.tail(records[0], conditions))];
+  const rows = records.map((record) =>
+    firstCells(dataset.head(record), record.color, conditions).concat(
+      Object.values(dataset.tail(record, conditions))
+    )
+  );
+  return format.page(titles, rows, isFirst);
+}

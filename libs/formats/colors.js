@@ -1,15 +1,14 @@
 // The rules that hold for every format, which turn a reader's findings into colors.
+import { MAX_AB, MAX_FILE_REFLECTANCE, MAX_LIGHTNESS } from '../../constants/limits.js';
 import { t } from '../../i18n.js';
 import { ILLUMINANTS, xyzToLab } from '../color/index.js';
 import { nameSamples } from './names.js';
 import { FileProblem, problemAt } from './problem.js';
-import { BRIGHTEST_FRACTION, reflectanceScale, xyzScale } from './scale.js';
+import { reflectanceScale, xyzScale } from './scale.js';
 import { areOurs, firstStated, statedLabel } from './statedConditions.js';
 
 const SAMPLES_PER_STEP = 250;
 const NOISE_FLOOR = -0.01;
-const MAX_L = 108;
-const MAX_AB = 200;
 
 // The whites that other programs use (CIE 15; F2 from ASTM E308), not our 31-band sums.
 const CIE_WHITES = {
@@ -30,7 +29,7 @@ function reflectanceOf({ bands, line }, scale) {
   // Rounded, so that 12.3% is 0.123 and not 0.12300000000000001.
   const reflectance = scale === 1 ? bands : bands.map((value) => Math.round(value * 1e8) / 1e10);
   const [lowest, highest] = [Math.min(...reflectance), Math.max(...reflectance)];
-  if (lowest < NOISE_FLOOR || highest > BRIGHTEST_FRACTION) {
+  if (lowest < NOISE_FLOOR || highest > MAX_FILE_REFLECTANCE) {
     const percent = Number((100 * (lowest < NOISE_FLOOR ? lowest : highest)).toPrecision(6));
     throw problemAt(line, t('a reflectance of {{percent}}% is outside 0 to 300%.', { percent }));
   }
@@ -59,13 +58,17 @@ function labOfSample({ lab, xyz, line }, conditions, whiteY) {
     const scaled = xyz.map((value) => (value * 100) / whiteY);
     lab = xyzToLab(scaled, CIE_WHITES[conditions.illuminant][conditions.observer]);
   }
-  if (lab?.[0] >= 0 && lab[0] <= MAX_L && Math.max(...lab.slice(1).map(Math.abs)) <= MAX_AB) {
+  if (
+    lab?.[0] >= 0 &&
+    lab[0] <= MAX_LIGHTNESS &&
+    Math.max(...lab.slice(1).map(Math.abs)) <= MAX_AB
+  ) {
     return lab;
   }
   throw problemAt(
     line,
     t('a color needs an L from 0 to {{L}}, and an a and a b within ±{{ab}}.', {
-      L: MAX_L,
+      L: MAX_LIGHTNESS,
       ab: MAX_AB
     })
   );

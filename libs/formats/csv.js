@@ -6,7 +6,7 @@ import { assertSurface, problemAt } from './problem.js';
 import { conditionsInText, modeIn } from './statedConditions.js';
 import { findHeader } from './table/header.js';
 import { layoutOf } from './table/layout.js';
-import { eachRow } from './table/rows.js';
+import { eachRow, filledWidth } from './table/rows.js';
 import { TableReader } from './table/tableReader.js';
 import { meaningOf, wavelengthIn } from './table/titles.js';
 import { isBlank, notANumber, toNumber } from './text.js';
@@ -61,10 +61,7 @@ function* readColorsAcrossColumns(text, start, findings, options) {
   });
   for (const progress of steps) yield progress / 2;
 
-  const width = rows.reduce(
-    (most, { cells }) => Math.max(most, cells.findLastIndex(Boolean) + 1),
-    0
-  );
+  const width = rows.reduce((most, { cells }) => Math.max(most, filledWidth(cells)), 0);
   const layout = layoutOf(rows.map(({ cells }) => cells[0]));
   if (!layout) throw problemAt(start.line, t('the column of wavelengths cannot be read.'));
   const uneven = rows.find(({ cells }) => cells.length < width);

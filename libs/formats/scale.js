@@ -1,10 +1,10 @@
 // Whether a file's reflectances are percent or fractions. One choice holds for the whole file.
+import { MAX_FILE_REFLECTANCE } from '../../constants/limits.js';
 import { t } from '../../i18n.js';
 import { LIBRARY_CONDITIONS, spectrumToLab } from '../color/index.js';
 import { FileProblem, problemAt } from './problem.js';
 import { areOurs, firstStated } from './statedConditions.js';
 
-export const BRIGHTEST_FRACTION = 3;
 const BRIGHTEST_PLAIN_FRACTION = 1.2;
 // The file's own L may be this far from ours and still show its scale.
 const LIGHTNESS_SLACK = 15;
@@ -44,7 +44,7 @@ export function reflectanceScale({ samples, scale, scaleHint }, answer) {
   const spectra = samples.filter((sample) => sample.bands);
   if (scale || spectra.length === 0) return scale;
   const brightest = spectra.reduce((best, sample) => (sample.peak > best.peak ? sample : best));
-  if (brightest.peak > BRIGHTEST_FRACTION) {
+  if (brightest.peak > MAX_FILE_REFLECTANCE) {
     assertNoLoneValue(brightest);
     return 100;
   }

@@ -1,1 +1,4 @@
-export const filesScreens = (t) => [];
+import { Routes } from '../../constants/routes.js';
+import ImportScreen from '../ImportScreen.js';
+
+export const filesScreens = (t) => [[Routes.import, ImportScreen, t('Import')]];

@@ -3,7 +3,7 @@ import { t } from '../../../i18n.js';
 import { FileProblem, problemAt } from '../problem.js';
 import { countOf } from '../text.js';
 import { layoutOf, missingColumn } from './layout.js';
-import { DELIMITERS, parseRows } from './rows.js';
+import { DELIMITERS, filledWidth, parseRows } from './rows.js';
 import { meaningOf, wavelengthIn } from './titles.js';
 
 const MOST_TITLE_LINES = 500;
@@ -62,7 +62,7 @@ function wavelengthRunAt(lines, index) {
 
 /** The top of a table with wavelengths down the rows: the rows above that are as wide belong to it. */
 function columnsStart(lines, index, { delimiter, column }) {
-  const widthOf = ({ text }) => cellsOf(text, delimiter).findLastIndex(Boolean) + 1;
+  const widthOf = ({ text }) => filledWidth(cellsOf(text, delimiter));
   const width = widthOf(lines[index]);
   let top = index;
   for (let above = index - 1; above >= 0; above--) {

@@ -21,6 +21,9 @@ export function parseRows(text, delimiter) {
   return { data: data.map((cells) => cells.map(trim)), errors };
 }
 
+/** How many cells a row has, without the empty ones at its end. */
+export const filledWidth = (cells) => cells.map(Boolean).lastIndexOf(true) + 1;
+
 const strayQuote = (line) =>
   problemAt(line, t('a quote is not closed where it should be, and joins several rows or cells.'));
 

@@ -1,0 +1,97 @@
+import { readColorFile } from '../../../libs/formats/index.js';
+import { exportRecords } from '../../../libs/export/exportRecords.js';
+import { ALL_DATES } from '../../../libs/text/dates.js';
+import { share } from '../../support/native/modules.js';
+import { openFreshPhone, sharedText } from '../../support/native/phone.js';
+import { disk } from '../../support/native/sqlite.js';
+import { patch } from '../../support/patches.js';
+import {
+  addColor,
+  addInspection,
+  addScan,
+  patchColor,
+  specification
+} from '../../support/records.js';
+
+const ME = 'me';
+const D65_10 = { illuminant: 'D65', observer: 10 };
+const TYPED = { lab: [60, 34, 54], conditions: D65_10, origin: 'typed' };
+
+const run = (request) =>
+  exportRecords({
+    userId: ME,
+    range: ALL_DATES,
+    conditions: { illuminant: 'A', observer: 2 },
+    ...request
+  });
+const sharedColors = () => readColorFile(new Uint8Array(Buffer.from(sharedText()))).colors;
+
+async function addBatch(standard, batchLabel, minute, color = patchColor('red')) {
+  const { id } = await addInspection(ME, await addScan(ME, { color }), standard, { batchLabel });
+  const sql = 'UPDATE inspections SET createdAt = ? WHERE id = ?';
+  disk.database.prepare(sql).run(new Date(1e12 + minute * 6e4).toISOString(), id);
+  return id;
+}
+
+beforeEach(() => openFreshPhone());
+
+test.each(['cxf', 'cgats', 'qtx'])(
+  '%s holds one standard with its batches, but not voided ones',
+  async (format) => {
+    const standard = await addColor(ME, { name: 'Navy', code: 'N4' });
+    await addBatch(standard, 'Lot 2', 2, patchColor('cyan', 'demo'));
+    await addBatch(standard, 'Lot 1', 1);
+    const mistake = await addBatch(standard, 'Lot 3', 3);
+    disk.database.prepare("UPDATE inspections SET voidedAt = '2027' WHERE id = ?").run(mistake);
+    await addBatch(await addColor(ME, { name: 'Other' }), 'Elsewhere', 4);
+
+    const { notes } = await run({ dataset: 'inspections', format, standardId: standard.id });
+    expect(sharedColors()).toEqual([
+      { name: 'Navy', code: 'N4', reflectance: patch('orange') },
+      { name: 'Lot 1', code: '', reflectance: patch('red'), batchOf: 'Navy' },
+      { name: 'Lot 2 (demo)', code: '', reflectance: patch('cyan'), batchOf: 'Navy' }
+    ]);
+    expect(notes).toEqual(['Left out, as voided: Lot 3.']);
+  }
+);
+
+test('a standard with no batches yet goes alone', async () => {
+  const { id } = await addColor(ME, { name: 'Navy' });
+  await run({ dataset: 'inspections', format: 'qtx', standardId: id });
+  expect(sharedColors().map(({ name }) => name)).toEqual(['Navy']);
+});
+
+test('a folder keeps a Lab under its own conditions, and QTX names it as left out', async () => {
+  await addColor(ME, {
+    name: 'Typed',
+    folder: 'Job',
+    color: TYPED,
+    specification: specification()
+  });
+  await addColor(ME, { name: 'Loose' });
+  await run({ dataset: 'savedColors', format: 'cxf', folder: 'Job' });
+  expect(sharedColors()).toEqual([{ name: 'Typed', code: '', lab: TYPED.lab, conditions: D65_10 }]);
+
+  share.open.mockClear();
+  const notes = ['Left out, as QTX holds only spectra: Typed.'];
+  expect(await run({ dataset: 'savedColors', format: 'qtx', folder: 'Job' })).toEqual({
+    count: 0,
+    shared: false,
+    notes
+  });
+  expect(share.open).not.toHaveBeenCalled();
+  expect(await run({ dataset: 'savedColors', format: 'qtx' })).toEqual({
+    count: 1,
+    shared: true,
+    notes
+  });
+  await run({ dataset: 'savedColors', format: 'cgats', folder: '' });
+  expect(sharedColors().map(({ name }) => name)).toEqual(['Loose']);
+});
+
+test('our CSV reads back, with a scan whose note is "Average"', async () => {
+  const { id } = await addScan(ME);
+  disk.database.prepare("UPDATE scans SET note = 'Average' WHERE id = ?").run(id);
+  await run({ dataset: 'scans', format: 'csv' });
+  expect(sharedColors()).toEqual([{ name: 'Average', code: '', reflectance: patch('orange') }]);
+});

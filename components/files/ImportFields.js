@@ -1,0 +1,91 @@
+import { useMemo } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { hasSpectrum, lockedConditions } from '../../libs/color/index.js';
+import { makesStandards } from '../../libs/import/form.js';
+import { formatCount } from '../../libs/text/numbers.js';
+import SpecificationFields from '../inspection/SpecificationFields.js';
+import Card from '../ui/Card.js';
+import CheckRow from '../ui/CheckRow.js';
+import Field from '../ui/Field.js';
+import Notice from '../ui/Notice.js';
+import Segmented from '../ui/Segmented.js';
+import Txt from '../ui/Txt.js';
+
+/** Where a file's `colors` go. `replaced` is the library that they update, if any. */
+export default function ImportFields({ control, colors, replaced }) {
+  const { t } = useTranslation();
+  const { field: target } = useController({ control, name: 'target' });
+  const { field: asStandards } = useController({ control, name: 'asStandards' });
+  const { field: asInspections } = useController({ control, name: 'asInspections' });
+  const { batches, locked } = useMemo(
+    () => ({
+      batches: colors.filter(({ batchOf }) => batchOf).length,
+      locked: colors.some(hasSpectrum) ? null : lockedConditions(colors[0])
+    }),
+    [colors]
+  );
+  const isFolder = target.value === 'folder';
+  const needsTolerance = makesStandards({
+    target: target.value,
+    asStandards: asStandards.value,
+    asInspections: asInspections.value
+  });
+
+  return (
+    <>
+      <Card title={t('Import into')}>
+        {replaced ? (
+          <Notice>
+            {t('These colors replace all those of {{name}}.', { name: replaced.name })}
+          </Notice>
+        ) : (
+          <Segmented
+            label={t('Import into')}
+            options={[
+              ['folder', t('Saved colors')],
+              ['library', t('A library of your own')]
+            ]}
+            value={target.value}
+            onChange={target.onChange}
+          />
+        )}
+        {isFolder ? (
+          <Field key="folder" control={control} name="folder" label={t('Folder')} />
+        ) : (
+          <Field key="library" control={control} name="libraryName" label={t('Library name')} />
+        )}
+      </Card>
+      {isFolder && (
+        <Card flush>
+          {batches < colors.length && (
+            <CheckRow
+              title={t('Use as standards')}
+              checked={asStandards.value}
+              onChange={asStandards.onChange}
+            />
+          )}
+          {batches > 0 && (
+            <CheckRow
+              title={t('Import {{shown}} batches as inspections', {
+                count: batches,
+                shown: formatCount(batches)
+              })}
+              details={[t('Each is judged against its standard, and stays on record.')]}
+              checked={asInspections.value}
+              onChange={asInspections.onChange}
+            />
+          )}
+        </Card>
+      )}
+      {needsTolerance && (
+        <>
+          <Txt variant="caption">
+            {t('For the new standards. One that you already have keeps its own tolerance.')}
+          </Txt>
+          <SpecificationFields control={control} locked={locked} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSaveForm } from '../../hooks/useSaveForm.js';
+import { Cancelled } from '../../libs/files/pace.js';
+import { importDefaults, importSchema } from '../../libs/import/form.js';
+import { useImport } from '../../stores/import.js';
+import { usePreferences } from '../../stores/preferences.js';
+import Button from '../ui/Button.js';
+import { DiscardDialog } from '../ui/FormFooter.js';
+import Notice from '../ui/Notice.js';
+import Page from '../ui/Page.js';
+import { FileColors } from './FilePreview.js';
+import ImportFields from './ImportFields.js';
+import TaskProgress from './TaskProgress.js';
+
+/** The page for a `source` (useImportFile) that has been read. `children` lead it. */
+export default function ImportForm({ source, target, replaced, onImported, children }) {
+  const { t } = useTranslation();
+  const { file, contents, reading, isSettled } = source;
+  const task = useImport();
+  const outcome = useRef(null);
+  const form = useSaveForm({
+    schema: importSchema,
+    defaultValues: importDefaults({
+      fileName: file.name,
+      format: contents.format,
+      target,
+      replaced,
+      preferences: usePreferences.getState()
+    }),
+    async save(choices) {
+      outcome.current = await task.startAsync({ contents, choices, libraryId: replaced?.id });
+      if (!outcome.current) throw new Cancelled('The import was cancelled');
+    },
+    onSaved: () => onImported(outcome.current)
+  });
+  const { control } = form;
+  const [chosenTarget, asInspections] = useWatch({ control, name: ['target', 'asInspections'] });
+
+  function footer() {
+    if (reading.isPending) return <TaskProgress task={reading} label={t('Reading the file')} />;
+    if (task.isPending) return <TaskProgress task={task} label={t('Importing')} />;
+    return (
+      <>
+        {task.error && (
+          <Notice error>
+            {t('Nothing was imported: {{cause}}', { cause: task.error.message })}
+          </Notice>
+        )}
+        {task.data === null && <Notice>{t('Cancelled. Nothing was imported.')}</Notice>}
+        <Button kind="filled" title={t('Import')} disabled={!isSettled} onPress={form.submit} />
+      </>
+    );
+  }
+
+  return (
+    <Page footer={footer()}>
+      {children}
+      <ImportFields control={control} colors={contents.colors} replaced={replaced} />
+      <FileColors colors={contents.colors} target={chosenTarget} asInspections={asInspections} />
+      <DiscardDialog form={form} />
+    </Page>
+  );
+}

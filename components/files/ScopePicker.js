@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { foldWords, searchWords } from '../../libs/text/fold.js';
+import Card from '../ui/Card.js';
+import Icon from '../ui/Icon.js';
+import Row from '../ui/Row.js';
+import SearchField from '../ui/SearchField.js';
+
+const MOST_ROWS = 8;
+
+/** One choice of many, as a row that opens into them. `options` are `{ value, title, detail? }`. */
+export default function ScopePicker({ label, options, value, onChange }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const [query, setQuery] = useState('');
+  const words = searchWords(query);
+  const found = isOpen
+    ? options.filter(({ title }) => words.every((word) => foldWords(title).includes(word)))
+    : [];
+
+  function pick(option) {
+    onChange(option.value);
+    setOpen(false);
+    setQuery('');
+  }
+
+  return (
+    <>
+      <Card flush>
+        <Row
+          title={label}
+          details={[options.find((option) => option.value === value)?.title]}
+          trailing={<Icon name={isOpen ? 'expand-less' : 'expand-more'} />}
+          aria-expanded={isOpen}
+          onPress={() => setOpen(!isOpen)}
+        />
+      </Card>
+      {isOpen && options.length > MOST_ROWS && (
+        <SearchField
+          label={t('Search all {{total}}', { total: options.length - 1 })}
+          value={query}
+          onChange={setQuery}
+        />
+      )}
+      {found.length > 0 && (
+        <Card flush role="radiogroup" aria-label={label}>
+          {found.slice(0, MOST_ROWS).map((option) => (
+            <Row
+              key={JSON.stringify([option.value])}
+              role="radio"
+              aria-checked={option.value === value}
+              leading={
+                <Icon
+                  name={option.value === value ? 'radio-button-checked' : 'radio-button-unchecked'}
+                />
+              }
+              title={option.title}
+              details={[option.detail]}
+              onPress={() => pick(option)}
+            />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import Button from '../ui/Button.js';
+import ProgressBar from '../ui/ProgressBar.js';
+import Txt from '../ui/Txt.js';
+
+/** The bar and the Cancel button of a running useLongTask. */
+export default function TaskProgress({ task, label }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Txt variant="caption">{label}</Txt>
+      <ProgressBar label={label} fraction={useStore(task.progress)} />
+      <Button title={t('Cancel')} onPress={task.cancel} />
+    </>
+  );
+}

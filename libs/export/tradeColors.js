@@ -1,0 +1,66 @@
+// Records as the colors of a CxF3, CGATS or QTX file.
+import { TEXT_LIMITS } from '../../constants/limits.js';
+import { t } from '../../i18n.js';
+import { listInspectedStandards } from '../database/exports.js';
+import { colorsLeftOut, listOf } from '../formats/index.js';
+import { unshortened } from '../text/shorten.js';
+import { markingDemo, scanName } from './datasets.js';
+
+// A customer gets back the whole name that their file had.
+const savedName = (name, note, color) =>
+  markingDemo(unshortened(name, note, TEXT_LIMITS.name), color);
+
+const savedColor = ({ name, code, note, color, updatedAt }) => ({
+  ...color,
+  name: savedName(name, note, color),
+  code,
+  date: updatedAt
+});
+
+function batchName({ batchLabel, scanNote, color }) {
+  if (!batchLabel) return scanName(scanNote, color);
+  return markingDemo(unshortened(batchLabel, scanNote, TEXT_LIMITS.batchLabel), color);
+}
+
+/** Each standard, as its inspections recorded it, followed by its batches. */
+async function standardsWithBatches(inspections, { userId, standardId }) {
+  const standards = await listInspectedStandards(userId, standardId);
+  const byId = new Map(standards.map((standard) => [standard.id, standard]));
+  const groups = new Map();
+  for (const inspection of inspections.filter(({ voidedAt }) => !voidedAt)) {
+    const { standardId: id, standardColor: color, createdAt } = inspection;
+    const key = `${id} ${color.reflectance ?? color.lab}`;
+    if (!groups.has(key)) groups.set(key, [savedColor({ ...byId.get(id), color })]);
+    const group = groups.get(key);
+    const name = batchName(inspection);
+    group.push({ ...inspection.color, name, code: '', date: createdAt, batchOf: group[0].name });
+  }
+  if (groups.size === 0 && byId.has(standardId)) return [savedColor(byId.get(standardId))];
+  return [...groups.values()].flat();
+}
+
+const COLORS_OF = {
+  scans: (scans) =>
+    scans.map(({ color, note, takenAt }) => ({
+      ...color,
+      name: scanName(note, color),
+      date: takenAt
+    })),
+  savedColors: (saved) => saved.map(savedColor),
+  inspections: standardsWithBatches
+};
+
+/** `{ colors, notes }` for `records`, oldest first. The notes name what the file will not hold. */
+export async function tradeColors(records, request) {
+  const all = await COLORS_OF[request.dataset](records, request);
+  const leftOut = new Set(colorsLeftOut(request.format, all));
+  const voided = records.filter(({ voidedAt }) => voidedAt).map(batchName);
+  const notes = [
+    voided.length > 0 && t('Left out, as voided: {{names}}.', { names: listOf(voided) }),
+    leftOut.size > 0 &&
+      t('Left out, as QTX holds only spectra: {{names}}.', {
+        names: listOf([...leftOut].map(({ name }) => name))
+      })
+  ];
+  return { colors: all.filter((color) => !leftOut.has(color)), notes: notes.filter(Boolean) };
+}

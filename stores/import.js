@@ -1,0 +1,82 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import { pickFile } from '../libs/files/pickFile';
+import { assertFileSize } from '../libs/formats/index.js';
+import { importIntoFolder } from '../libs/import/folderImport.js';
+import { importAsLibrary } from '../libs/import/libraryImport.js';
+import { readFile } from '../libs/import/readFile.js';
+import { useLongTask } from './longTask.js';
+import { changeRecords } from './records.js';
+
+const storeImport = ({ contents, choices, libraryId }, task) =>
+  choices.target === 'library'
+    ? changeRecords(importAsLibrary, contents, { id: libraryId, name: choices.libraryName }, task)
+    : changeRecords(importIntoFolder, contents, choices, task);
+
+/** A long task that stores `{ contents, choices, libraryId? }`, and gives what was imported. */
+export const useImport = () => useLongTask(storeImport);
+
+async function pickWholeFile() {
+  const picked = await pickFile();
+  if (!picked) return null;
+  try {
+    assertFileSize(picked.size);
+    return { key: uuid(), name: picked.name, bytes: await picked.read() };
+  } finally {
+    picked.release();
+  }
+}
+
+const NO_FILE = { file: null, contents: null, problem: null, questions: [], answers: {} };
+
+/** The questions that a reading of a file leaves open: 'scale', 'illuminant' or 'observer'. */
+function questionsOf({ contents, problem }) {
+  if (problem?.question === 'scale') return ['scale'];
+  return (contents ?? problem).unstated ?? [];
+}
+
+/**
+ * The file that Import shows. `choose()` picks and reads one. `answer({ … })` settles some of its
+ * `questions`, and reads it again once none is open; `isSettled` says that it can be stored.
+ */
+export function useImportFile() {
+  const [state, setState] = useState(NO_FILE);
+  const reading = useLongTask(({ file, answers }, task) => readFile(file.bytes, answers, task));
+
+  function read(from) {
+    setState(from);
+    reading.start(from, {
+      onError: () => setState(NO_FILE),
+      onSuccess(found) {
+        if (!found) return setState(NO_FILE);
+        const questions = [...new Set([...from.questions, ...questionsOf(found)])];
+        const problem = found.problem?.question ? null : found.problem;
+        setState({ ...from, contents: found.contents, problem, questions });
+      }
+    });
+  }
+
+  const picking = useMutation({
+    mutationFn: pickWholeFile,
+    onSuccess: (file) => file && read({ ...NO_FILE, file }),
+    onError: () => setState(NO_FILE)
+  });
+
+  const areAnswered = (answers) => state.questions.every((question) => answers[question]);
+
+  function answer(given) {
+    const next = { ...state, answers: { ...state.answers, ...given } };
+    if (areAnswered(next.answers)) read(next);
+    else setState(next);
+  }
+
+  return {
+    ...state,
+    reading,
+    error: picking.error ?? reading.error ?? state.problem,
+    isSettled: Boolean(state.contents) && areAnswered(state.answers) && !reading.isPending,
+    choose: () => picking.mutate(),
+    answer
+  };
+}
