@@ -1,20 +1,76 @@
-import InspectionReport from '../components/inspection/InspectionReport.js';
+import { useTranslation } from 'react-i18next';
+import InspectionDetails from '../components/inspection/InspectionDetails.js';
+import Button from '../components/ui/Button.js';
 import Card from '../components/ui/Card.js';
+import Inline from '../components/ui/Inline.js';
+import LinkRow from '../components/ui/LinkRow.js';
+import Notice from '../components/ui/Notice.js';
 import Page from '../components/ui/Page.js';
 import Txt from '../components/ui/Txt.js';
+import { Routes } from '../constants/routes.js';
+import { verdictLook } from '../libs/inspection/labels.js';
 import { formatMoment } from '../libs/text/dates.js';
 import { joinDetails } from '../libs/text/labels.js';
+import { useCurrentInspection } from '../stores/inspections.js';
+import { shareInspectionReport } from '../stores/reports.js';
 
-export default function InspectionRecordScreen({ route }) {
-  const { inspection } = route.params;
+export default function InspectionRecordScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const inspection = useCurrentInspection(route.params.inspection);
+  const { standardId, instrumentSerial: serial, note, voidedAt } = inspection;
+  const open = (name) => () => navigation.navigate(name, { inspection });
+  const share = (
+    <Button
+      icon="picture-as-pdf"
+      title={t('Report')}
+      onPress={() => shareInspectionReport(inspection.id)}
+    />
+  );
   return (
-    <Page>
-      <InspectionReport inspection={inspection}>
+    <Page footer={share}>
+      <InspectionDetails inspection={inspection}>
+        {voidedAt && (
+          <Notice>
+            {t('Judged {{verdict}}, and voided on {{date}}: {{reason}}', {
+              verdict: verdictLook(inspection.pass).word,
+              date: formatMoment(voidedAt),
+              reason: inspection.voidReason
+            })}
+          </Notice>
+        )}
         <Card title={joinDetails(inspection.batchLabel, inspection.standardName)}>
-          <Txt variant="caption">{formatMoment(inspection.createdAt)}</Txt>
-          {inspection.note !== '' && <Txt>{inspection.note}</Txt>}
+          <Txt variant="caption">
+            {joinDetails(
+              formatMoment(inspection.createdAt),
+              serial && t('Instrument {{serial}}', { serial })
+            )}
+          </Txt>
+          {note !== '' && <Txt>{note}</Txt>}
+          <Inline wrap>
+            <Button
+              kind="text"
+              icon="edit"
+              title={t('Label and note')}
+              onPress={open(Routes.inspectionNote)}
+            />
+            {!voidedAt && (
+              <Button
+                kind="text"
+                icon="block"
+                title={t('Void')}
+                onPress={open(Routes.voidInspection)}
+              />
+            )}
+          </Inline>
         </Card>
-      </InspectionReport>
+      </InspectionDetails>
+      <Card flush>
+        <LinkRow
+          icon="insights"
+          title={t('All batches and charts')}
+          onPress={() => navigation.navigate(Routes.standard, { standardId })}
+        />
+      </Card>
     </Page>
   );
 }

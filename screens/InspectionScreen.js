@@ -1,20 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import InspectionReport from '../components/inspection/InspectionReport.js';
+import InspectionDetails from '../components/inspection/InspectionDetails.js';
+import InspectionFields from '../components/inspection/InspectionFields.js';
+import SavedColorList from '../components/records/SavedColorList.js';
 import SavedColorRow from '../components/records/SavedColorRow.js';
-import Card from '../components/ui/Card.js';
 import EmptyState from '../components/ui/EmptyState.js';
-import Field from '../components/ui/Field.js';
 import FormFooter, { DiscardDialog } from '../components/ui/FormFooter.js';
 import Page from '../components/ui/Page.js';
-import RecordList from '../components/ui/RecordList.js';
 import Txt from '../components/ui/Txt.js';
 import { Routes } from '../constants/routes.js';
 import { useInspection } from '../hooks/useInspection.js';
 import { useSaveForm } from '../hooks/useSaveForm.js';
+import { inspectionSchema } from '../libs/inspection/schemas.js';
 import { namedScan } from '../libs/records/namedColor.js';
-import { inspectionSchema } from '../libs/records/schemas.js';
 import { saveInspection } from '../stores/inspections.js';
 import { showToast } from '../stores/toasts.js';
 
@@ -35,7 +34,7 @@ export default function InspectionScreen({ navigation, route }) {
   if (!standard) {
     return (
       <>
-        <RecordList
+        <SavedColorList
           query={standards}
           header={standards.data?.length > 0 && <Txt variant="large">{t('Pick a standard')}</Txt>}
           empty={
@@ -53,7 +52,7 @@ export default function InspectionScreen({ navigation, route }) {
               }}
             />
           }
-          renderRecord={(saved) => <SavedColorRow saved={saved} onPress={() => pick(saved.id)} />}
+          onPick={({ id: standardId }) => pick(standardId)}
         />
         <DiscardDialog form={form} />
       </>
@@ -70,12 +69,9 @@ export default function InspectionScreen({ navigation, route }) {
         }
         onPress={() => pick(null)}
       />
-      <InspectionReport inspection={inspection}>
-        <Card>
-          <Field control={form.control} name="batchLabel" label={t('Batch label')} />
-          <Field control={form.control} name="note" label={t('Note')} multiline />
-        </Card>
-      </InspectionReport>
+      <InspectionDetails inspection={inspection}>
+        <InspectionFields control={form.control} />
+      </InspectionDetails>
     </Page>
   );
 }

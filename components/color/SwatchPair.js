@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Space } from '../../constants/theme.js';
+import { Palette, Size, Space } from '../../constants/theme.js';
 import { swatchOf } from '../../libs/color/index.js';
 import { joinDetails, originLabel } from '../../libs/text/labels.js';
 import { formatLab } from '../../libs/text/numbers.js';
@@ -9,14 +9,15 @@ import Txt from '../ui/Txt.js';
 import Swatch from './Swatch.js';
 
 /**
- * Two named colors, touching, over their roles and Lab values.
+ * Two named colors, touching, then `children`, then each one's role and Lab.
  * `renderActions(position)` adds controls beneath each.
  */
-export default function SwatchPair({ pair, roles, labs, renderActions }) {
+export default function SwatchPair({ pair, roles, labs, renderActions, children }) {
   const { t } = useTranslation();
   return (
     <Card>
       <Swatch large colors={pair.map(({ color }) => color)} />
+      {children && <View style={styles.answer}>{children}</View>}
       <View style={styles.columns}>
         {pair.map((named, position) => {
           const details = joinDetails(
@@ -42,6 +43,11 @@ export default function SwatchPair({ pair, roles, labs, renderActions }) {
 }
 
 const styles = StyleSheet.create({
+  answer: {
+    paddingBottom: Space.s,
+    borderBottomWidth: Size.line,
+    borderBottomColor: Palette.divider
+  },
   columns: { flexDirection: 'row', gap: Space.s },
   column: { flex: 1 },
   actions: {

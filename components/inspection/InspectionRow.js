@@ -2,8 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Size, Space } from '../../constants/theme.js';
 import { conditionsLabel } from '../../libs/color/index.js';
-import { formatVerdictDE } from '../../libs/inspection/index.js';
-import { verdictLook } from '../../libs/inspection/labels.js';
+import {
+  brokenLimits,
+  formatVerdictDE,
+  inspectionLook,
+  originsLabel
+} from '../../libs/inspection/labels.js';
 import { formatMoment } from '../../libs/text/dates.js';
 import { formulaLabel, joinDetails, originLabel } from '../../libs/text/labels.js';
 import ColorRow from '../color/ColorRow.js';
@@ -11,25 +15,23 @@ import Icon from '../ui/Icon.js';
 import Inline from '../ui/Inline.js';
 import Txt from '../ui/Txt.js';
 
-export default function InspectionRow({ inspection, onPress }) {
+/** With `inRun` it is among its own standard's batches, and leaves out that standard's name. */
+export default function InspectionRow({ inspection, inRun = false, onPress }) {
   const { t } = useTranslation();
-  const { word, icon, tone } = verdictLook(inspection.pass);
-  const { batchLabel, standardName, color, standardColor } = inspection;
+  const { word, icon, tone } = inspectionLook(inspection);
+  const { batchLabel, standardName, voidedAt, voidReason } = inspection;
   const { conditions, tolerance } = inspection.specification;
-  const [origin, standardOrigin] = [color.origin, standardColor.origin];
   return (
     <ColorRow
-      color={color}
-      title={joinDetails(batchLabel, standardName)}
+      color={inspection.color}
+      title={inRun ? batchLabel || t('No label') : joinDetails(batchLabel, standardName)}
       details={[
+        voidedAt ? voidReason : joinDetails(...brokenLimits(inspection)),
         formatMoment(inspection.createdAt),
         joinDetails(
           formulaLabel(tolerance.formula, tolerance.factors),
           conditionsLabel(conditions),
-          originLabel(origin),
-          standardOrigin !== origin &&
-            originLabel(standardOrigin) &&
-            t('Standard: {{name}}', { name: originLabel(standardOrigin) })
+          inRun ? originLabel(inspection.color.origin) : originsLabel(inspection)
         )
       ]}
       trailing={

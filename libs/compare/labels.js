@@ -1,13 +1,50 @@
 import { t } from '../../i18n.js';
+import { conditionsLabel, hasSpectrum } from '../color/index.js';
+import { formatFixed } from '../text/numbers.js';
+import { directionLabel } from './words.js';
 
-export const directionLabel = (word) =>
+const SLIGHT_INDEX = 0.5;
+const PLAIN_INDEX = 1;
+
+export const comparisonRoles = () => [t('Reference'), t('Sample')];
+
+/** Why a comparison of these colors is held to the conditions of one of them; null if it is not. */
+export function lockNote(colors) {
+  const labOnly = colors.filter((color) => !hasSpectrum(color));
+  if (labOnly.length === 0) return null;
+  const conditions = conditionsLabel(labOnly[0].conditions);
+  const origins = labOnly.map(({ origin }) => origin);
+  if (origins.some((origin) => origin !== 'typed' && origin !== 'imported')) {
+    return t('Lab-only library: shown at {{conditions}}', { conditions });
+  }
+  return origins.includes('imported')
+    ? t('Imported Lab: shown at {{conditions}}', { conditions })
+    : t('Typed Lab: shown at {{conditions}}', { conditions });
+}
+
+/** Which way a sample lies from a reference's [L, a, b]. */
+export function directionSentence(reference, differences) {
+  const words = directionLabel(reference, differences);
+  return words
+    ? t('The sample is {{words}}.', { words })
+    : t('No difference is large enough to name.');
+}
+
+export const lightLabel = (illuminant) =>
   ({
-    lighter: t('lighter'),
-    darker: t('darker'),
-    'more saturated': t('more saturated'),
-    'less saturated': t('less saturated'),
-    redder: t('redder'),
-    yellower: t('yellower'),
-    greener: t('greener'),
-    bluer: t('bluer')
-  })[word];
+    A: t('Incandescent'),
+    F2: t('Fluorescent'),
+    D50: t('Horizon daylight'),
+    D65: t('Noon daylight')
+  })[illuminant];
+
+/** What the largest index among the rows of underEachLight means. It goes by the figure as shown. */
+export function metamerismSentence(lights) {
+  const worst = lights.reduce((first, second) => (second.index > first.index ? second : first));
+  const index = Number(formatFixed(worst.index ?? 0));
+  if (index < SLIGHT_INDEX) return t('The match holds: it is much the same under every light.');
+  const light = worst.illuminant;
+  return index <= PLAIN_INDEX
+    ? t('The match shifts slightly with the light, most under {{light}}.', { light })
+    : t('The match changes with the light, most under {{light}}.', { light });
+}

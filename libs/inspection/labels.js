@@ -1,7 +1,7 @@
 import { t } from '../../i18n.js';
 import { measureLabel } from '../charts/measures.js';
 import { conditionsLabel } from '../color/index.js';
-import { formulaLabel, joinDetails } from '../text/labels.js';
+import { formulaLabel, joinDetails, originLabel } from '../text/labels.js';
 import { formatFixed, formatSigned, formatTolerance } from '../text/numbers.js';
 import { DIFFERENCES, isWithin, limitsOf } from './judge.js';
 
@@ -79,3 +79,21 @@ export const brokenLimits = (inspection) =>
     const limit = measure === 'dE' ? formatTolerance(high) : formatEnd(high);
     return t('{{figure}} is above {{limit}}', { figure, limit });
   });
+
+/** Where an inspection's two colors came from, unless both were measured. */
+export function originsLabel({ color, standardColor }) {
+  const [sample, standard] = [color, standardColor].map(({ origin }) => originLabel(origin));
+  return joinDetails(
+    sample,
+    standard && standard !== sample && t('Standard: {{name}}', { name: standard })
+  );
+}
+
+/** How many readings an inspection's sample is the mean of; null for one. */
+export const readingsLabel = ({ readingCount, spread }) =>
+  readingCount > 1
+    ? t('Mean of {{readings}} readings, spread {{spread}} dE2000', {
+        readings: readingCount,
+        spread: formatFixed(spread)
+      })
+    : null;

@@ -1,0 +1,23 @@
+import { labelAfter, suggestLabel } from '../../../libs/inspection/batchLabel.js';
+
+test.each([
+  ['LOT-007', 'LOT-008'],
+  ['LOT-099', 'LOT-100'],
+  ['999', '1000'],
+  ['2027-01-06 roll 9', '2027-01-06 roll 10'],
+  ['B12 (redye)', 'B13 (redye)'],
+  ['批次 01', '批次 02'],
+  ['12345678901234567890', '12345678901234567891'],
+  ['Drum A', 'Drum A-2'],
+  ['Drum A-2', 'Drum A-3'],
+  ['', ''],
+  [`${'x'.repeat(39)}9`, `${'x'.repeat(38)}10`]
+])('after "%s" comes "%s"', (label, next) => {
+  expect(labelAfter(label)).toBe(next);
+});
+
+test('a run goes on from the last batch, and takes a voided one again', () => {
+  expect(suggestLabel(null)).toBe('Batch 1');
+  expect(suggestLabel({ batchLabel: 'LOT-007', voidedAt: null })).toBe('LOT-008');
+  expect(suggestLabel({ batchLabel: 'LOT-007', voidedAt: '2027-01-06' })).toBe('LOT-007');
+});

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { lightLabel, metamerismSentence } from '../../libs/compare/labels.js';
+import { formulaLabel } from '../../libs/text/labels.js';
+import { formatFixed } from '../../libs/text/numbers.js';
+import Card from '../ui/Card.js';
+import Inline from '../ui/Inline.js';
+import Txt from '../ui/Txt.js';
+
+/** The dE and the metamerism index of a compareColors result under each light, if it has them. */
+export default function MetamerismCard({ comparison: { lights, formula, factors, conditions } }) {
+  const { t } = useTranslation();
+  if (!lights) return null;
+  return (
+    <Card title={t('Metamerism')} testID="metamerism">
+      <Txt>{metamerismSentence(lights)}</Txt>
+      {lights.map(({ illuminant, dE, index }) => (
+        <Inline key={illuminant} accessible>
+          <View style={styles.light}>
+            <Txt variant="strong">{illuminant}</Txt>
+            <Txt variant="caption">{lightLabel(illuminant)}</Txt>
+          </View>
+          <Txt tone="muted" style={styles.figure}>{`dE ${formatFixed(dE, 4)}`}</Txt>
+          <Txt variant={index === null ? 'caption' : 'strong'} style={styles.figure}>
+            {index === null ? t('Reference') : t('Index {{index}}', { index: formatFixed(index) })}
+          </Txt>
+        </Inline>
+      ))}
+      <Txt variant="caption">
+        {t(
+          'The index is the {{formula}} that is left under a light, for {{observer}}°, once the difference under {{light}} is taken off.',
+          {
+            formula: formulaLabel(formula, factors),
+            observer: conditions.observer,
+            light: conditions.illuminant
+          }
+        )}
+      </Txt>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  light: { flex: 4 },
+  figure: { flex: 3, textAlign: 'right' }
+});

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Routes } from '../../constants/routes.js';
+import { useInspections } from '../../stores/inspections.js';
+import Card from '../ui/Card.js';
+import LinkRow from '../ui/LinkRow.js';
+import QueryState from '../ui/QueryState.js';
+import Txt from '../ui/Txt.js';
+import InspectionRow from './InspectionRow.js';
+
+// Every batch has the list read again, and only one row is new.
+const BatchRow = memo(
+  function BatchRow({ inspection }) {
+    const navigation = useNavigation();
+    const open = () => navigation.navigate(Routes.inspectionRecord, { inspection });
+    return <InspectionRow inRun inspection={inspection} onPress={open} />;
+  },
+  (before, after) => before.inspection.updatedAt === after.inspection.updatedAt
+);
+
+/** A standard's latest batches, beneath the way to all of them. */
+function RunBatches({ standardId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const batches = useInspections({ standardId });
+  if (!batches.data?.length) return <QueryState query={batches} />;
+  return (
+    <>
+      <Card flush>
+        <LinkRow
+          icon="insights"
+          title={t('All batches and charts')}
+          onPress={() => navigation.navigate(Routes.standard, { standardId })}
+        />
+      </Card>
+      <Txt variant="caption">{t('Latest batches. Tap one to correct or void it.')}</Txt>
+      {batches.data.map((inspection) => (
+        <BatchRow key={inspection.id} inspection={inspection} />
+      ))}
+    </>
+  );
+}
+
+export default memo(RunBatches);

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Palette, Size, Space } from '../../constants/theme.js';
+import { conditionsLabel, labOf } from '../../libs/color/index.js';
+import { directionSentence } from '../../libs/compare/labels.js';
+import {
+  brokenLimits,
+  formatVerdictDE,
+  inspectionLook,
+  limitsLabel,
+  originsLabel
+} from '../../libs/inspection/labels.js';
+import { formulaLabel, joinDetails } from '../../libs/text/labels.js';
+import { formatTolerance } from '../../libs/text/numbers.js';
+import Icon from '../ui/Icon.js';
+import Inline from '../ui/Inline.js';
+import Txt from '../ui/Txt.js';
+
+const Line = (props) => <Txt tone="onFill" {...props} />;
+
+/** An inspection's verdict, with why and against what. An `outdated` one is grey. */
+export default function VerdictBanner({ inspection, title, outdated = false }) {
+  const { t } = useTranslation();
+  const { word, icon, tone } = inspectionLook(inspection);
+  const { conditions, tolerance } = inspection.specification;
+  const fill = { backgroundColor: Palette[outdated ? 'muted' : tone] };
+  return (
+    <View role="status" testID="verdict" style={[styles.banner, fill]}>
+      {Boolean(title) && <Line variant="heading">{title}</Line>}
+      <Inline style={styles.verdict}>
+        <Icon name={icon} tone="onFill" size={Size.largeIcon} />
+        <View style={styles.text}>
+          <Line variant="display">{word}</Line>
+          <Line variant="heading">
+            {t('dE {{dE}}, tolerance {{tolerance}}', {
+              dE: formatVerdictDE(inspection),
+              tolerance: formatTolerance(tolerance.dE)
+            })}
+          </Line>
+        </View>
+      </Inline>
+      {brokenLimits(inspection).map((broken) => (
+        <Line key={broken} variant="heading">
+          {broken}
+        </Line>
+      ))}
+      <Line variant="large">
+        {directionSentence(labOf(inspection.standardColor, conditions), inspection.differences)}
+      </Line>
+      <Line>
+        {joinDetails(
+          formulaLabel(tolerance.formula, tolerance.factors),
+          conditionsLabel(conditions),
+          limitsLabel(tolerance),
+          originsLabel(inspection)
+        )}
+      </Line>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { gap: Space.xs, padding: Space.m, borderRadius: Size.radius },
+  verdict: { gap: Space.m },
+  text: { flex: 1 }
+});

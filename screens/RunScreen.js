@@ -1,0 +1,116 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import RecentTrend from '../components/charts/RecentTrend.js';
+import ColorRow from '../components/color/ColorRow.js';
+import JudgedDifferences from '../components/inspection/JudgedDifferences.js';
+import RunBatches from '../components/inspection/RunBatches.js';
+import UnsavedBatches from '../components/inspection/UnsavedBatches.js';
+import VerdictBanner from '../components/inspection/VerdictBanner.js';
+import AveragingProgress from '../components/instrument/AveragingProgress.js';
+import DemoLink from '../components/instrument/DemoLink.js';
+import InstrumentStatus from '../components/instrument/InstrumentStatus.js';
+import ReadingCountPicker from '../components/instrument/ReadingCountPicker.js';
+import ScanButton from '../components/instrument/ScanButton.js';
+import Card from '../components/ui/Card.js';
+import EmptyState from '../components/ui/EmptyState.js';
+import Field from '../components/ui/Field.js';
+import Page from '../components/ui/Page.js';
+import QueryState from '../components/ui/QueryState.js';
+import Txt from '../components/ui/Txt.js';
+import { useHeaderButtons } from '../components/ui/useHeaderButtons.js';
+import { TEXT_LIMITS } from '../constants/limits.js';
+import { useRun } from '../hooks/useRun.js';
+import { specificationSummary } from '../libs/inspection/labels.js';
+import { lastDays } from '../libs/text/dates.js';
+import { joinDetails } from '../libs/text/labels.js';
+import { useLastBatch } from '../stores/inspections.js';
+import { useIsAveraging } from '../stores/readings.js';
+import { shareStandardReport } from '../stores/reports.js';
+import { useSavedColor } from '../stores/savedColors.js';
+
+function Run({ standard, lastBatch }) {
+  const { t } = useTranslation();
+  const { control, latest, unsaved, retry } = useRun(standard, lastBatch);
+  const isAveraging = useIsAveraging();
+  const page = useRef(null);
+  useEffect(() => {
+    page.current?.scrollTo({ y: 0 });
+  }, [latest?.id]);
+
+  useHeaderButtons(
+    (latest || lastBatch) && {
+      icon: 'picture-as-pdf',
+      label: t('Report of today’s batches'),
+      onPress: () => shareStandardReport(standard.id, lastDays(1))
+    }
+  );
+
+  const footer = (
+    <>
+      <AveragingProgress />
+      <ScanButton />
+    </>
+  );
+  return (
+    <Page footer={footer} scrollRef={page}>
+      <InstrumentStatus quiet />
+      <UnsavedBatches batches={unsaved} onRetry={retry} />
+      {latest ? (
+        <VerdictBanner
+          inspection={latest}
+          title={joinDetails(isAveraging && t('Previous'), latest.batchLabel, standard.name)}
+          outdated={isAveraging}
+        />
+      ) : (
+        <ColorRow
+          color={standard.color}
+          title={standard.name}
+          details={[specificationSummary(standard.specification)]}
+        />
+      )}
+      <Card>
+        <Field
+          control={control}
+          name="batchLabel"
+          label={t('Next batch')}
+          maxLength={TEXT_LIMITS.batchLabel}
+          autoCorrect={false}
+        />
+        <ReadingCountPicker />
+        {!latest && (
+          <Txt variant="caption">
+            {t(
+              'Press the instrument’s button, or tap Scan. Each batch is judged and stored at once, and the label counts on.'
+            )}
+          </Txt>
+        )}
+      </Card>
+      {latest && <JudgedDifferences inspection={latest} />}
+      <RecentTrend standardId={standard.id} />
+      <DemoLink />
+      <RunBatches standardId={standard.id} />
+    </Page>
+  );
+}
+
+export default function RunScreen({ route }) {
+  const { t } = useTranslation();
+  const standard = useSavedColor(route.params.standardId);
+  const lastBatch = useLastBatch(route.params.standardId);
+  if (standard.data?.isStandard && lastBatch.data !== undefined) {
+    return <Run standard={standard.data} lastBatch={lastBatch.data} />;
+  }
+  return (
+    <Page>
+      <QueryState query={standard}>
+        <QueryState query={lastBatch}>
+          <EmptyState
+            icon="star-border"
+            message={t('This color is no longer a standard')}
+            detail={t('Star it on Saved to inspect batches against it.')}
+          />
+        </QueryState>
+      </QueryState>
+    </Page>
+  );
+}
