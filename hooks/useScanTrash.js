@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { reporting } from '../libs/errors/reportError.js';
 import { emptyScanTrash, setScansTrashed } from '../stores/scans.js';
+import { useSteadyHandler } from './useSteadyHandler.js';
 
 const UNDO_MS = 8000;
 
@@ -23,9 +24,10 @@ export function useScanTrash() {
     setIds((current) => (trashed ? [...new Set([...current, ...scanIds])] : []));
   }
 
+  const remove = useSteadyHandler((scan) => setTrashed([scan.id], true));
   return {
     count: ids.length,
-    remove: (scan) => setTrashed([scan.id], true),
+    remove,
     undo: () => setTrashed(ids, false)
   };
 }

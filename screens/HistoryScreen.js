@@ -2,14 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import SignInPrompt from '../components/account/SignInPrompt.js';
 import InspectionRow from '../components/inspection/InspectionRow.js';
-import ScanRow from '../components/records/ScanRow.js';
+import DeletableScanRow from '../components/records/DeletableScanRow.js';
 import Card from '../components/ui/Card.js';
 import DateRangePicker from '../components/ui/DateRangePicker.js';
 import EmptyState from '../components/ui/EmptyState.js';
-import IconButton from '../components/ui/IconButton.js';
 import RecordList from '../components/ui/RecordList.js';
 import Segmented from '../components/ui/Segmented.js';
-import SwipeToDelete from '../components/ui/SwipeToDelete.js';
 import UndoBar from '../components/ui/UndoBar.js';
 import { Routes } from '../constants/routes.js';
 import { useDateRange } from '../hooks/useDateRange.js';
@@ -78,25 +76,7 @@ export default function HistoryScreen({ navigation }) {
       )}
     </Card>
   );
-  const renderScan = (scan) => (
-    <SwipeToDelete onDelete={() => trash.remove(scan)}>
-      {(isSwiping) => (
-        <ScanRow
-          disabled={isSwiping}
-          scan={scan}
-          onPress={() => navigation.navigate(Routes.result, { scan })}
-          action={
-            <IconButton
-              icon="delete-outline"
-              disabled={isSwiping}
-              label={t('Delete scan')}
-              onPress={() => trash.remove(scan)}
-            />
-          }
-        />
-      )}
-    </SwipeToDelete>
-  );
+  const renderScan = (scan) => <DeletableScanRow scan={scan} onDelete={trash.remove} />;
   const renderInspection = (inspection) => (
     <InspectionRow
       inspection={inspection}

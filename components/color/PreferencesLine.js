@@ -1,12 +1,8 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Space } from '../../constants/theme.js';
 import { useScreenPreferences } from '../../hooks/useScreenPreferences.js';
 import { conditionsLabel } from '../../libs/color/index.js';
 import { formulaLabel, joinDetails } from '../../libs/text/labels.js';
-import Card from '../ui/Card.js';
+import Fold from '../ui/Fold.js';
 import Icon from '../ui/Icon.js';
-import Row from '../ui/Row.js';
 import PreferencePickers from './PreferencePickers.js';
 
 /**
@@ -15,31 +11,20 @@ import PreferencePickers from './PreferencePickers.js';
  */
 export default function PreferencesLine({ lock, detail, note, children }) {
   const preferences = useScreenPreferences();
-  const [isOpen, setOpen] = useState(false);
   const title = joinDetails(
     conditionsLabel(lock ?? preferences),
     formulaLabel(preferences.formula),
     detail
   );
   return (
-    <Card flush>
-      <Row
-        leading={<Icon name={lock ? 'lock-outline' : 'tune'} />}
-        title={title}
-        details={[note]}
-        trailing={<Icon name={isOpen ? 'expand-less' : 'expand-more'} />}
-        aria-expanded={isOpen}
-        testID="pickers"
-        onPress={() => setOpen(!isOpen)}
-      />
-      {isOpen && (
-        <View style={styles.pickers}>
-          <PreferencePickers lock={lock} />
-          {children}
-        </View>
-      )}
-    </Card>
+    <Fold
+      leading={<Icon name={lock ? 'lock-outline' : 'tune'} />}
+      title={title}
+      summary={note}
+      testID="pickers"
+    >
+      <PreferencePickers lock={lock} />
+      {children}
+    </Fold>
   );
 }
-
-const styles = StyleSheet.create({ pickers: { padding: Space.m, paddingTop: 0, gap: Space.s } });

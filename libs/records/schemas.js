@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { TEXT_LIMITS } from '../../constants/limits.js';
 import { t } from '../../i18n.js';
-import { text, typedLab } from './fields.js';
+import { text } from './fields.js';
 
 const note = text(TEXT_LIMITS.note);
 
@@ -9,10 +9,6 @@ const note = text(TEXT_LIMITS.note);
 const photo = z.any();
 
 export const scanNoteSchema = z.object({ note, photo });
-
-export const inspectionSchema = z.object({ batchLabel: text(TEXT_LIMITS.batchLabel), note });
-
-export const typedLabsSchema = z.object({ labs: z.array(typedLab) });
 
 export const deletionSchema = z.object({
   confirmation: z
