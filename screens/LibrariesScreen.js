@@ -1,40 +1,65 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import LibraryCard from '../components/libraries/LibraryCard.js';
+import CatalogCard from '../components/libraries/CatalogCard.js';
+import LockedNotice from '../components/libraries/LockedNotice.js';
+import OwnLibraryCard from '../components/libraries/OwnLibraryCard.js';
+import SearchPage from '../components/libraries/SearchPage.js';
 import Notice from '../components/ui/Notice.js';
 import { usePageStyle } from '../components/ui/Page.js';
+import QueryState from '../components/ui/QueryState.js';
+import { useHeaderButtons } from '../components/ui/useHeaderButtons.js';
 import { Routes } from '../constants/routes.js';
-import { premiumLockLabel } from '../libs/billing/labels.js';
-import { useJobs } from '../stores/jobs.js';
+import { useSignedInNavigation } from '../hooks/useSignedInNavigation.js';
 import { useCatalogCheck, useLibraries } from '../stores/libraries.js';
-import { usePremium } from '../stores/premium.js';
+import { useSearchableLibraries } from '../stores/librarySearch.js';
+import { useSources } from '../stores/sources.js';
 
-export default function LibrariesScreen({ navigation }) {
+const renderCard = ({ item }) =>
+  item.kind === 'own' ? <OwnLibraryCard library={item} /> : <CatalogCard library={item} />;
+
+export default function LibrariesScreen() {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const libraries = useLibraries((state) => state.libraries);
-  const jobs = useJobs();
-  const lock = premiumLockLabel(usePremium().status);
-  const catalog = useCatalogCheck(useIsFocused());
+  const { usable, locked, isWhole, query: ownQuery } = useSources();
+  const catalog = useCatalogCheck(isFocused);
+  const search = useSearchableLibraries(
+    usable.filter(({ kind }) => kind !== 'folder'),
+    isFocused && isWhole
+  );
+  const navigateSignedIn = useSignedInNavigation();
+  useHeaderButtons({
+    icon: 'file-open',
+    label: t('Import'),
+    onPress: () => navigateSignedIn(Routes.import, { target: 'library' })
+  });
+
   return (
-    <FlatList
-      data={libraries}
-      contentContainerStyle={usePageStyle()}
-      ListHeaderComponent={
-        catalog.isError && (
-          <Notice action={{ title: t('Try again'), onPress: () => catalog.refetch() }}>
-            {t('Updates could not be checked. Installed libraries still work.')}
-          </Notice>
-        )
-      }
-      renderItem={({ item: library }) => (
-        <LibraryCard
-          library={library}
-          job={jobs.find(({ subject }) => subject === library.id)}
-          lock={library.premium ? lock : null}
-          onOpenPaywall={() => navigation.navigate(Routes.paywall)}
-        />
-      )}
-    />
+    <SearchPage
+      label={t('Search by name or code')}
+      query={isWhole ? search : ownQuery}
+      footnote={<LockedNotice locked={locked} />}
+    >
+      <FlatList
+        data={[...usable.filter(({ kind }) => kind === 'own'), ...libraries]}
+        renderItem={renderCard}
+        initialNumToRender={6}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={usePageStyle()}
+        ListHeaderComponent={
+          ownQuery.isError ? (
+            <QueryState query={ownQuery} />
+          ) : (
+            catalog.isError && (
+              <Notice action={{ title: t('Try again'), onPress: () => catalog.refetch() }}>
+                {t('Updates could not be checked. Installed libraries still work.')}
+              </Notice>
+            )
+          )
+        }
+      />
+    </SearchPage>
   );
 }

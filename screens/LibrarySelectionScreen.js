@@ -1,64 +1,96 @@
 import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet } from 'react-native';
+import LockedNotice from '../components/libraries/LockedNotice.js';
 import Button from '../components/ui/Button.js';
-import Card from '../components/ui/Card.js';
 import CheckRow from '../components/ui/CheckRow.js';
 import Inline from '../components/ui/Inline.js';
-import Page from '../components/ui/Page.js';
+import { usePageStyle } from '../components/ui/Page.js';
 import Txt from '../components/ui/Txt.js';
+import { useHeaderButtons } from '../components/ui/useHeaderButtons.js';
+import { Space } from '../constants/theme.js';
 import { colorCountLabel } from '../libs/text/labels.js';
-import { useLibraryChoice } from '../stores/matching.js';
-import { selectLibraries, setLibrarySelected } from '../stores/preferences.js';
+import { chooseSources, useSources } from '../stores/sources.js';
 
 export default function LibrarySelectionScreen({ navigation }) {
   const { t } = useTranslation();
-  const { usable, selected } = useLibraryChoice();
-  const groups = [
+  const { usable, locked, isTicked } = useSources();
+  const pageStyle = usePageStyle();
+  useHeaderButtons({ icon: 'check', label: t('Done'), onPress: navigation.goBack });
+  const sections = [
+    ['own', t('Your libraries')],
     ['house', t('House paint')],
     ['reference', t('Reference')],
-    ['hobby', t('Artist and hobby')]
+    ['hobby', t('Artist and hobby')],
+    ['folder', t('Saved folders')]
   ]
-    .map(([kind, title]) => [title, usable.filter((library) => library.kind === kind)])
-    .filter(([, libraries]) => libraries.length > 0);
+    .map(([key, title]) => ({ key, title, data: usable.filter(({ kind }) => kind === key) }))
+    .filter(({ data }) => data.length > 0);
+  const shortcuts = [
+    { key: 'all', title: t('All'), data: usable },
+    { key: 'none', title: t('None'), data: [] },
+    ...sections
+  ];
 
-  function keepOnly(library) {
-    selectLibraries([library]);
+  function keepOnly(source) {
+    chooseSources(usable, [source], { newFolders: false });
     navigation.goBack();
   }
 
   return (
-    <Page footer={<Button kind="filled" title={t('Done')} onPress={navigation.goBack} />}>
-      <Inline wrap>
-        {[[t('All'), usable], [t('None'), []], ...groups].map(([title, libraries]) => (
-          <Button
-            key={title}
-            kind="text"
-            title={title}
-            onPress={() => selectLibraries(libraries)}
-          />
-        ))}
-      </Inline>
-      {groups.map(([title, libraries]) => (
-        <Card key={title} title={title} flush>
-          {libraries.map((library) => (
-            <CheckRow
-              key={library.id}
-              title={library.name}
-              details={[colorCountLabel(library.colorCount)]}
-              checked={selected.includes(library)}
-              onChange={(checked) => setLibrarySelected(library.id, checked)}
-              action={
-                <Button
-                  kind="text"
-                  title={t('Only')}
-                  label={t('Only {{name}}', { name: library.name })}
-                  onPress={() => keepOnly(library)}
-                />
-              }
+    <SectionList
+      sections={sections}
+      initialNumToRender={20}
+      stickySectionHeadersEnabled={false}
+      contentContainerStyle={[pageStyle, styles.list]}
+      ListHeaderComponent={
+        <>
+          <Inline wrap style={styles.shortcuts}>
+            {shortcuts.map(({ key, title, data }) => (
+              <Button
+                key={key}
+                kind="text"
+                title={title}
+                onPress={() =>
+                  chooseSources(usable, data, { newFolders: key === 'all' || key === 'folder' })
+                }
+              />
+            ))}
+          </Inline>
+          <LockedNotice locked={locked} />
+        </>
+      }
+      renderSectionHeader={({ section }) => (
+        <Txt variant="heading" role="heading" aria-level={2} style={styles.heading}>
+          {section.title}
+        </Txt>
+      )}
+      renderItem={({ item: source }) => (
+        <CheckRow
+          title={source.name}
+          details={[colorCountLabel(source.colorCount)]}
+          checked={isTicked(source)}
+          onChange={(checked) => chooseSources([source], checked ? [source] : [])}
+          action={
+            <Button
+              kind="text"
+              title={t('Only')}
+              label={t('Only {{name}}', { name: source.name })}
+              onPress={() => keepOnly(source)}
             />
-          ))}
-        </Card>
-      ))}
-      <Txt variant="caption">{t('Add and remove libraries on the Libraries tab.')}</Txt>
-    </Page>
+          }
+        />
+      )}
+      ListFooterComponent={
+        <Txt variant="caption" style={styles.heading}>
+          {t('Add and remove libraries on the Libraries tab.')}
+        </Txt>
+      }
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: 0 },
+  shortcuts: { rowGap: 0 },
+  heading: { paddingTop: Space.m, paddingBottom: Space.xs }
+});

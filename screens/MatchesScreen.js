@@ -1,84 +1,70 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ColorRow from '../components/color/ColorRow.js';
-import PreferencesCard from '../components/color/PreferencesCard.js';
+import LockedNotice from '../components/libraries/LockedNotice.js';
+import MatchBar from '../components/libraries/MatchBar.js';
 import MatchList from '../components/libraries/MatchList.js';
+import MatchPickers from '../components/libraries/MatchPickers.js';
 import EmptyState from '../components/ui/EmptyState.js';
-import Icon from '../components/ui/Icon.js';
-import Notice from '../components/ui/Notice.js';
 import Page from '../components/ui/Page.js';
-import Segmented from '../components/ui/Segmented.js';
+import QueryState from '../components/ui/QueryState.js';
 import { Routes } from '../constants/routes.js';
-import { LIBRARY_CONDITIONS, sameConditions } from '../libs/color/index.js';
-import { namedLibraryColor } from '../libs/records/namedColor.js';
-import { colorCountLabel, joinDetails } from '../libs/text/labels.js';
-import { useLibraryChoice } from '../stores/matching.js';
-import { selectLibraries, usePreferences } from '../stores/preferences.js';
+import { useSignedInNavigation } from '../hooks/useSignedInNavigation.js';
+import { changeMatchOptions, useMatcher, useMatchOptions } from '../stores/matching.js';
+
+function NoMatches({ selected, sort, onChangeSources }) {
+  const { t } = useTranslation();
+  const spectraOnly = useMatchOptions((options) => options.spectraOnly);
+  const choose = { title: t('Choose libraries'), onPress: onChangeSources };
+  const unfilter = {
+    title: t('Include Lab-only libraries'),
+    onPress: () => changeMatchOptions({ spectraOnly: false })
+  };
+  const [message, action] =
+    selected.length === 0
+      ? [t('No library is selected'), choose]
+      : sort === 'spectral' || spectraOnly
+        ? [t('No selected library has spectra'), sort === 'dE' ? unfilter : choose]
+        : [t('No selected library has another color to compare with this one'), choose];
+  return <EmptyState icon="search-off" message={message} action={action} />;
+}
 
 export default function MatchesScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const { target } = route.params;
-  const [sort, setSort] = useState('dE');
-  const isAtLibraryConditions = usePreferences((now) => sameConditions(now, LIBRARY_CONDITIONS));
-  const { selected } = useLibraryChoice();
+  const [chosenSort, setSort] = useState('dE');
+  const sort = target.color.reflectance ? chosenSort : 'dE';
+  const { selected, locked, isTicked, loaded, query } = useMatcher();
+  const navigateSignedIn = useSignedInNavigation();
 
-  const withSpectra = selected.filter((library) => library.hasSpectra);
-  const hasLabOnly = withSpectra.length < selected.length;
-  const colorCount = selected.reduce((sum, library) => sum + library.colorCount, 0);
-  const chooseLibraries = () => navigation.navigate(Routes.librarySelection);
-  const spectraOnly = withSpectra.length > 0 && {
-    title: t('Only libraries with spectra'),
-    onPress: () => selectLibraries(withSpectra)
-  };
-  const compareWith = (match) =>
-    navigation.navigate(Routes.compare, { pair: [target, namedLibraryColor(match)] });
+  const changeSources = () => navigation.navigate(Routes.librarySelection);
+  const keep = (named) =>
+    named.savedColorId
+      ? navigation.push(Routes.color, { named })
+      : navigateSignedIn(Routes.saveColor, { source: named, matchedTo: target });
+  const pickers = (
+    <MatchPickers
+      color={target.color}
+      libraries={loaded?.libraries ?? []}
+      sort={sort}
+      onSort={setSort}
+    />
+  );
 
   return (
-    <Page>
-      <ColorRow
-        color={target.color}
-        title={
-          selected.length === 1
-            ? selected[0].name
-            : t('{{count}} libraries', { count: selected.length })
-        }
-        details={[joinDetails(colorCountLabel(colorCount), t('Change libraries'))]}
-        trailing={<Icon name="chevron-right" />}
-        onPress={chooseLibraries}
-      />
-      <PreferencesCard>
-        <Segmented
-          label={t('Sort')}
-          options={[
-            ['dE', t('by dE')],
-            ['spectral', t('by spectral fit')]
-          ]}
-          value={sort}
-          onChange={setSort}
+    <Page footer={pickers}>
+      <MatchBar selected={selected} onChangeSources={changeSources} />
+      <LockedNotice locked={locked.filter(isTicked)} />
+      {loaded ? (
+        <MatchList
+          loaded={loaded}
+          target={target}
+          sort={sort}
+          onCompare={(named) => navigation.navigate(Routes.compare, { pair: [target, named] })}
+          onKeep={keep}
+          empty={<NoMatches selected={selected} sort={sort} onChangeSources={changeSources} />}
         />
-        {hasLabOnly && sort === 'dE' && !isAtLibraryConditions && (
-          <Notice action={spectraOnly}>{t('Lab-only library: shown at D50/2°')}</Notice>
-        )}
-        {hasLabOnly && sort === 'spectral' && (
-          <Notice>{t('Lab-only libraries have no spectra, and are left out.')}</Notice>
-        )}
-      </PreferencesCard>
-      <MatchList
-        target={target.color}
-        sort={sort}
-        onPick={compareWith}
-        empty={
-          <EmptyState
-            icon="search-off"
-            message={
-              selected.length === 0
-                ? t('No library is selected')
-                : t('No selected library has spectra')
-            }
-            action={{ title: t('Choose libraries'), onPress: chooseLibraries }}
-          />
-        }
-      />
+      ) : (
+        <QueryState query={query} />
+      )}
     </Page>
   );
 }

@@ -3,18 +3,14 @@ import { create } from 'zustand';
 import { PHONE } from '../libs/database/connection.js';
 import { JobType } from '../libs/database/jobs.js';
 import { deleteDownload, listDownloadedLibraries } from '../libs/database/libraries.js';
-import {
-  deleteOwnLibrary,
-  listOwnLibraries,
-  storeOwnLibrary
-} from '../libs/database/ownLibraries.js';
+import { deleteOwnLibrary } from '../libs/database/ownLibraries.js';
 import { readSetting, writeSetting } from '../libs/database/settings.js';
 import { buildLibraryList } from '../libs/libraries/libraryList.js';
 import { unloadLibrary } from '../libs/libraries/loadLibraries.js';
 import { fetchCatalog } from '../network/libraries.js';
 import { advanceQueue, enqueue } from './jobs.js';
 import { setLibrarySelected } from './preferences.js';
-import { changeRecords, useRecordsQuery } from './records.js';
+import { changeRecords } from './records.js';
 import { signedInUser } from './session.js';
 
 /** `libraries` is the result of buildLibraryList. */
@@ -76,12 +72,6 @@ export async function removeLibrary({ id, bundled }) {
   unloadLibrary({ id });
   await Promise.all([loadLibraryList(), advanceQueue()]);
 }
-
-/** The query of the signed-in user's own libraries. */
-export const useOwnLibraries = () => useRecordsQuery('ownLibraries', listOwnLibraries);
-
-/** Stores `{ id?, name, colors, importKey? }` as putOwnLibrary does, and resolves to its id. */
-export const saveOwnLibrary = (library) => changeRecords(storeOwnLibrary, library);
 
 export async function removeOwnLibrary(source) {
   await changeRecords(deleteOwnLibrary, source.id);

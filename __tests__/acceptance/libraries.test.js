@@ -61,6 +61,6 @@ browserTest(
     await app.marked('scan-row').click();
     await app.tap('Match');
     await app.see('New orange');
-    expect(await app.text(/^Behr/).allInnerTexts()).toEqual(['Behr · N1']);
+    expect(await app.text(/^Behr/).allInnerTexts()).toEqual(['Behr · N1 · D50/2°']);
   }
 );

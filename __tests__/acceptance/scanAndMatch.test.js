@@ -66,12 +66,11 @@ browserTest('3. Spectral scan: 31 points from 400 to 700 nm, and Lab within 0.01
 browserTest('4. Conditions: A/2° changes Lab and the matches, and persists', async (app) => {
   await scanAsGuest(app);
   await app.tap('Match');
-  await app.tap('Only libraries with spectra');
-  await app.see('3 libraries');
+  await app.marked('pickers').click();
+  await app.checkbox('Only libraries with spectra').click();
   const underD65 = await matchFigures(app);
   await app.back();
-  await app.radio('A').click();
-  await app.radio('2°').click();
+  await app.choose('A', '2°');
   await expectLab(app, 'A', 2);
   await app.tap('Match');
   expect(await matchFigures(app)).not.toEqual(underD65);
@@ -115,6 +114,7 @@ browserTest('6. Matching: one library gives its 10 nearest colors by ascending d
   await app.tap('Match');
   await app.tap(/Change libraries$/);
   await app.tap('Only Behr');
+  await app.see('D50/2° · dE2000');
   await app.see('Lab-only library: shown at D50/2°');
   expect(await matchFigures(app)).toEqual(expected);
 

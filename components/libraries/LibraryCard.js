@@ -1,51 +1,34 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Space } from '../../constants/theme.js';
-import { colorCountLabel, joinDetails, libraryOriginLabel } from '../../libs/text/labels.js';
-import { formatBytes } from '../../libs/text/numbers.js';
-import { withdrawJob } from '../../stores/jobs.js';
-import { addLibrary, queueDownload, removeLibrary } from '../../stores/libraries.js';
-import JobStatus from '../queue/JobStatus.js';
+import { Size, Space } from '../../constants/theme.js';
+import { libraryDetails } from '../../libs/libraries/labels.js';
+import SwatchStrip from '../color/SwatchStrip.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
-import Icon from '../ui/Icon.js';
 import Row from '../ui/Row.js';
+import Touchable from '../ui/Touchable.js';
 
-/** A library with its actions. `job` is its queued download; `lock` says why it is locked. */
-export default function LibraryCard({ library, job, lock, onOpenPaywall }) {
-  const { t } = useTranslation();
-  const { name, brand, version, installedVersion, newerVersion } = library;
-  const isQueued = job && !job.refused;
-  const canFetch = !lock && !isQueued;
-  const actions = [
-    lock && [t('Subscribe'), onOpenPaywall],
-    isQueued && [t('Cancel'), () => withdrawJob(job)],
-    canFetch && newerVersion && [t('Update'), () => queueDownload(library)],
-    canFetch && !installedVersion && [t('Download'), () => addLibrary(library)],
-    !isQueued && installedVersion && [t('Remove'), () => removeLibrary(library)]
-  ].filter(Boolean);
-
+/** A library under a strip of its colors. `actions` are `[title, onPress]`, and `status` is lines. */
+export default function LibraryCard({ library, icon, status = [], actions, onOpen, children }) {
+  const { id, name, strip } = library;
+  const swatches = strip && <SwatchStrip hexes={strip.split(' ')} style={styles.strip} />;
   return (
-    <Card flush testID={`library-${library.id}`}>
+    <Card flush testID={`library-${id}`}>
+      {swatches && onOpen ? (
+        // The row beneath does the same for a keyboard and a screen reader.
+        <Touchable onPress={onOpen} tabIndex={-1} accessible={false}>
+          {swatches}
+        </Touchable>
+      ) : (
+        swatches
+      )}
       <Row
-        leading={library.premium && <Icon name={lock ? 'lock' : 'lock-open'} />}
+        leading={icon}
         title={name}
-        details={[
-          brand !== name && brand,
-          version &&
-            joinDetails(
-              t('Version {{version}}', { version }),
-              formatBytes(library.sizeBytes),
-              colorCountLabel(library.colorCount)
-            ),
-          libraryOriginLabel(library),
-          lock || (installedVersion ? t('Installed') : t('Not installed')),
-          newerVersion && t('Version {{version}} is available', { version: newerVersion })
-        ]}
-        onPress={library.premium ? onOpenPaywall : undefined}
+        details={[...libraryDetails(library), ...status]}
+        onPress={onOpen}
         action={
           <View style={styles.actions}>
-            {actions.map(([title, onPress]) => (
+            {actions.filter(Boolean).map(([title, onPress]) => (
               <Button
                 key={title}
                 kind="text"
@@ -57,16 +40,12 @@ export default function LibraryCard({ library, job, lock, onOpenPaywall }) {
           </View>
         }
       />
-      {job && (
-        <View style={styles.job}>
-          <JobStatus job={job} label={t('Downloading {{name}}', { name })} />
-        </View>
-      )}
+      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { alignItems: 'flex-end', paddingRight: Space.xs },
-  job: { padding: Space.m, paddingTop: 0 }
+  strip: { height: Size.touch },
+  actions: { alignItems: 'flex-end', paddingRight: Space.xs }
 });

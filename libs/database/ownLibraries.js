@@ -1,6 +1,6 @@
 import { v4 as uuid } from 'uuid';
 import { colorValue } from '../color/index.js';
-import { pagesOf } from '../libraries/pages.js';
+import { COLORS_PER_PAGE, pagesOf } from '../libraries/pages.js';
 import { previewOf } from '../libraries/preview.js';
 import { libraryFromRuns } from '../matching/index.js';
 import { write } from './connection.js';
@@ -22,8 +22,9 @@ async function idOfImport(db, userId, importKey) {
 /**
  * Within a transaction, stores `colors`, each `{ name, code, color }`, as a user's own library. It
  * replaces the one with its `id`, or else with its `importKey`. Resolves to the id.
+ * `onPage(fractionDone)` is awaited after each page.
  */
-export async function putOwnLibrary(db, userId, library) {
+export async function putOwnLibrary(db, userId, library, onPage = () => {}) {
   const { name, importKey = null, updatedAt = new Date().toISOString() } = library;
   const id = library.id ?? (await idOfImport(db, userId, importKey)) ?? uuid();
   const colors = library.colors.map((each) => ({
@@ -44,6 +45,7 @@ export async function putOwnLibrary(db, userId, library) {
       number++,
       page
     ]);
+    await onPage(number / Math.ceil(colors.length / COLORS_PER_PAGE));
   }
   return id;
 }

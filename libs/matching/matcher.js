@@ -9,16 +9,22 @@ const ROWS = 10;
 
 const scan = new Float64Array(WAVELENGTHS.length);
 
-function queryOf({ reflectance, lab, conditions }, { illuminant, observer, formula }) {
+function queryOf({ reflectance, lab, conditions }, { illuminant, observer, formula, spectraOnly }) {
   assertFormula(formula);
   if (!reflectance) {
     assertLab(lab);
-    return { scan: null, lab, conditions, formula };
+    return { scan: null, lab, conditions, formula, spectraOnly };
   }
   assertSpectrum(reflectance);
   scan.set(reflectance);
   const chosen = { illuminant, observer };
-  return { scan, lab: computedLab(chosen).labOf(scan, 0), conditions: chosen, formula };
+  return {
+    scan,
+    lab: computedLab(chosen).labOf(scan, 0),
+    conditions: chosen,
+    formula,
+    spectraOnly
+  };
 }
 
 function sortNamed(name = 'dE') {
@@ -36,6 +42,15 @@ function bestRows(selection, query, { rowsOf }, wanted, skip) {
   }
 }
 
+/** Sorts rows, and keeps the order of those that tie, which not every engine's sort does. */
+function inOrder(rows, options) {
+  const { field } = sortNamed(options.sort);
+  return rows
+    .map((row, place) => ({ row, place }))
+    .sort((one, other) => one.row[field] - other.row[field] || one.place - other.place)
+    .map(({ row }) => row);
+}
+
 // A library's own selection serves every matcher that the library is in.
 const ownSelections = new WeakMap();
 
@@ -47,8 +62,8 @@ function ownSelection(library) {
 /**
  * A search over libraries from library.js.
  *
- * `find(color, { illuminant, observer, formula, sort, skip })` gives the ten rows that a full scan
- * would, best first, as `{ libraryId, index, code, name, dE, rms }`. `color` is the reference.
+ * `find(color, { illuminant, observer, formula, sort, spectraOnly, skip })` gives the ten rows that
+ * a full scan would, best first, as `{ libraryId, index, code, name, dE, rms }`. `color` is the reference.
  * Ties go to the earlier library, then the earlier color. `sort` is 'dE' or 'spectral'. Rows for
  * which `skip(row)` holds are passed over. `findBestOfEach` gives each library's best row instead.
  *
@@ -64,13 +79,22 @@ export function createMatcher(libraries) {
   function findBestOfEach(color, options) {
     const query = queryOf(color, options);
     const sort = sortNamed(options.sort);
-    return libraries
-      .flatMap((library, order) =>
-        bestRows(ownSelection(library), query, sort, 1, options.skip).map((row) => ({ row, order }))
-      )
-      .sort((one, other) => one.row[sort.field] - other.row[sort.field] || one.order - other.order)
-      .map(({ row }) => row);
+    const bestOf = (library) => bestRows(ownSelection(library), query, sort, 1, options.skip);
+    return inOrder(libraries.flatMap(bestOf), options);
   }
 
   return { find, findBestOfEach };
+}
+
+/** One matcher over the libraries of several, in order. Each keeps its own index. */
+export function joinMatchers(matchers) {
+  const rowsOf = (method, color, options) =>
+    inOrder(
+      matchers.flatMap((matcher) => matcher[method](color, options)),
+      options
+    );
+  return {
+    find: (color, options) => rowsOf('find', color, options).slice(0, ROWS),
+    findBestOfEach: (color, options) => rowsOf('findBestOfEach', color, options)
+  };
 }

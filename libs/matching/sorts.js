@@ -1,5 +1,5 @@
 // A sort is a function (selection, query, count) that gives the best `count` rows. The query is
-// `{ scan, lab, conditions, formula }`, where `scan` is the target's spectrum, or null.
+// `{ scan, lab, conditions, formula, spectraOnly }`, where `scan` is the target's spectrum, or null.
 import { sameConditions } from '../color/conditions.js';
 import { deltaE } from '../color/deltaE.js';
 import { labToLch } from '../color/lch.js';
@@ -20,10 +20,10 @@ function rowAt({ library, index }, dE, rms) {
   return { libraryId: library.id, index, code: codes[index], name: names[index], dE, rms };
 }
 
-function rowsByDeltaE(selection, { scan, lab, conditions, formula }, count) {
+function rowsByDeltaE(selection, { scan, lab, conditions, formula, spectraOnly }, count) {
   const { gridIn, locate, statedConditions } = selection;
   const probes = [];
-  for (const stated of statedConditions) {
+  for (const stated of spectraOnly ? [] : statedConditions) {
     if (!scan && !sameConditions(stated, conditions)) continue;
     const target = scan ? computedLab(stated).labOf(scan, 0) : lab;
     probes.push(formulaProbe(gridIn(statedLab(stated), count), formula, target));

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { LIBRARY_CONDITIONS, spectrumToLab } from '../../../libs/color/index.js';
+import { joinMatchers } from '../../../libs/matching/index.js';
 import { seededRandom, spectralColor } from '../../../scripts/bench/matching/data.js';
 import {
   ALL_CONDITIONS,
@@ -28,8 +29,8 @@ const spectrum = fc.oneof(
   { weight: 1, arbitrary: fc.array(band, { minLength: 31, maxLength: 31 }) }
 );
 const options = fc
-  .tuple(fc.constantFrom(...KINDS), fc.constantFrom(...ALL_CONDITIONS))
-  .map(([kind, conditions]) => ({ ...kind, ...conditions }));
+  .tuple(fc.constantFrom(...KINDS), fc.constantFrom(...ALL_CONDITIONS), fc.nat(7))
+  .map(([kind, conditions, turn]) => ({ ...kind, ...conditions, spectraOnly: turn === 3 }));
 
 /** Colors scattered around the scan, from nearly equal to wholly unrelated. */
 function colorsAround(scan, { seed, count, spread, spectralShare, statedUnder }) {
@@ -64,9 +65,12 @@ const setsAround = (center, chosen) =>
   chosen.map((each, id) => ({ id, colors: colorsAround(center, each) }));
 
 function expectExact(sets, target, chosen) {
-  const matcher = matcherOver(sets);
-  expect(matcher.find(target, chosen)).toEqual(fullScan(sets, target, chosen));
-  expect(matcher.findBestOfEach(target, chosen)).toEqual(fullScanOfEach(sets, target, chosen));
+  const [top, ofEach] = [fullScan, fullScanOfEach].map((scan) => scan(sets, target, chosen));
+  const joined = joinMatchers([sets.slice(0, 1), sets.slice(1)].map(matcherOver));
+  for (const matcher of [matcherOver(sets), joined]) {
+    expect(matcher.find(target, chosen)).toEqual(top);
+    expect(matcher.findBestOfEach(target, chosen)).toEqual(ofEach);
+  }
 }
 
 const check = (...parts) => fc.assert(fc.property(...parts), { seed: 2005, numRuns: 500 });

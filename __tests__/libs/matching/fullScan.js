@@ -34,12 +34,13 @@ const rmsOf = (scan, reflectance) =>
   Math.sqrt(scan.reduce((sum, value, band) => sum + (reflectance[band] - value) ** 2, 0) / 31);
 
 /** Every color that can be compared with `target`, scored and put in a stable order. */
-function rankAll(sets, target, { formula, sort, skip, ...chosen }) {
+function rankAll(sets, target, { formula, sort, skip, spectraOnly, ...chosen }) {
   const labUnder = (conditions, color) =>
     color.reflectance ? spectrumToLab(color.reflectance, conditions) : color.lab;
   const rows = sets.flatMap(({ id, colors }) =>
     colors.flatMap((color, index) => {
       const own = color.reflectance ? null : (color.conditions ?? LIBRARY_CONDITIONS);
+      if (own && spectraOnly) return [];
       if (own && target.lab && !sameConditions(own, target.conditions)) return [];
       const conditions = own ?? target.conditions ?? chosen;
       const { code, name, reflectance } = color;

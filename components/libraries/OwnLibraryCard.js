@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Routes } from '../../constants/routes.js';
+import { removeOwnLibrary } from '../../stores/libraries.js';
+import Dialog from '../ui/Dialog.js';
+import LibraryCard from './LibraryCard.js';
+
+/** The card of a library that the user imported. It cannot be downloaded again, so Remove asks. */
+export default function OwnLibraryCard({ library }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isAsking, setAsking] = useState(false);
+  const { id: libraryId, name } = library;
+  return (
+    <LibraryCard
+      library={library}
+      actions={[
+        [t('Update'), () => navigation.navigate(Routes.import, { target: 'library', libraryId })],
+        [t('Remove'), () => setAsking(true)]
+      ]}
+      onOpen={() => navigation.navigate(Routes.library, { libraryId })}
+    >
+      {isAsking && (
+        <Dialog
+          title={t('Remove {{name}}?', { name })}
+          message={t(
+            'To have it again you will need its file. Colors that you saved from it stay.'
+          )}
+          confirm={{ title: t('Remove'), onPress: () => removeOwnLibrary(library) }}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </LibraryCard>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Routes } from '../../constants/routes.js';
+import { Size, Space } from '../../constants/theme.js';
+import QueryState from '../ui/QueryState.js';
+import SearchField from '../ui/SearchField.js';
+import SearchResults from './SearchResults.js';
+
+/**
+ * A search box over `children`, which give way to results while it holds text. `query` is of
+ * useSearchableLibraries, and `footnote` follows the results.
+ */
+export default function SearchPage({ label, query, footnote, children }) {
+  const navigation = useNavigation();
+  const [typed, setTyped] = useState('');
+  const isSearching = typed.trim() !== '';
+  const open = (named) => navigation.navigate(Routes.color, { named });
+  return (
+    <>
+      <View style={styles.box}>
+        <SearchField label={label} value={typed} onChange={setTyped} />
+        {isSearching && <QueryState query={query} />}
+      </View>
+      {isSearching && query.data && (
+        <SearchResults entries={query.data} typed={typed} onOpen={open}>
+          {footnote}
+        </SearchResults>
+      )}
+      {/* Hidden, not removed: it keeps its place, and costs the first keystroke nothing. */}
+      <View style={isSearching ? styles.hidden : styles.shown}>{children}</View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    width: '100%',
+    maxWidth: Size.pageWidth,
+    alignSelf: 'center',
+    gap: Space.s,
+    paddingHorizontal: Space.m,
+    paddingTop: Space.m,
+    paddingBottom: Space.xxs
+  },
+  shown: { flex: 1 },
+  hidden: { display: 'none' }
+});

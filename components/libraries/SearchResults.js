@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { formatCount } from '../../libs/text/numbers.js';
+import { useColorSearch } from '../../stores/librarySearch.js';
+import Button from '../ui/Button.js';
+import Card from '../ui/Card.js';
+import EmptyState from '../ui/EmptyState.js';
+import { usePageStyle } from '../ui/Page.js';
+import Txt from '../ui/Txt.js';
+import LibraryColorRow from './LibraryColorRow.js';
+
+// What fits above a keyboard and a little more, so that a keystroke draws no more than it must.
+const FIRST_ROWS = 10;
+const MORE_ROWS = 50;
+
+/** The colors that `typed` finds in `entries` of useSearchableLibraries. `children` follow them. */
+export default function SearchResults({ entries, typed, onOpen, children }) {
+  const { t } = useTranslation();
+  const [asked, setAsked] = useState(null);
+  const limit = asked?.typed === typed ? asked.limit : FIRST_ROWS;
+  const { colors, total } = useColorSearch(entries, typed, limit);
+  const brands = entries.filter(({ source }) => source.codesOnly).map(({ brand }) => brand);
+  const hint =
+    brands.length > 0 && t('{{brands}} can be found by code only.', { brands: brands.join(', ') });
+  return (
+    <ScrollView
+      contentContainerStyle={usePageStyle()}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      tabIndex={0}
+      testID="search-results"
+    >
+      {total === 0 ? (
+        <EmptyState icon="search-off" message={t('No color has this name or code')} detail={hint} />
+      ) : (
+        <>
+          <Txt variant="caption" role="status">
+            {t('{{shown}} found', { shown: formatCount(total) })}
+          </Txt>
+          <Card flush>
+            {colors.map((named, place) => (
+              <LibraryColorRow key={place} named={named} onOpen={onOpen} />
+            ))}
+          </Card>
+          {total > limit && (
+            <Button
+              title={t('Show more')}
+              onPress={() => setAsked({ typed, limit: limit + MORE_ROWS })}
+            />
+          )}
+          {hint && <Txt variant="caption">{hint}</Txt>}
+        </>
+      )}
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,53 @@
+// A source is what can be searched or matched against: a row of buildLibraryList, a user's own
+// library (kind 'own') or a folder of their saved colors (kind 'folder').
+import { colorValue } from '../color/index.js';
+import { folderLabel } from '../records/labels.js';
+import { namedLibraryColor, namedSavedColor } from '../records/namedColor.js';
+
+export const ownSource = (userId, library) => ({
+  ...library,
+  userId,
+  kind: 'own',
+  brand: library.name,
+  origin: 'imported'
+});
+
+export const folderSource = (userId, listed) => ({
+  ...listed,
+  userId,
+  kind: 'folder',
+  id: `folder:${listed.folder}`,
+  name: folderLabel(listed.folder)
+});
+
+/** Changes whenever a source's colors may have. */
+export const sourceKey = ({ userId, id, version }) => `${userId} ${id} ${version}`;
+
+export const isPrivate = ({ kind }) => kind === 'own' || kind === 'folder';
+
+/** Color `index` of a source, whose loaded form is `library`, as a named color. */
+export function namedColorAt({ source, library }, index) {
+  if (library.saved) return namedSavedColor(library.saved[index]);
+  const { code, name, ...value } = library.colorAt(index);
+  const origin = source.origin === 'measured' ? 'library' : source.origin;
+  return namedLibraryColor({
+    code,
+    name,
+    color: colorValue({ ...value, origin }),
+    library: source
+  });
+}
+
+/**
+ * Whether a matcher's row is the named color `target` itself: the same record, the color that a
+ * scan was saved as, a paint's kept copy, or a kept copy's paint.
+ */
+export function isItself(target, { source, library }, { index, code, name, dE }) {
+  const saved = library.saved?.[index];
+  if (saved && saved.id === target.savedColorId) return true;
+  if (saved && target.scanId && saved.sourceScanId === target.scanId) return true;
+  const isSamePaint =
+    target.brand && target.brand === (saved ?? source).brand && target.code === code;
+  // A kept copy may have been renamed.
+  return Boolean(isSamePaint && dE === 0 && (name === target.name || saved || target.savedColorId));
+}
