@@ -20,9 +20,7 @@ const phone = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: {
     // Only the Node build of axios reaches a real server from Jest.
-    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable'
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs'
   },
   setupFiles: readdirSync(`${__dirname}/${NATIVE_SETUP}`).map(
     (name) => `<rootDir>/${NATIVE_SETUP}/${name}`

@@ -30,6 +30,3 @@ export function setLibrarySelected(id, selected) {
   const others = usePreferences.getState().selectedLibraryIds.filter((other) => other !== id);
   return changePreferences({ selectedLibraryIds: selected ? [...others, id] : others });
 }
-
-export const selectLibraries = (libraries) =>
-  changePreferences({ selectedLibraryIds: libraries.map(({ id }) => id) });
