@@ -17,6 +17,15 @@ async function scanReading(app, progress) {
   await app.see(progress);
 }
 
+async function takeGoodAndBadReading(app) {
+  await app.signUp();
+  await app.prepareInstrument();
+  await app.radio('3 readings').click();
+  await scanReading(app, '1 of 3');
+  await app.onDemoPanel(() => app.checkbox('Bad reading on the next scan').click());
+  await scanReading(app, 'Reading invalid, rescan');
+}
+
 test('Chrome pairs a real instrument, calibrates, scans and matches', async (app) => {
   await app.page.addInitScript('navigator.storage.persist = async () => (window.persisted = true)');
   const instrument = await plugInInstrument(app.page);
@@ -56,13 +65,7 @@ test('a silent instrument leaves a log to share', async (app) => {
 });
 
 test('three readings make one scan, through a bad reading, a disconnect and an outlier', async (app) => {
-  await app.signUp();
-  await app.prepareInstrument();
-  await app.radio('3 readings').click();
-  await scanReading(app, '1 of 3');
-
-  await app.onDemoPanel(() => app.checkbox('Bad reading on the next scan').click());
-  await scanReading(app, 'Reading invalid, rescan');
+  await takeGoodAndBadReading(app);
   await app.onDemoPanel(() => app.checkbox('Disconnect during the next scan').click());
   await scanReading(app, 'Device disconnected');
   await app.pair();
@@ -79,12 +82,7 @@ test('three readings make one scan, through a bad reading, a disconnect and an o
 });
 
 test('neither an average nor an error outlives sign-out', async (app) => {
-  await app.signUp();
-  await app.prepareInstrument();
-  await app.radio('3 readings').click();
-  await scanReading(app, '1 of 3');
-  await app.onDemoPanel(() => app.checkbox('Bad reading on the next scan').click());
-  await scanReading(app, 'Reading invalid, rescan');
+  await takeGoodAndBadReading(app);
   await app.openTab('Settings');
   await app.tap('Sign out');
   await app.tap('Continue as guest');

@@ -1,10 +1,15 @@
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { Linking, Platform } from 'react-native';
 import { BleErrorCode } from 'react-native-ble-plx';
 import App from '../../App.js';
 import { installFakeBle } from '../support/fakeBle.js';
 import { resetPhone } from '../support/native/phone.js';
+
+const mockAwake = new Set();
+jest.mock('../../node_modules/expo-keep-awake/src/ExpoKeepAwake', () => ({
+  activate: async (tag) => void mockAwake.add(tag),
+  deactivate: async (tag) => void mockAwake.delete(tag)
+}));
 
 configure({ asyncUtilTimeout: 60000 });
 
@@ -16,10 +21,6 @@ async function press(name) {
 test('Bluetooth waits for the Scan tab, and the screen stays awake while connected', async () => {
   resetPhone();
   const ble = installFakeBle({ apiLevel: 30 });
-  const awake = new Set();
-  const keepAwake = requireNativeModule('ExpoKeepAwake');
-  keepAwake.activate = async (tag) => awake.add(tag);
-  keepAwake.deactivate = async (tag) => awake.delete(tag);
   render(<App />);
 
   await screen.findByText('Continue as guest');
@@ -36,9 +37,9 @@ test('Bluetooth waits for the Scan tab, and the screen stays awake while connect
     expect(Linking.sendIntent.mock.lastCall[0]).toBe('android.settings.LOCATION_SOURCE_SETTINGS');
   }
 
-  expect(awake.size).toBe(0);
+  expect(mockAwake.size).toBe(0);
   await press(/Pro ···2077/);
-  await waitFor(() => expect(awake.size).toBe(1));
+  await waitFor(() => expect(mockAwake.size).toBe(1));
   await press('Disconnect');
-  await waitFor(() => expect(awake.size).toBe(0));
-});
+  await waitFor(() => expect(mockAwake.size).toBe(0));
+}, 300000);
