@@ -10,6 +10,7 @@ import ScanRow from '../components/records/ScanRow.js';
 import Page from '../components/ui/Page.js';
 import Txt from '../components/ui/Txt.js';
 import { Routes } from '../constants/routes.js';
+import { usePreloadedTab } from '../hooks/usePreloadedTab.js';
 import { startInstrument, useInstrument } from '../stores/instrument.js';
 import { useMatcher } from '../stores/matching.js';
 import { useLatestScan, useScan } from '../stores/scans.js';
@@ -29,6 +30,7 @@ export default function ScanScreen({ navigation }) {
   const { adapter, activity } = useInstrument();
   const latest = useLatestScan();
   useEffect(startInstrument, []);
+  usePreloadedTab(Routes.history);
   // The user is waiting for the instrument anyway.
   useMatcher(activity !== 'idle');
 
