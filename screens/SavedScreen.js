@@ -27,7 +27,12 @@ export default function SavedScreen({ navigation }) {
   const user = useUser();
   const [search, setSearch] = useState('');
   const [onlyStandards, setOnlyStandards] = useState(false);
-  const { entries, query, isSearching, hasColors } = useSavedList({ search, onlyStandards });
+  const [expectsSearch, setExpectsSearch] = useState(false);
+  const { entries, query, isSearching, hasColors } = useSavedList({
+    search,
+    onlyStandards,
+    expectsSearch
+  });
   const opening = (name, params) => () => navigation.navigate(name, params);
   const typeLab = opening(Routes.saveColor, {});
   useHeaderButtons(
@@ -63,7 +68,13 @@ export default function SavedScreen({ navigation }) {
     );
   const header = hasColors && (
     <>
-      <SearchField value={search} onChange={setSearch} label={t('Search saved colors')} />
+      <SearchField
+        value={search}
+        onChange={setSearch}
+        label={t('Search saved colors')}
+        onFocus={() => setExpectsSearch(true)}
+        onBlur={() => setExpectsSearch(false)}
+      />
       <Segmented
         label={t('Show')}
         options={[

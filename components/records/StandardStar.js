@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { archiveColor, starColor } from '../../stores/savedColors.js';
 import IconButton from '../ui/IconButton.js';
@@ -5,14 +6,28 @@ import IconButton from '../ui/IconButton.js';
 /** Makes a saved color a standard, or archives it. */
 export default function StandardStar({ saved }) {
   const { t } = useTranslation();
+  // A large folder takes a moment to be read again, and the star must not wait for that.
+  const [tapped, setTapped] = useState(null);
+  const isStandard = tapped?.updatedAt === saved.updatedAt ? tapped.isStandard : saved.isStandard;
+
+  async function toggle() {
+    setTapped({ updatedAt: saved.updatedAt, isStandard: !isStandard });
+    try {
+      await (isStandard ? archiveColor : starColor)(saved);
+    } catch (error) {
+      setTapped(null);
+      throw error;
+    }
+  }
+
   return (
     <IconButton
       role="checkbox"
-      aria-checked={saved.isStandard}
+      aria-checked={isStandard}
       label={t('Standard: {{name}}', { name: saved.name })}
-      icon={saved.isStandard ? 'star' : 'star-border'}
-      tone={saved.isStandard ? 'action' : 'muted'}
-      onPress={() => (saved.isStandard ? archiveColor : starColor)(saved)}
+      icon={isStandard ? 'star' : 'star-border'}
+      tone={isStandard ? 'action' : 'muted'}
+      onPress={toggle}
     />
   );
 }

@@ -9,7 +9,7 @@ import IconButton from './IconButton.js';
 const MAX_LENGTH = 200;
 
 /** A search box, whose `label` also shows while it is empty. */
-export default function SearchField({ label, value, onChange }) {
+export default function SearchField({ label, value, onChange, ...input }) {
   const { t } = useTranslation();
   return (
     <Card flush style={styles.box}>
@@ -26,6 +26,7 @@ export default function SearchField({ label, value, onChange }) {
         autoCorrect={false}
         enterKeyHint="search"
         style={styles.input}
+        {...input}
       />
       {value !== '' && (
         <IconButton icon="close" label={t('Clear the search')} onPress={() => onChange('')} />

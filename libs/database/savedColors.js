@@ -8,15 +8,18 @@ export const savedColorTimeline = timeline('savedColors', 'updatedAt');
 // How many of a folder's colors its strip shows.
 const STRIP_LENGTH = 12;
 
+// Through the index by time, thousands of colors would be read by jumping between pages.
+const OF_USER = 'FROM savedColors NOT INDEXED WHERE userId = ?';
+
 export const findSavedColor = (userId, id) =>
   selectRecord('SELECT * FROM savedColors WHERE id = ? AND userId = ?', [id, userId]);
 
 /** The user's colors in natural order: all of them, or those of one folder ('' for none). */
 export async function listSavedColors(userId, folder = null) {
-  const colors = await selectRecords(
-    'SELECT * FROM savedColors WHERE userId = ? AND folder = coalesce(?, folder) ORDER BY rowid',
-    [userId, folder]
-  );
+  const colors = await selectRecords(`SELECT * ${OF_USER} AND folder = coalesce(?, folder)`, [
+    userId,
+    folder
+  ]);
   return inNaturalOrder(colors);
 }
 
@@ -26,12 +29,13 @@ export async function listSavedColors(userId, folder = null) {
  */
 export async function listFolders(userId) {
   const folders = await selectRecords(
-    `SELECT folder AS name, count(*) AS count, max(updatedAt) AS updatedAt,
-       '[' || group_concat(iif(place <= ?, color, NULL)) || ']' AS strip
-     FROM (
-       SELECT folder, color, updatedAt, row_number() OVER (PARTITION BY folder ORDER BY rowid) AS place
-       FROM savedColors WHERE userId = ?
-     ) GROUP BY folder`,
+    `SELECT name, count, updatedAt, (
+       SELECT '[' || group_concat(color) || ']' FROM savedColors
+       WHERE rowid IN (SELECT value FROM json_each(members) LIMIT ?)
+     ) AS strip FROM (
+       SELECT folder AS name, count(*) AS count, max(updatedAt) AS updatedAt,
+         json_group_array(rowid) AS members ${OF_USER} GROUP BY folder
+     )`,
     [STRIP_LENGTH, userId]
   );
   return inNaturalOrder(folders);
@@ -42,10 +46,10 @@ export async function listFolders(userId) {
  * The color `exceptId` has no say, since a folder of one color may be respelled through it.
  */
 export async function spellFolder(db, userId, folder, exceptId = '') {
-  const rows = await db.getAllAsync(
-    'SELECT DISTINCT folder FROM savedColors WHERE userId = ? AND id <> ?',
-    [userId, exceptId]
-  );
+  const rows = await db.getAllAsync(`SELECT DISTINCT folder ${OF_USER} AND id <> ?`, [
+    userId,
+    exceptId
+  ]);
   return rows.find((row) => row.folder.toLowerCase() === folder.toLowerCase())?.folder ?? folder;
 }
 
@@ -88,10 +92,7 @@ export const makeStandard = (userId, id, specification) =>
 
 /** The user's standards, the most recently used first. */
 export async function listStandards(userId) {
-  const standards = await selectRecords(
-    'SELECT * FROM savedColors WHERE userId = ? AND isStandard ORDER BY rowid',
-    [userId]
-  );
+  const standards = await selectRecords(`SELECT * ${OF_USER} AND isStandard`, [userId]);
   return inNaturalOrder(standards).sort((one, other) => other.lastUsed - one.lastUsed);
 }
 
