@@ -26,10 +26,11 @@ export default function CompareScreen({ navigation, route }) {
   if (!isWhole) return <LabEntry pair={pair} onSubmit={setPair} />;
   // From Matches the sample is the color that was found, also when the target is a paint too.
   const savable = [pair[1], pair[0]].find(({ brand, savedColorId }) => brand && !savedColorId);
+  const matchedTo = pair.find((named) => named !== savable);
   const footer = savable && (
     <Button
       title={t('Save library color')}
-      onPress={() => navigateSignedIn(Routes.saveColor, { source: savable })}
+      onPress={() => navigateSignedIn(Routes.saveColor, { source: savable, matchedTo })}
     />
   );
   return (

@@ -24,6 +24,7 @@ import { specificationSummary } from '../libs/inspection/labels.js';
 import { lastDays } from '../libs/text/dates.js';
 import { joinDetails } from '../libs/text/labels.js';
 import { useLastBatch } from '../stores/inspections.js';
+import { useInstrument } from '../stores/instrument.js';
 import { useIsAveraging } from '../stores/readings.js';
 import { shareStandardReport } from '../stores/reports.js';
 import { useSavedColor } from '../stores/savedColors.js';
@@ -31,11 +32,13 @@ import { useSavedColor } from '../stores/savedColors.js';
 function Run({ standard, lastBatch }) {
   const { t } = useTranslation();
   const { control, latest, unsaved, retry } = useRun(standard, lastBatch);
-  const isAveraging = useIsAveraging();
+  const { activity, problem } = useInstrument();
+  // The last verdict must not pass for that of a batch under way, or of one that was not read.
+  const isOutdated = useIsAveraging() || activity === 'scanning' || Boolean(problem);
   const page = useRef(null);
   useEffect(() => {
     page.current?.scrollTo({ y: 0 });
-  }, [latest?.id]);
+  }, [latest?.id, problem]);
 
   useHeaderButtons(
     (latest || lastBatch) && {
@@ -58,8 +61,8 @@ function Run({ standard, lastBatch }) {
       {latest ? (
         <VerdictBanner
           inspection={latest}
-          title={joinDetails(isAveraging && t('Previous'), latest.batchLabel, standard.name)}
-          outdated={isAveraging}
+          title={joinDetails(isOutdated && t('Previous'), latest.batchLabel, standard.name)}
+          outdated={isOutdated}
         />
       ) : (
         <ColorRow
@@ -98,7 +101,7 @@ export default function RunScreen({ route }) {
   const standard = useSavedColor(route.params.standardId);
   const lastBatch = useLastBatch(route.params.standardId);
   if (standard.data?.isStandard && lastBatch.data !== undefined) {
-    return <Run standard={standard.data} lastBatch={lastBatch.data} />;
+    return <Run key={standard.data.id} standard={standard.data} lastBatch={lastBatch.data} />;
   }
   return (
     <Page>

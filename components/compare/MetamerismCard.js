@@ -28,7 +28,7 @@ export default function MetamerismCard({ comparison: { lights, formula, factors,
       ))}
       <Txt variant="caption">
         {t(
-          'The index is the {{formula}} that is left under a light, for {{observer}}°, once the difference under {{light}} is taken off.',
+          'The index is the dE left under a light once the difference under {{light}} is taken off ({{formula}}, {{observer}}°).',
           {
             formula: formulaLabel(formula, factors),
             observer: conditions.observer,

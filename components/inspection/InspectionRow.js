@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Size, Space } from '../../constants/theme.js';
 import { conditionsLabel } from '../../libs/color/index.js';
 import {
-  brokenLimits,
+  failedLabel,
   formatVerdictDE,
   inspectionLook,
   originsLabel
@@ -26,7 +26,7 @@ export default function InspectionRow({ inspection, inRun = false, onPress }) {
       color={inspection.color}
       title={inRun ? batchLabel || t('No label') : joinDetails(batchLabel, standardName)}
       details={[
-        voidedAt ? voidReason : joinDetails(...brokenLimits(inspection)),
+        voidedAt ? voidReason : failedLabel(inspection),
         formatMoment(inspection.createdAt),
         joinDetails(
           formulaLabel(tolerance.formula, tolerance.factors),

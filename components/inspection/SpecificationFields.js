@@ -6,7 +6,7 @@ import { FORMULAS } from '../../libs/color/index.js';
 import { DIFFERENCES, isWithin } from '../../libs/inspection/judge.js';
 import { specificationSummary } from '../../libs/inspection/labels.js';
 import { DEFAULT_FACTORS } from '../../libs/inspection/specification.js';
-import { specificationSchema } from '../../libs/inspection/specificationForm.js';
+import { factorsSchema, specificationSchema } from '../../libs/inspection/specificationForm.js';
 import { formulaLabel } from '../../libs/text/labels.js';
 import ConditionsPicker from '../color/ConditionsPicker.js';
 import Card from '../ui/Card.js';
@@ -92,7 +92,7 @@ export default function SpecificationFields({ control, locked }) {
   const tolerance = specificationSchema.safeParse(typed).data?.tolerance;
   const inForce = locked ?? conditions.value;
   const nameOf = (option) =>
-    formulaLabel(option, option === formula.value ? tolerance?.factors : undefined);
+    formulaLabel(option, factorsSchema(option).safeParse(typed.factors).data);
 
   return (
     <>

@@ -42,7 +42,7 @@ export const lightLabel = (illuminant) =>
 export function metamerismSentence(lights) {
   const worst = lights.reduce((first, second) => (second.index > first.index ? second : first));
   const index = Number(formatFixed(worst.index ?? 0));
-  if (index < SLIGHT_INDEX) return t('The match holds: it is much the same under every light.');
+  if (index < SLIGHT_INDEX) return t('The match, close or not, holds under the other lights.');
   const light = worst.illuminant;
   return index <= PLAIN_INDEX
     ? t('The match shifts slightly with the light, most under {{light}}.', { light })

@@ -7,11 +7,13 @@ export const inspectionTimeline = timeline('inspections', 'createdAt', ({ standa
   standardId ? { standardId } : {}
 );
 
-/** The batch stored last for a standard. By row and not by time, since a clock can be wrong. */
+/** The last batch that the user labelled for a standard. By row, since a clock can be wrong. */
 export const findLastBatch = (userId, standardId) =>
   selectRecord(
-    `SELECT batchLabel, voidedAt FROM inspections
-     WHERE rowid = (SELECT max(rowid) FROM inspections WHERE standardId = ?) AND userId = ?`,
+    `SELECT batchLabel, voidedAt FROM inspections NOT INDEXED
+     WHERE rowid IN (SELECT rowid FROM inspections WHERE standardId = ?)
+       AND userId = ? AND batchLabel <> '' AND importKey IS NULL
+     ORDER BY rowid DESC LIMIT 1`,
     [standardId, userId]
   );
 

@@ -80,6 +80,12 @@ export const brokenLimits = (inspection) =>
     return t('{{figure}} is above {{limit}}', { figure, limit });
   });
 
+/** Only the names of the broken limits, for a row; null if there are none. */
+export const failedLabel = ({ failed }) =>
+  failed.length > 0
+    ? t('Out of limits: {{figures}}', { figures: failed.map(measureLabel).join(', ') })
+    : null;
+
 /** Where an inspection's two colors came from, unless both were measured. */
 export function originsLabel({ color, standardColor }) {
   const [sample, standard] = [color, standardColor].map(({ origin }) => originLabel(origin));

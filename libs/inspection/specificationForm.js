@@ -26,13 +26,16 @@ const limit = z
   })
   .transform(({ low, high }) => [low, high]);
 
-// The other formulas' factors are hidden, so what they hold must not stop a save.
+/** Reads a formula's own factors. The others' are hidden, so what they hold must not stop a save. */
+export const factorsSchema = (formula) =>
+  z.object(eachOf(Object.keys(DEFAULT_FACTORS[formula]), () => typedNumber(0.1, 10)));
+
 const fieldsFor = (formula) =>
   z.object({
     conditions: z.object({ illuminant: z.enum(ILLUMINANTS), observer: z.literal(OBSERVERS) }),
     formula: z.literal(formula),
     dE: typedNumber(0.1, 10),
-    factors: z.object(eachOf(Object.keys(DEFAULT_FACTORS[formula]), () => typedNumber(0.1, 10))),
+    factors: factorsSchema(formula),
     limits: z.object(eachOf(DIFFERENCES, () => limit))
   });
 

@@ -46,8 +46,8 @@ test('two greys differ alike under every light, and so are not metameric', () =>
 });
 
 test.each([
-  [0, 'The match holds'],
-  [0.49, 'The match holds'],
+  [0, 'holds under the other lights'],
+  [0.49, 'holds under the other lights'],
   [0.497, 'shifts slightly with the light, most under F2'],
   [1.004, 'shifts slightly with the light, most under F2'],
   [1.01, 'changes with the light, most under F2']

@@ -1,0 +1,70 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, renderHook } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import { useReadings } from '../../hooks/useReadings.js';
+import { useRun } from '../../hooks/useRun.js';
+import { queryClient } from '../../stores/queryClient.js';
+import { openFreshPhone, rowCount } from '../support/native/phone.js';
+import { disk } from '../support/native/sqlite.js';
+import { addColor, patchColor } from '../support/records.js';
+
+jest.mock('../../hooks/useReadings.js');
+jest.mock('../../stores/jobs.js');
+jest.mock('../../stores/session.js', () => ({
+  signedInUser: () => ({ id: 'me' }),
+  useUser: () => null
+}));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => {})
+}));
+
+const wrapper = ({ children }) => (
+  <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+);
+
+async function startRun() {
+  await openFreshPhone();
+  notificationAsync.mockClear();
+  const standard = await addColor('me');
+  return renderHook(() => useRun(standard, { batchLabel: 'LOT-006' }), { wrapper }).result;
+}
+
+const read = (patch) =>
+  useReadings.mock.lastCall[0]({
+    ...patchColor(patch),
+    deviceId: 'instrument',
+    takenAt: new Date().toISOString()
+  });
+
+const storedBatches = () =>
+  disk.database.prepare('SELECT batchLabel, pass FROM inspections ORDER BY rowid').raw().all();
+
+test('readings that arrive together each get a label, a verdict and its vibration', async () => {
+  const run = await startRun();
+  await act(() => Promise.all([read('orange'), read('red')]));
+  expect(storedBatches()).toEqual([
+    ['LOT-007', 1],
+    ['LOT-008', 0]
+  ]);
+  expect(notificationAsync.mock.calls).toEqual([['success'], ['error']]);
+  expect(run.current.latest.batchLabel).toBe('LOT-008');
+});
+
+test('batches that cannot be stored are shown, kept, and stored once by a retry', async () => {
+  const run = await startRun();
+  disk.database.exec(
+    "CREATE TRIGGER noRoom BEFORE INSERT ON inspections BEGIN SELECT raise(ABORT, 'full'); END"
+  );
+  await act(() => read('orange'));
+  await act(() => read('red'));
+  expect(run.current.unsaved).toHaveLength(2);
+  expect(run.current.latest).toMatchObject({ batchLabel: 'LOT-008', pass: false });
+  expect(rowCount('scans')).toBe(0);
+
+  disk.database.exec('DROP TRIGGER noRoom');
+  await act(() => Promise.all([run.current.retry(), run.current.retry()]));
+  expect(run.current.unsaved).toEqual([]);
+  expect(storedBatches().map(([label]) => label)).toEqual(['LOT-007', 'LOT-008']);
+  expect(rowCount('scans')).toBe(2);
+});
