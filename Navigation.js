@@ -7,11 +7,15 @@ import { material } from 'react-native-typography';
 import Icon from './components/ui/Icon.js';
 import { Routes } from './constants/routes.js';
 import { Palette, Size } from './constants/theme.js';
+import { useFormerRecordsOffer } from './hooks/useFormerRecordsOffer.js';
+import { useSessionHold } from './hooks/useSessionHold.js';
 import { navigationRef } from './stores/navigation.js';
 import { useIsBeingDeleted } from './stores/jobs.js';
+import { useIsAveraging } from './stores/readings.js';
 import { useSession, useUser } from './stores/session.js';
 import DeletionPendingScreen from './screens/DeletionPendingScreen.js';
 import ExportScreen from './screens/ExportScreen.js';
+import ForgotPasswordScreen from './screens/ForgotPasswordScreen.js';
 import HistoryScreen from './screens/HistoryScreen.js';
 import LibrariesScreen from './screens/LibrariesScreen.js';
 import { accountScreens } from './screens/lists/account.js';
@@ -45,6 +49,13 @@ const HEADER = {
   headerBackButtonDisplayMode: 'minimal'
 };
 
+/** Apart from the tabs, which need not draw again for it. */
+function SessionWatch() {
+  useFormerRecordsOffer();
+  useSessionHold(useIsAveraging());
+  return null;
+}
+
 function Tabs() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
@@ -60,20 +71,23 @@ function Tabs() {
     />
   );
   return (
-    <Tab.Navigator
-      screenOptions={{
-        ...HEADER,
-        tabBarInactiveTintColor: Palette.muted,
-        tabBarLabelStyle: { fontFamily: 'System' },
-        tabBarStyle: { height: Size.tabBar + bottom }
-      }}
-    >
-      {tab(Routes.scan, ScanScreen, t('Scan'), 'colorize')}
-      {tab(Routes.history, HistoryScreen, t('History'), 'history')}
-      {tab(Routes.saved, SavedScreen, t('Saved'), 'bookmark')}
-      {tab(Routes.libraries, LibrariesScreen, t('Libraries'), 'palette')}
-      {tab(Routes.settings, SettingsScreen, t('Settings'), 'settings')}
-    </Tab.Navigator>
+    <>
+      <SessionWatch />
+      <Tab.Navigator
+        screenOptions={{
+          ...HEADER,
+          tabBarInactiveTintColor: Palette.muted,
+          tabBarLabelStyle: { fontFamily: 'System' },
+          tabBarStyle: { height: Size.tabBar + bottom }
+        }}
+      >
+        {tab(Routes.scan, ScanScreen, t('Scan'), 'colorize')}
+        {tab(Routes.history, HistoryScreen, t('History'), 'history')}
+        {tab(Routes.saved, SavedScreen, t('Saved'), 'bookmark')}
+        {tab(Routes.libraries, LibrariesScreen, t('Libraries'), 'palette')}
+        {tab(Routes.settings, SettingsScreen, t('Settings'), 'settings')}
+      </Tab.Navigator>
+    </>
   );
 }
 
@@ -112,9 +126,10 @@ export default function Navigation() {
             {SCREEN_LISTS.flatMap((list) => list(t)).map((entry) => screen(...entry))}
           </>
         )}
-        {/* Sign-in offers it too. The key closes it when the user changes. */}
+        {/* Sign-in offers these too. The key closes them when the user changes. */}
         <Stack.Group navigationKey={`${status} ${isLocked}`}>
           {screen(Routes.export, ExportScreen, t('Export'))}
+          {screen(Routes.forgotPassword, ForgotPasswordScreen, t('Forgot password'))}
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

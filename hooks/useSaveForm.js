@@ -3,6 +3,7 @@ import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/nat
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useSessionHold } from './useSessionHold.js';
 
 /**
  * A form that calls `save(values)` and then `onSaved()`. A failed save keeps what was typed, and
@@ -15,6 +16,7 @@ export function useSaveForm({ schema, defaultValues, save, onSaved }) {
   const saving = useMutation({ mutationFn: save });
   const [heldExit, setHeldExit] = useState(null);
   const isFinished = useRef(false);
+  useSessionHold(form.formState.isDirty);
 
   usePreventRemove(form.formState.isDirty, ({ data }) => {
     if (isFinished.current) return navigation.dispatch(data.action);

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { Routes } from '../constants/routes.js';
-import { latestScan } from '../stores/scans.js';
 import { useUser } from '../stores/session.js';
 
 /** A `navigate` that takes a guest through sign-in first, and keeps the scan that they had open. */
@@ -10,8 +9,5 @@ export function useSignedInNavigation() {
   return (name, params) =>
     user
       ? navigation.navigate(name, params)
-      : navigation.navigate(Routes.signIn, {
-          next: { name, params },
-          scan: params.scan ?? latestScan()
-        });
+      : navigation.navigate(Routes.signIn, { next: { name, params }, scan: params?.scan });
 }

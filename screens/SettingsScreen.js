@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
+import AccountCard from '../components/account/AccountCard.js';
+import BackupCard from '../components/account/BackupCard.js';
+import SettingsInstrumentCard from '../components/account/SettingsInstrumentCard.js';
 import PreferencesCard from '../components/color/PreferencesCard.js';
-import InstrumentCard from '../components/instrument/InstrumentCard.js';
 import WaitingCard from '../components/queue/WaitingCard.js';
-import Button from '../components/ui/Button.js';
 import Card from '../components/ui/Card.js';
 import LinkRow from '../components/ui/LinkRow.js';
 import Page from '../components/ui/Page.js';
-import Txt from '../components/ui/Txt.js';
 import { Routes } from '../constants/routes.js';
-import { useInstrument } from '../stores/instrument.js';
-import { signOut, useUser } from '../stores/session.js';
+import { shareErrorLog } from '../stores/errorLog.js';
+import { useUser } from '../stores/session.js';
+import { toastingFailure } from '../stores/toasts.js';
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
-  const { device } = useInstrument();
   const link = (icon, title, route, params) => (
     <LinkRow icon={icon} title={title} onPress={() => navigation.navigate(route, params)} />
   );
@@ -26,38 +26,15 @@ export default function SettingsScreen({ navigation }) {
         {link('keyboard', t('Compare Lab values'), Routes.compare, { pair: [null, null] })}
         {link('science', t('Demo instrument'), Routes.demo)}
         {link('info-outline', t('Data notices'), Routes.notices)}
+        <LinkRow
+          icon="bug-report"
+          title={t('Share the error log')}
+          onPress={() => shareErrorLog().catch(toastingFailure(t('The log could not be shared')))}
+        />
       </Card>
-      {device ? (
-        <InstrumentCard title={t('Instrument')} device={device} />
-      ) : (
-        <Card title={t('Instrument')}>
-          <Txt>{t('Not connected')}</Txt>
-        </Card>
-      )}
-      <Card title={t('Account')}>
-        <Txt variant="large">{user?.email ?? t('Guest')}</Txt>
-        <Txt tone="muted">
-          {user
-            ? t('Your records live on this phone only. Export them to keep a copy.')
-            : t('A guest’s results are temporary. Sign in to keep them.')}
-        </Txt>
-        {user ? (
-          <>
-            <Button kind="text" title={t('Sign out')} onPress={signOut} />
-            <Button
-              kind="text"
-              title={t('Delete my account and data')}
-              onPress={() => navigation.navigate(Routes.deleteAccount)}
-            />
-          </>
-        ) : (
-          <Button
-            kind="text"
-            title={t('Sign in')}
-            onPress={() => navigation.navigate(Routes.signIn)}
-          />
-        )}
-      </Card>
+      <SettingsInstrumentCard />
+      {user && <BackupCard user={user} />}
+      <AccountCard />
     </Page>
   );
 }

@@ -1,64 +1,61 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import AttemptFailure from '../components/account/AttemptFailure.js';
+import { EmailField, PasswordField } from '../components/account/CredentialFields.js';
+import LockedOutNotice from '../components/account/LockedOutNotice.js';
+import ProviderButtons from '../components/account/ProviderButtons.js';
+import UnlinkAppleNotice from '../components/account/UnlinkAppleNotice.js';
 import Button from '../components/ui/Button.js';
 import Card from '../components/ui/Card.js';
-import Field from '../components/ui/Field.js';
-import Notice from '../components/ui/Notice.js';
 import Page from '../components/ui/Page.js';
 import Segmented from '../components/ui/Segmented.js';
 import Txt from '../components/ui/Txt.js';
 import { Routes } from '../constants/routes.js';
 import { useBusyPress } from '../hooks/useBusyPress.js';
-import { useSignIn } from '../hooks/useSignIn.js';
 import { signInSchema, signUpSchema } from '../libs/account/credentials.js';
-import { identityProviders } from '../libs/account/identityProviders';
-import { useIsBeingDeleted } from '../stores/jobs.js';
-import { acceptScan } from '../stores/scans.js';
-import { continueAsGuest, useSession } from '../stores/session.js';
+import { useMustUnlinkApple } from '../stores/accountDeletion.js';
+import { continueAsGuest, useLockedOutUser, useUser } from '../stores/session.js';
+import { useIsSigningIn, useSignIn } from '../stores/signIn.js';
+import { untilSettled } from '../stores/untilSettled.js';
 
 /** The first screen, and the prompt for a guest, which may carry a `scan` and a `next` route. */
 export default function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
   const isPrompt = route.name === Routes.signIn;
   const { scan, next } = route.params ?? {};
-  const lockedOut = useSession(({ status, user }) => (status === 'signedIn' ? null : user));
-  const isBeingDeleted = useIsBeingDeleted(lockedOut);
-  const [isNew, setNew] = useState(false);
+  const lockedOut = useLockedOutUser();
+  const mustUnlinkApple = useMustUnlinkApple();
+  const [way, setWay] = useState('signIn');
+  const isNew = way === 'signUp';
 
-  const { failure, clearFailure, withPassword, withProvider } = useSignIn(async () => {
-    if (scan) await acceptScan(scan);
-    if (next) navigation.replace(next.name, next.params);
-    else if (isPrompt) navigation.goBack();
-  });
-  const { control, handleSubmit } = useForm({
+  const signIn = useSignIn(scan);
+  const { control, handleSubmit, getValues } = useForm({
     resolver: zodResolver(isNew ? signUpSchema : signInSchema),
     defaultValues: { email: lockedOut?.email ?? '', password: '' }
   });
   const [submit, isSubmitting] = useBusyPress(
-    handleSubmit((credentials) => withPassword(credentials, isNew))
+    handleSubmit((values) => untilSettled(signIn, { way, values }))
   );
+  const withProvider = (provider) => untilSettled(signIn, { way: provider });
+  const retry = () => (signIn.variables.values ? submit() : withProvider(signIn.variables.way));
+
+  // Only a prompt that is still in front leads on, however late the server answers.
+  const [user, isSigningIn, isFocused] = [useUser(), useIsSigningIn(), useIsFocused()];
+  const isDone = isPrompt && isFocused && Boolean(user) && !isSigningIn;
+  useEffect(() => {
+    if (!isDone) return;
+    if (next) navigation.replace(next.name, next.params);
+    else navigation.goBack();
+  }, [isDone, navigation, next]);
 
   return (
     <Page>
+      {mustUnlinkApple && !isPrompt && <UnlinkAppleNotice />}
       {lockedOut ? (
-        <Notice
-          action={
-            !isBeingDeleted && {
-              title: t('Export my records'),
-              onPress: () => navigation.navigate(Routes.export, { dataset: 'scans' })
-            }
-          }
-        >
-          {isBeingDeleted
-            ? t('Sign in again as {{email}} to finish deleting the account.', {
-                email: lockedOut.email
-              })
-            : t('The sign-in for {{email}} has expired. Its records are still on this phone.', {
-                email: lockedOut.email
-              })}
-        </Notice>
+        <LockedOutNotice user={lockedOut} />
       ) : (
         <Txt variant="large">{t('Sign in to keep your scans, standards and inspections.')}</Txt>
       )}
@@ -66,69 +63,39 @@ export default function SignInScreen({ navigation, route }) {
         <Segmented
           label={t('Account')}
           options={[
-            [false, t('Sign in')],
-            [true, t('Sign up')]
+            ['signIn', t('Sign in')],
+            ['signUp', t('Sign up')]
           ]}
-          value={isNew}
+          value={way}
           onChange={(picked) => {
-            setNew(picked);
-            clearFailure();
+            setWay(picked);
+            if (signIn.isError) signIn.reset();
           }}
         />
-        <Field
-          control={control}
-          name="email"
-          label={t('E-mail')}
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoComplete="email"
-        />
-        <Field
-          control={control}
-          name="password"
-          label={isNew ? t('Password (8 characters or more)') : t('Password')}
-          secureTextEntry
-          autoCapitalize="none"
-          autoComplete={isNew ? 'new-password' : 'current-password'}
-          onSubmitEditing={submit}
-        />
-        {failure && (
-          <Notice
-            error
-            action={
-              failure.canRetry && {
-                title: t('Retry'),
-                onPress: () => (failure.provider ? withProvider(failure.provider) : submit())
-              }
-            }
-          >
-            {failure.message}
-          </Notice>
-        )}
+        <EmailField control={control} />
+        <PasswordField control={control} isNew={isNew} onSubmitEditing={submit} />
+        <AttemptFailure error={signIn.error} onRetry={retry} />
         <Button
           kind="filled"
           title={isNew ? t('Create account') : t('Sign in')}
           onPress={submit}
           working={isSubmitting}
         />
+        {!isNew && (
+          <Button
+            kind="text"
+            title={t('Forgot password')}
+            onPress={() =>
+              navigation.navigate(Routes.forgotPassword, { email: getValues('email'), scan })
+            }
+          />
+        )}
       </Card>
       <Button
         title={t('Continue as guest')}
         onPress={isPrompt ? navigation.goBack : continueAsGuest}
       />
-      {Object.entries({ apple: 'Apple', google: 'Google' }).map(([provider, name]) => (
-        <Button
-          key={provider}
-          title={
-            identityProviders[provider]
-              ? t('Sign in with {{name}}', { name })
-              : t('{{name}} sign-in: not in this build', { name })
-          }
-          disabled={!identityProviders[provider]}
-          onPress={() => withProvider(provider)}
-        />
-      ))}
+      <ProviderButtons onPress={withProvider} />
     </Page>
   );
 }

@@ -1,7 +1,13 @@
 import { create } from 'zustand';
+import { t } from '../i18n.js';
+import { forgetEmptyAccount, rememberAccount } from '../libs/account/formerAccounts.js';
+import { queueLogout } from '../libs/account/logout.js';
 import { isBeingDeleted, listJobs } from '../libs/database/jobs.js';
 import { readSession, writeSession } from '../libs/database/session.js';
-import { removeToken, storeToken } from '../network/tokenStore';
+import { reporting } from '../libs/errors/reportError.js';
+import { readToken, removeToken, storeToken } from '../network/tokenStore';
+import { sessionHolds } from './sessionHolds.js';
+import { showToast } from './toasts.js';
 
 /** `{ status, user }`, as readSession describes. A guest keeps the `user` whose token expired. */
 export const useSession = create(() => ({ status: 'signedOut', user: null }));
@@ -12,7 +18,17 @@ const selectUser = ({ status, user }) => (status === 'signedIn' ? user : null);
 export const useUser = () => useSession(selectUser);
 export const signedInUser = () => selectUser(useSession.getState());
 
-export const loadSession = async () => useSession.setState(await readSession());
+/** The user whose sign-in has expired, or null. */
+export const useLockedOutUser = () =>
+  useSession(({ status, user }) => (status === 'signedIn' ? null : user));
+
+export async function loadSession() {
+  const session = await readSession();
+  if (session.user) await rememberAccount(session.user).catch(reporting('Noting the account'));
+  // Android's backup brings back the database, but not the secure store.
+  const hasLostToken = session.status === 'signedIn' && !(await readToken(session.user.id));
+  useSession.setState(hasLostToken ? { ...session, status: 'expired' } : session);
+}
 
 async function changeSession(session) {
   await writeSession(session);
@@ -27,16 +43,39 @@ export async function beginSession({ token, user }) {
 export const continueAsGuest = () =>
   changeSession({ status: 'guest', user: useSession.getState().user });
 
-async function endSession(session) {
+const SIGNED_OUT = { status: 'signedOut', user: null };
+
+// A queued deletion still needs the token.
+const needsToken = async (userId) => isBeingDeleted(await listJobs(), userId);
+
+export async function signOut() {
   const { id } = signedInUser();
-  await changeSession(session);
-  // A queued deletion still needs the token.
-  if (!isBeingDeleted(await listJobs(), id)) await removeToken(id);
+  if (await needsToken(id)) return changeSession(SIGNED_OUT);
+  const token = await readToken(id);
+  if (token) await queueLogout(token);
+  await changeSession(SIGNED_OUT);
+  await removeToken(id);
+  await forgetEmptyAccount(id);
 }
 
-export const signOut = () => endSession({ status: 'signedOut', user: null });
+let stopWaiting = null;
 
+function expireOnceReleased(userId) {
+  if (stopWaiting) return;
+  showToast(t('Your sign-in has expired. Finish here, then sign in again.'));
+  stopWaiting = sessionHolds.subscribe(({ count }) => {
+    if (count > 0) return;
+    stopWaiting();
+    stopWaiting = null;
+    expireSession(userId).catch(reporting('Returning to Sign-in'));
+  });
+}
+
+/** Returns a user to Sign-in, once no form holds their typing: saving it needs no server. */
 export async function expireSession(userId) {
   const user = signedInUser();
-  if (user?.id === userId) await endSession({ status: 'expired', user });
+  if (user?.id !== userId) return;
+  if (sessionHolds.getState().count > 0) return expireOnceReleased(userId);
+  await changeSession({ status: 'expired', user });
+  if (!(await needsToken(userId))) await removeToken(userId);
 }

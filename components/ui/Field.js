@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { material } from 'react-native-typography';
 import { Palette, Size, Space } from '../../constants/theme.js';
+import { useSessionHold } from '../../hooks/useSessionHold.js';
 import Inline from './Inline.js';
 import Txt from './Txt.js';
 
@@ -26,8 +27,9 @@ export default function Field({
 }) {
   const {
     field: { ref, value, onChange, onBlur },
-    fieldState: { error }
+    fieldState: { error, isDirty }
   } = useController({ control, name });
+  useSessionHold(isDirty);
   return (
     <View style={[styles.field, style]}>
       <Txt variant="caption">{label}</Txt>

@@ -8,7 +8,10 @@ const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
 async function requestAppleToken() {
   try {
     const requestedScopes = [AppleAuthentication.AppleAuthenticationScope.EMAIL];
-    return (await AppleAuthentication.signInAsync({ requestedScopes })).identityToken;
+    const { identityToken, authorizationCode, user } = await AppleAuthentication.signInAsync({
+      requestedScopes
+    });
+    return { idToken: identityToken, authorizationCode, subject: user };
   } catch (error) {
     if (error.code === 'ERR_REQUEST_CANCELED') return null;
     throw error;
@@ -20,13 +23,13 @@ async function requestGoogleToken() {
   await GoogleSignin.hasPlayServices({ showPlayServicesUpdateDialog: true });
   // Without this, Google silently picks the account of the phone's previous user.
   await GoogleSignin.signOut();
-  const response = await GoogleSignin.signIn();
-  return response.type === 'success' ? response.data.idToken : null;
+  const { type, data } = await GoogleSignin.signIn();
+  return type === 'success' ? { idToken: data.idToken, subject: data.user.id } : null;
 }
 
 /**
- * For each provider that this build can use, a function that resolves to an identity token, or to
- * null if the user cancels.
+ * For each provider that this build can use, a function that resolves to
+ * `{ idToken, subject, authorizationCode? }`, or to null if the user cancels.
  */
 export const identityProviders = {
   apple: Platform.OS === 'ios' ? requestAppleToken : null,

@@ -1,4 +1,5 @@
 import { PHONE, read, write } from './connection.js';
+import { putSetting } from './settings.js';
 
 // The row belongs to its user, so wiping the user also signs them out.
 const KEY = 'session';
@@ -12,11 +13,7 @@ export async function selectSession(db) {
 /** Like writeSession, inside the caller's transaction. */
 export async function putSession(db, session) {
   await db.runAsync('DELETE FROM settings WHERE key = ?', [KEY]);
-  await db.runAsync('INSERT INTO settings VALUES (?, ?, ?)', [
-    session.user?.id ?? PHONE,
-    KEY,
-    JSON.stringify(session)
-  ]);
+  await putSetting(db, session.user?.id ?? PHONE, KEY, session);
 }
 
 /**

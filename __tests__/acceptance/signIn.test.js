@@ -1,0 +1,162 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { withStoredDatabase } from '../../scripts/browser/storedDatabase.js';
+import { loseAccount, signOut, storedToken } from './support/accountSteps.js';
+import { setUpBrowserTests } from './support/browser.js';
+import { attachPhoto, confirmAccountDeletion } from './support/steps.js';
+
+const browserTest = setUpBrowserTests();
+const REFUSALS = { cutsNetwork: true };
+
+async function scanAsGuest(app) {
+  await app.tap('Continue as guest');
+  await app.prepareInstrument();
+  await app.scan();
+}
+
+async function signUpAndScan(app) {
+  const email = await app.signUp();
+  await app.prepareInstrument();
+  await app.scan();
+  return email;
+}
+
+async function expectOneScan(app) {
+  await app.openTab('History');
+  await app.marked('scan-row').first().waitFor();
+  expect(await app.marked('scan-row').count()).toBe(1);
+}
+
+/** Holds the next such request back. Resolves to a function that lets it through. */
+async function holdBack(app, url) {
+  let release;
+  const isReleased = new Promise((resolve) => (release = resolve));
+  await app.page.route(url, (route) => isReleased.then(() => route.continue()), { times: 1 });
+  return () => Promise.all([app.page.waitForResponse(url), release()]);
+}
+
+for (const tab of ['History', 'Saved', 'Settings']) {
+  browserTest(`a guest who signs in from ${tab} keeps their latest scan`, async (app) => {
+    await scanAsGuest(app);
+    await app.back();
+    await app.openTab(tab);
+    await app.tap('Sign in');
+    await app.signUp();
+    await expectOneScan(app);
+  });
+}
+
+browserTest('going back from a slow sign-up leaves the user on Scan', async (app) => {
+  await scanAsGuest(app);
+  await app.tap('Save as color');
+  const letThrough = await holdBack(app, '**/auth/signup');
+  const signingUp = app.signUp();
+  await app.page.waitForRequest('**/auth/signup');
+  await app.back();
+  await signingUp;
+  await app.back();
+  await letThrough();
+  await expectOneScan(app);
+  expect(await app.field('Name').count()).toBe(0);
+});
+
+browserTest(
+  'a forgotten password: the owner’s code leads back to the records',
+  async (app, backend) => {
+    const email = await signUpAndScan(app);
+    await app.back();
+    await signOut(app);
+    await app.field('E-mail').fill(` ${email.toUpperCase()}`);
+    await app.tap('Forgot password');
+    await app.tap('Get a code');
+    await app.see(new RegExp(`colour-companion reset-code ${email}`));
+    const { stdout } = await promisify(execFile)(
+      process.execPath,
+      ['bin/colour-companion.js', 'reset-code', email],
+      { env: { ...process.env, DATA_DIR: backend.dataDir } }
+    );
+    const password = app.field(/^Password \(8/);
+    await password.fill('another long password');
+    expect(await password.getAttribute('type')).toBe('password');
+    await app.tap('Show password');
+    expect(await password.getAttribute('type')).not.toBe('password');
+    await app.field('Code').fill('0000 0000');
+    await app.tap('Set password and sign in');
+    await app.see(/^The code is wrong/);
+    await app.field('Code').fill(stdout.match(/\b\d{4} \d{4}\b/)[0]);
+    await app.tap('Set password and sign in');
+    await expectOneScan(app);
+  },
+  REFUSALS
+);
+
+browserTest(
+  'a sign-out made offline reaches the server after a restart, and spares a new sign-in',
+  async (app, backend) => {
+    const email = await app.signUp();
+    const refresh = async (token) => {
+      const headers = { Authorization: `Bearer ${token}` };
+      return (await fetch(`${backend.url}/auth/refresh`, { method: 'POST', headers })).status;
+    };
+    const token = await storedToken(app);
+    await app.page.route('**/auth/logout', (route) => route.abort());
+    await signOut(app);
+    await app.signIn(email);
+    expect(await refresh(token)).toBe(200);
+    await app.page.unroute('**/auth/logout');
+    await Promise.all([app.page.waitForResponse('**/auth/logout'), app.page.reload()]);
+    await app.page.waitForFunction((old) => !Object.values(localStorage).includes(old), token);
+    expect([await refresh(token), await refresh(await storedToken(app))]).toEqual([401, 200]);
+  },
+  REFUSALS
+);
+
+browserTest(
+  'a sign-in that expires under a form waits for it, and a new account keeps what was typed',
+  async (app, backend) => {
+    const email = await signUpAndScan(app);
+    const letThrough = await holdBack(app, '**/photos');
+    await attachPhoto(app);
+    await app.tap('Save as color');
+    await app.field('Name').fill('Typed in time');
+    await loseAccount(backend, email);
+    await letThrough();
+    await app.see(/^Your sign-in has expired/);
+    await app.tap('Save');
+    await app.button('Make a backup').waitFor();
+
+    await app.signUp(email);
+    await Promise.all([app.page.waitForResponse('**/photos'), app.tap('Keep the records')]);
+    await app.openTab('Saved');
+    await app.see('Typed in time');
+    await expectOneScan(app);
+    await app.marked('scan-row').click();
+    await app.page.getByLabel('Attached photo').waitFor();
+  },
+  REFUSALS
+);
+
+browserTest(
+  'signing up with a lost account’s address opens nothing without its password',
+  async (app, backend) => {
+    const email = await signUpAndScan(app);
+    await app.back();
+    await signOut(app);
+    await loseAccount(backend, email);
+    await app.radio('Sign up').click();
+    await app.field('E-mail').fill(email);
+    await app.field(/^Password/).fill('a stranger’s password');
+    await app.tap('Create account');
+    await app.field('Password of the earlier account').fill('a guess');
+    await app.tap('Keep the records');
+    await app.see('That is not the earlier account’s password');
+    await app.tap('Decide later');
+    await app.openTab('History');
+    await app.see(/^No scans yet/);
+
+    await confirmAccountDeletion(app);
+    await app.button('Continue as guest').waitFor();
+    const scans = (database) => database.prepare('SELECT * FROM scans').all();
+    expect(await withStoredDatabase(app.page, scans)).toEqual([]);
+  }
+);

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { PHONE } from '../../../libs/database/connection.js';
+import { readSetting } from '../../../libs/database/settings.js';
+import { openFreshPhone } from '../../support/native/phone.js';
+import { patch } from '../../support/patches.js';
+import { everythingOf, restore } from './support.js';
+
+// Written by the app's own code. Never regenerate it: add a folder for a new release.
+test('the backup of release 0.2.0 restores whole', async () => {
+  const userId = randomUUID();
+  await openFreshPhone();
+  const file = readFileSync('__tests__/data/releases/0.2.0/backup.zip');
+  await restore(userId, file, { phonePreferences: {} });
+  const { scans, savedColors, inspections, libraries, photos } = await everythingOf(userId);
+
+  expect(scans).toMatchObject([
+    {
+      takenAt: '2025-03-04T05:06:07.089Z',
+      color: { reflectance: patch('orange'), origin: 'measured' },
+      readings: [{ reflectance: patch('orange') }, { reflectance: patch('yellow') }],
+      instrumentSerial: 'CM2077',
+      note: 'Façade "north"\n=1+1 🎨'
+    },
+    { color: { origin: 'demo' } }
+  ]);
+  expect(savedColors).toMatchObject([
+    {
+      folder: 'Walls',
+      specification: { tolerance: { factors: { l: 1.4, c: 1 }, limits: { dL: [null, 0.5] } } }
+    },
+    { name: '007', color: { conditions: { illuminant: 'D50', observer: 2 }, origin: 'typed' } }
+  ]);
+  expect(inspections).toMatchObject([
+    { batchLabel: 'Lot 1', pass: 1, standardId: savedColors[0].id },
+    { batchLabel: 'Lot 2', pass: 0, failed: ['dE', 'dL'], voidReason: 'Wrong panel' }
+  ]);
+  expect(libraries).toMatchObject([{ name: 'Mine', colorCount: 205 }]);
+  expect(Object.values(photos).map((bytes) => bytes[0])).toEqual([0xff, 0xff]);
+  expect(await readSetting(PHONE, 'preferences')).toMatchObject({ illuminant: 'F2' });
+});

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Routes } from '../../constants/routes.js';
+import { useFormerAccount } from '../../stores/formerRecords.js';
+import { useUser } from '../../stores/session.js';
+import Button from '../ui/Button.js';
+import Card from '../ui/Card.js';
+import Txt from '../ui/Txt.js';
+import SignOutButton from './SignOutButton.js';
+
+export default function AccountCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
+  const former = useFormerAccount();
+  const link = (title, route, params) => (
+    <Button kind="text" title={title} onPress={() => navigation.navigate(route, params)} />
+  );
+  if (!user) {
+    return (
+      <Card title={t('Account')}>
+        <Txt variant="large">{t('Guest')}</Txt>
+        <Txt tone="muted">{t('A guest’s results are temporary. Sign in to keep them.')}</Txt>
+        {link(t('Sign in'), Routes.signIn)}
+      </Card>
+    );
+  }
+  return (
+    <Card title={t('Account')}>
+      <Txt variant="large">{user.email}</Txt>
+      <Txt tone="muted">
+        {t(
+          'Scans, colors, inspections and your own libraries stay on this phone. The server holds your account, your subscription and your photos, which lose their location before they are sent.'
+        )}
+      </Txt>
+      {former && link(t('Records of an earlier account'), Routes.formerRecords, { former })}
+      <SignOutButton />
+      {link(t('Delete my account and data'), Routes.deleteAccount)}
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { useInstrument } from '../../stores/instrument.js';
+import { useRememberedInstrument } from '../../stores/rememberedInstrument.js';
+import InstrumentCard from '../instrument/InstrumentCard.js';
+import Card from '../ui/Card.js';
+import Txt from '../ui/Txt.js';
+
+/** The connected instrument's details, or else those of the one that was used last. */
+export default function SettingsInstrumentCard() {
+  const { t } = useTranslation();
+  const { device } = useInstrument();
+  const remembered = useRememberedInstrument(!device);
+  if (device) return <InstrumentCard title={t('Instrument')} device={device} />;
+  if (remembered) {
+    return <InstrumentCard title={t('Last instrument (not connected)')} device={remembered} />;
+  }
+  return (
+    <Card title={t('Instrument')}>
+      <Txt>{t('Not connected')}</Txt>
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import { strFromU8 } from 'fflate';
+import { z } from 'zod';
+import { t } from '../../i18n.js';
+import {
+  FORMAT,
+  MANIFEST,
+  manifestSchema,
+  pageName,
+  photoName,
+  ROWS_PER_PAGE,
+  VERSION
+} from './format.js';
+import { BackupProblem, damaged, notABackup } from './problem.js';
+import { openZip } from './zipReader.js';
+
+function checked(schema, value, name) {
+  const { data, error } = schema.safeParse(value);
+  if (!error) return data;
+  const path = error.issues[0].path.map((step) => (Number.isInteger(step) ? step + 1 : step));
+  throw damaged([name, ...path].join(' › '), error);
+}
+
+/**
+ * Opens a file from pickFile as `{ manifest, forEachPage, readPhoto }`. Only the manifest is read
+ * now. Whatever is damaged or out of place throws a BackupProblem when it is read.
+ */
+export async function openBackup(file) {
+  const zip = await openZip(file);
+  // Packing a backup again usually puts it in a folder.
+  const manifestPath = zip.names.find((name) => `/${name}`.endsWith(`/${MANIFEST}`));
+  if (!manifestPath) throw notABackup();
+  const read = (name) => zip.read(manifestPath.slice(0, -MANIFEST.length) + name);
+
+  async function readJson(name) {
+    const bytes = await read(name);
+    try {
+      return JSON.parse(strFromU8(bytes));
+    } catch (error) {
+      throw damaged(name, error);
+    }
+  }
+
+  const stated = await readJson(MANIFEST);
+  if (stated?.format !== FORMAT) throw notABackup();
+  if (stated.version > VERSION) {
+    throw new BackupProblem(t('A newer version of the app made this backup. Update the app.'));
+  }
+  if (stated.version !== VERSION) throw damaged(MANIFEST);
+
+  return {
+    manifest: checked(manifestSchema, stated, MANIFEST),
+    readPhoto: (id) => read(photoName(id)),
+
+    /** Awaits `onPage(items)` for each page of the `count` items of `schema` in a folder. */
+    async forEachPage({ folder, count, schema }, onPage) {
+      const page = z.array(schema);
+      for (let index = 0; index * ROWS_PER_PAGE < count; index++) {
+        const name = pageName(folder, index);
+        const items = await readJson(name);
+        const expected = Math.min(ROWS_PER_PAGE, count - index * ROWS_PER_PAGE);
+        if (items?.length !== expected) throw damaged(name);
+        await onPage(checked(page, items, name));
+      }
+    }
+  };
+}
