@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ColorRow from '../components/color/ColorRow.js';
 import SeriesReview from '../components/standard/SeriesReview.js';
 import Button from '../components/ui/Button.js';
@@ -14,6 +14,7 @@ import Page from '../components/ui/Page.js';
 import QueryState from '../components/ui/QueryState.js';
 import { useHeaderButtons } from '../components/ui/useHeaderButtons.js';
 import { Routes } from '../constants/routes.js';
+import { Space } from '../constants/theme.js';
 import { useDateRange } from '../hooks/useDateRange.js';
 import { namedSavedColor } from '../libs/records/namedColor.js';
 import { standardLines } from '../libs/report/specificationFacts.js';
@@ -44,7 +45,7 @@ export default function StandardScreen({ navigation, route }) {
   const standard = standardQuery.data;
   // Under a run, this page would otherwise read all its batches again for each new one.
   const seriesQuery = useSeries(standardId, range, { subscribed: useIsFocused() });
-  const allSeries = seriesQuery.data;
+  const { data: allSeries, isPlaceholderData: isStale } = seriesQuery;
 
   useHeaderButtons(
     standard && {
@@ -104,11 +105,16 @@ export default function StandardScreen({ navigation, route }) {
       <DateRangePicker dates={dates} />
       <QueryState query={seriesQuery}>
         {allSeries && (
-          <Batches standard={standard} allSeries={allSeries} hasAllDates={dates.preset === 'all'} />
+          <View aria-busy={isStale} style={[styles.batches, isStale && styles.stale]}>
+            <Batches standard={standard} allSeries={allSeries} hasAllDates={dates.preset === 'all'} />
+          </View>
         )}
       </QueryState>
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ main: { flex: 1 } });
+const styles = StyleSheet.create({
+ main: { flex: 1 }, batches: { gap: Space.s },
+ // The figures of the dates before, until those of the new ones are read.
+ stale: { opacity: 0.3 } });

@@ -35,23 +35,23 @@ export function reachOf(values, allowed) {
  * one that `isBeyond(position)` the scale, and a ring around the last. Marks that would cover each
  * other are drawn once, so their number depends on the chart's size and not on the batches'.
  */
-export function batchMarks(batches, xs, ys, isBeyond) {
+export function batchMarks(batches, xs, ys, isBeyond, { showsPasses = true } = {}) {
   const radius = batches.length > MOST_LARGE_MARKS ? 1.5 : 3;
-  const kinds = [dot, cross, square].map((draw) => ({ draw, taken: new Set(), outlines: [] }));
+  const [passes, fails, strays] = [dot, cross, square].map((draw) => ({ draw, taken: new Set(), outlines: [] }));
   const cellSize = batches.length > MOST_LARGE_MARKS ? 3 : 1;
   for (let position = 0; position < batches.length; position++) {
-    const kind = kinds[isBeyond(position) ? 2 : batches[position].pass ? 0 : 1];
+    const kind = isBeyond(position) ? strays : batches[position].pass ? passes : fails;
+    if (kind === passes && !showsPasses) continue;
     const cell = ((xs[position] / cellSize) << 12) | (ys[position] / cellSize);
     if (kind.taken.has(cell)) continue;
     kind.taken.add(cell);
     kind.outlines.push(kind.draw(xs[position], ys[position], radius));
   }
-  const [passes, fails, strays] = kinds.map(({ outlines }) => outlines);
   const ring = { tag: 'circle', cx: rounded(xs.at(-1)), cy: rounded(ys.at(-1)), r: 6.5 };
   return [
-    ...path(passes, { fill: Palette.pass }),
-    ...path(fails, { stroke: Palette.fail, strokeWidth: radius / 1.5 }),
-    ...path(strays, { fill: Palette.ink }),
+    ...path(passes.outlines, { fill: Palette.pass }),
+    ...path(fails.outlines, { stroke: Palette.fail, strokeWidth: radius / 1.5 }),
+    ...path(strays.outlines, { fill: Palette.ink }),
     { ...ring, fill: 'none', stroke: Palette.ink }
   ];
 }

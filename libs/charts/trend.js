@@ -37,7 +37,8 @@ function batchTicks(count, pixels) {
  * limits that it was judged by. `beyond` counts the batches drawn at the edge of the scale.
  */
 export function trendChart({ batches, stages, specification }, measure, { width, height }) {
-  const frame = frameOf({ width, height });
+  // The last label is centered on the frame's edge, and may be as long as "20,000".
+  const frame = { ...frameOf({ width, height }), right: width - 22 };
   const values = valuesOf(batches, measure);
   const limits = stages.flatMap(({ from, to, specification: { tolerance } }) =>
     limitsOf(tolerance, measure)
@@ -75,7 +76,7 @@ export function trendChart({ batches, stages, specification }, measure, { width,
       ...leftAxis(frame, y, ticks(domain, step, { signed })),
       ...bottomLabels(frame, x, batchTicks(batches.length, frame.right - frame.left)),
       ...path([thinnedLine(xs, ys)], Stroke.trace),
-      ...batchMarks(batches, xs, ys, isBeyond),
+      ...batchMarks(batches, xs, ys, isBeyond, { showsPasses: batches.length <= width }),
       ...path(
         limits.map(({ from, to, limit }) =>
           segment(x(from + 0.5), y(limit), x(to + 0.5), y(limit))

@@ -82,10 +82,10 @@ export function correctionFinding({ batches, standardLab }) {
 
 /** How to read the marks of a chart, with `beyond` as the chart gives it. */
 export const marksKey = (beyond) =>
-  joinDetails(
-    t('Dot: PASS · Cross: FAIL · Ring: latest · Dashes: limits'),
-    beyond > 0 && t('Square: beyond the scale')
-  );
+  [t('Dot: PASS'), t('Cross: FAIL'), t('Ring: latest'), t('Dashes: limits')]
+    .concat(beyond > 0 ? t('Square: beyond the scale') : [])
+    .map((entry) => entry.replace(' ', '\u00a0'))
+    .join(' · ');
 
 /** What the outline in a series' Δa/Δb plot means, and what it leaves out. */
 export function outlineKey({ specification: { tolerance }, stages }) {
