@@ -7,7 +7,6 @@ import SeriesReview from '../components/standard/SeriesReview.js';
 import Button from '../components/ui/Button.js';
 import DateRangePicker from '../components/ui/DateRangePicker.js';
 import EmptyState from '../components/ui/EmptyState.js';
-import Icon from '../components/ui/Icon.js';
 import Inline from '../components/ui/Inline.js';
 import Notice from '../components/ui/Notice.js';
 import Page from '../components/ui/Page.js';
@@ -16,7 +15,6 @@ import { useHeaderButtons } from '../components/ui/useHeaderButtons.js';
 import { Routes } from '../constants/routes.js';
 import { Space } from '../constants/theme.js';
 import { useDateRange } from '../hooks/useDateRange.js';
-import { namedSavedColor } from '../libs/records/namedColor.js';
 import { standardLines } from '../libs/report/specificationFacts.js';
 import { shareStandardReport, useSeries, useStandard } from '../stores/reports.js';
 
@@ -82,21 +80,14 @@ export default function StandardScreen({ navigation, route }) {
         kind="filled"
         title={t('Inspect batches')}
         disabled={!standard.isStandard}
-        onPress={() => navigation.navigate(Routes.run, { standardId })}
+        onPress={() => navigation.navigate(Routes.run, { standardId }, { pop: true })}
         style={styles.main}
       />
     </Inline>
   );
   return (
     <Page footer={footer}>
-      <ColorRow
-        color={standard.color}
-        title={standard.name}
-        details={standardLines(standard)}
-        trailing={<Icon name="chevron-right" />}
-        onPress={() => navigation.push(Routes.color, { named: namedSavedColor(standard) })}
-        testID="specification"
-      />
+      <ColorRow color={standard.color} title={standard.name} details={standardLines(standard)} />
       {!standard.isStandard && (
         <Notice>
           {t('This standard is archived. Star it on Saved to inspect against it again.')}
@@ -106,7 +97,11 @@ export default function StandardScreen({ navigation, route }) {
       <QueryState query={seriesQuery}>
         {allSeries && (
           <View aria-busy={isStale} style={[styles.batches, isStale && styles.stale]}>
-            <Batches standard={standard} allSeries={allSeries} hasAllDates={dates.preset === 'all'} />
+            <Batches
+              standard={standard}
+              allSeries={allSeries}
+              hasAllDates={dates.preset === 'all'}
+            />
           </View>
         )}
       </QueryState>
@@ -115,6 +110,8 @@ export default function StandardScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
- main: { flex: 1 }, batches: { gap: Space.s },
- // The figures of the dates before, until those of the new ones are read.
- stale: { opacity: 0.3 } });
+  main: { flex: 1 },
+  batches: { gap: Space.s },
+  // The figures of the dates before, until those of the new ones are read.
+  stale: { opacity: 0.3 }
+});
