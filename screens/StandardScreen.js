@@ -16,7 +16,8 @@ import { Routes } from '../constants/routes.js';
 import { Space } from '../constants/theme.js';
 import { useDateRange } from '../hooks/useDateRange.js';
 import { standardLines } from '../libs/report/specificationFacts.js';
-import { shareStandardReport, useSeries, useStandard } from '../stores/reports.js';
+import { shareStandardReport, useSeries } from '../stores/reports.js';
+import { useSavedColor } from '../stores/savedColors.js';
 
 function Batches({ standard, allSeries, hasAllDates }) {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ export default function StandardScreen({ navigation, route }) {
   const { standardId } = route.params;
   const dates = useDateRange();
   const { range } = dates;
-  const standardQuery = useStandard(standardId);
+  const standardQuery = useSavedColor(standardId);
   const standard = standardQuery.data;
   // Under a run, this page would otherwise read all its batches again for each new one.
   const seriesQuery = useSeries(standardId, range, { subscribed: useIsFocused() });

@@ -1,7 +1,8 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { t } from '../i18n.js';
-import { findInspection, findStandard, listBatches } from '../libs/database/batches.js';
+import { findInspection, listBatches } from '../libs/database/batches.js';
 import { inspectionTimeline } from '../libs/database/inspections.js';
+import { findSavedColor } from '../libs/database/savedColors.js';
 import { splitIntoSeries } from '../libs/inspection/statistics.js';
 import { folderReport } from '../libs/report/folderReport.js';
 import { inspectionReport } from '../libs/report/inspectionReport.js';
@@ -24,8 +25,6 @@ const readOldestFirst = async (filter) => (await inspectionTimeline.page(filter)
 
 const readRecentSeries = async (userId, standardId) =>
   splitIntoSeries(await readOldestFirst({ userId, standardId, limit: RECENT_BATCHES }))[0] ?? null;
-
-export const useStandard = (id) => useRecordsQuery('standard', findStandard, [id]);
 
 /** A standard's batches in a range of days, as splitIntoSeries gives them. */
 export const useSeries = (standardId, range, options) =>
@@ -63,7 +62,7 @@ export const shareStandardReport = (standardId, range = ALL_DATES) =>
       const most = formatCount(MOST_ROWS);
       return refuse(t('A report holds up to {{most}} batches. Choose fewer dates.', { most }));
     }
-    const { name } = await findStandard(userId, standardId);
+    const { name } = await findSavedColor(userId, standardId);
     return standardReport({ name, inspections: await readOldestFirst(filter), range, madeAt });
   });
 

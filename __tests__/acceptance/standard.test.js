@@ -46,6 +46,7 @@ browserTest("a standard's page shows a drift and its correction, and prints them
     'go lighter (ΔL +0.76), more blue (Δb -0.38)'
   );
   expect(await wordsOf(app.marked('statistics'))).toContain('ΔL -0.42 0.24 -0.80 -0.04');
+  expect(await app.text(/specification was edited/).count()).toBe(0);
   await app.radio('ΔL').click();
   await app.page.getByRole('img', { name: /^Trend of ΔL.+latest -0\.80/ }).waitFor();
 
@@ -68,7 +69,7 @@ browserTest('an edited specification changes no verdict, and the page says so', 
   await app.radio(/^dE76/).click();
 
   await app.tap('Edit');
-  await app.field(/^Tolerance/).fill('0.2');
+  await app.field('Tolerance (dE)').fill('0.2');
   await app.tap('Save');
   await app.see(/^dE76 ≤ 0\.2/);
   await app.see('60%');

@@ -56,8 +56,5 @@ export async function listBatches(userId, standardId, range = ALL_DATES) {
   }
 }
 
-const findIn = (table) => (userId, id) =>
-  selectRecord(`SELECT * FROM ${table} WHERE id = ? AND userId = ?`, [id, userId]);
-
-export const findStandard = findIn('savedColors');
-export const findInspection = findIn('inspections');
+export const findInspection = (userId, id) =>
+  selectRecord('SELECT * FROM inspections WHERE id = ? AND userId = ?', [id, userId]);
