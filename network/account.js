@@ -1,8 +1,9 @@
 import { client } from './client.js';
 
-/** Resolves only on the server's own 204: a proxy's 200 page is no confirmation. */
-export const deleteAccountOnServer = (userId) =>
-  client.delete('/account', { userId, validateStatus: (status) => status === 204 });
+/** The user as the server has them now. */
+export const fetchAccount = async (userId) => (await client.get('/account', { userId })).data;
+
+export const deleteAccountOnServer = (userId) => client.delete('/account', { userId });
 
 export const putEntitlement = (userId, entitlement) =>
   client.put('/account/entitlement', entitlement, { userId });

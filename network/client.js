@@ -1,11 +1,15 @@
 import { create } from 'axios';
-import { readToken, storeToken } from './tokenStore';
-import { ServerError, toServerError, unreachable } from './errors.js';
+import { t } from '../i18n.js';
+import { isOwnAnswer, ServerError, toServerError, unreachable } from './errors.js';
 import { SERVER_ADDRESS } from './serverAddress';
+import { readToken, storeToken } from './tokenStore';
 
 const TIMEOUT_MS = 10 * 1000;
 
-/** A request with `userId` in its config carries that user's token. Rejects with a ServerError. */
+/**
+ * A request with `userId` in its config carries that user's token. It resolves only to our own
+ * server's answer, and otherwise rejects with a ServerError.
+ */
 export const client = create({ baseURL: SERVER_ADDRESS, timeout: TIMEOUT_MS });
 
 let reportExpiry;
@@ -47,19 +51,25 @@ async function refreshAndRepeat(config) {
 }
 
 client.interceptors.request.use(async (config) => {
-  if (!config.baseURL) throw new ServerError('This build has no server address.');
+  if (!config.baseURL) throw new ServerError(t('This build has no server address.'));
   if (config.userId) config.headers.Authorization = bearer(await readToken(config.userId));
   return config;
 });
 
-client.interceptors.response.use(undefined, (error) => {
+function requireOwnAnswer(response) {
+  if (!isOwnAnswer(response)) throw toServerError({ response });
+  return response;
+}
+
+function handleFailure(error) {
   if (!error.isAxiosError) throw error;
-  const { config, response } = error;
-  if (response?.status === 401 && config.userId && !config.isRepeat) {
-    return refreshAndRepeat(config);
-  }
-  throw toServerError(error);
-});
+  const { config } = error;
+  const failure = toServerError(error);
+  if (failure.status === 401 && config.userId && !config.isRepeat) return refreshAndRepeat(config);
+  throw failure;
+}
+
+client.interceptors.response.use(requireOwnAnswer, handleFailure);
 
 /** A request for a large body: it times out when it stalls, however long the whole takes. */
 export async function transfer(config, onProgress) {

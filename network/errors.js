@@ -1,4 +1,7 @@
-/** A failed call. `message` is fit to show; `status` is the HTTP status, or null with no answer. */
+import { OWN_ANSWER_HEADER } from '../constants/api.js';
+import { t } from '../i18n.js';
+
+/** A failed call. `message` is fit to show; `status` is our server's, or null if it gave none. */
 export class ServerError extends Error {
   constructor(message, status = null) {
     super(message);
@@ -6,26 +9,37 @@ export class ServerError extends Error {
   }
 }
 
-/** Also for a reply of the wrong shape: a Wi-Fi login page answers any address with a 200. */
 export const unreachable = () =>
-  new ServerError('The server could not be reached. Check your connection.');
+  new ServerError(t('The server could not be reached. Check your connection.'));
+
+/** False for what a proxy or a Wi-Fi login page says in the server's place. */
+export const isOwnAnswer = (response) => Boolean(response?.headers[OWN_ANSWER_HEADER]);
 
 // A download asks for text, so its refusal arrives unparsed.
 function messageIn(body) {
   try {
     return (typeof body === 'string' ? JSON.parse(body) : body).message;
   } catch {
+    // The status still stands where the body was cut off.
     return undefined;
   }
 }
 
 /** Turns an axios error into a ServerError. */
-export function toServerError(error) {
-  const { status, data } = error.response ?? {};
-  if (status >= 500) return new ServerError('The server had a problem. Try again.', status);
-  if (status >= 400) return new ServerError(messageIn(data) ?? 'The server refused.', status);
-  if (['ECONNABORTED', 'ETIMEDOUT', 'ERR_CANCELED'].includes(error.code)) {
-    return new ServerError('The server took too long to answer. Try again.');
+export function toServerError({ response, code }) {
+  const { status, data } = response ?? {};
+  const ownStatus = isOwnAnswer(response) ? status : null;
+  if (ownStatus >= 400) return new ServerError(messageIn(data) ?? t('The server refused.'), status);
+  if (status >= 500) return new ServerError(t('The server had a problem. Try again.'));
+  if (status >= 400) {
+    return new ServerError(
+      t('The server could not be reached: something else answered, with error {{status}}.', {
+        status
+      })
+    );
+  }
+  if (['ECONNABORTED', 'ETIMEDOUT', 'ERR_CANCELED'].includes(code)) {
+    return new ServerError(t('The server took too long to answer. Try again.'));
   }
   return unreachable();
 }

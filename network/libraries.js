@@ -11,11 +11,14 @@ export async function fetchCatalog() {
   return data;
 }
 
+// For a text response Android reports 0 bytes throughout, while the text itself grows.
+const receivedSoFar = ({ loaded, event }) => loaded || (event.target?.responseText?.length ?? 0);
+
 /** The text of a catalog entry's file. `userId` is empty for a free one; progress is 0–1. */
 export async function fetchLibraryText(userId, { id, sizeBytes }, onProgress) {
   const url = `/libraries/${encodeURIComponent(id)}/download`;
-  const { data } = await transfer({ url, responseType: 'text', userId }, ({ loaded }) =>
-    onProgress(Math.min(1, loaded / sizeBytes))
+  const { data } = await transfer({ url, responseType: 'text', userId }, (progress) =>
+    onProgress(Math.min(1, receivedSoFar(progress) / sizeBytes))
   );
   return data;
 }

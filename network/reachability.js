@@ -1,5 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
+import { client } from './client.js';
 import { SERVER_ADDRESS } from './serverAddress';
+
+/** Rejects with a ServerError unless the backend answers now. */
+export const requireServer = () => client.get('/health');
 
 /** Calls `listener` whenever the backend comes within reach. Returns a function that stops it. */
 export function onServerReachable(listener) {

@@ -16,7 +16,7 @@ import { useUser } from '../stores/session.js';
 
 function Plans() {
   const { t } = useTranslation();
-  const { plans, problem, purchase, restore } = usePaywall();
+  const { plans, problem, isBusy, purchase, restore } = usePaywall();
   const { status, expiresAt } = usePremium();
   const planNames = { monthly: t('Monthly'), yearly: t('Yearly') };
   return (
@@ -46,6 +46,7 @@ function Plans() {
                     kind="filled"
                     title={action}
                     label={`${action} ${planNames[id]}`}
+                    disabled={isBusy}
                     onPress={() => purchase(id)}
                   />
                 }
@@ -55,7 +56,7 @@ function Plans() {
         </Card>
       </QueryState>
       {problem && <Notice error>{problem}</Notice>}
-      <Button title={t('Restore')} onPress={restore} />
+      <Button title={t('Restore')} disabled={isBusy} onPress={restore} />
       <SandboxStoreCard />
     </Page>
   );

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { PHONE } from '../libs/database/connection.js';
-import { addJob, isBeingDeleted, JobType, removeJob } from '../libs/database/jobs.js';
+import { addJob, isBeingDeleted, JobType, makeJobDue, removeJob } from '../libs/database/jobs.js';
 import { JOB_HANDLERS } from '../libs/queue/handlers.js';
 import { createQueue } from '../libs/queue/runner.js';
 import { signedInUser, useUser } from './session.js';
@@ -31,6 +31,7 @@ export const advanceQueue = () => queue.advance();
 export const retryJobsNow = () => queue.wake();
 
 export const enqueue = (job) => addJob(job).then(advanceQueue);
+export const retryJob = (job) => makeJobDue(job.id).then(advanceQueue);
 export const withdrawJob = (job) => removeJob(job.id).then(advanceQueue);
 
 /** The waiting jobs of the signed-in user and of the phone. */

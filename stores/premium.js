@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { cacheEntitlement, premiumStatus, readEntitlement } from '../libs/billing/entitlement.js';
 import { createLocalBilling } from '../libs/billing/localBilling.js';
+import { reporting } from '../libs/errors/reportError.js';
 import { enqueue, JobType } from './jobs.js';
 import { queueDownload, useLibraries } from './libraries.js';
 import { changeRecords, useRecordsQuery } from './records.js';
@@ -35,25 +36,34 @@ function publish(userId, cached) {
 export async function checkPremium() {
   const user = signedInUser();
   if (!user) return;
-  const cached = await billingService()
+  const checked = await billingService()
     .getEntitlement()
     .then((entitlement) => cacheEntitlement(user.id, entitlement))
-    .catch(() => readEntitlement(user.id))
-    .catch(() => null);
-  publish(user.id, cached);
+    .catch(reporting('Checking the subscription'));
+  publish(
+    user.id,
+    checked ?? (await readEntitlement(user.id).catch(reporting('Reading the subscription', null)))
+  );
 }
 
-/** Takes the answer to a purchase or restore, and fetches what it unlocks. Resolves to whether it does. */
-export async function acceptEntitlement(entitlement) {
+const tellServer = (userId) =>
+  enqueue({ userId, type: JobType.sendEntitlement, subject: 'entitlement' });
+
+/**
+ * Makes a purchase or a restore by `request(billingService)`, and fetches what that unlocks.
+ * Resolves to whether the user is now premium.
+ */
+export async function unlockPremium(request) {
   const userId = signedInUser().id;
+  const entitlement = await request(billingService());
+  // A job of its own, since the download, which sends it too, can be cancelled.
+  if (entitlement.premium) await tellServer(userId);
   publish(userId, await cacheEntitlement(userId, entitlement));
-  if (!entitlement.premium) return false;
+  if (!entitlement.premium || userId !== signedInUser()?.id) return entitlement.premium;
   const missing = useLibraries
     .getState()
     .libraries.filter((row) => row.premium && !row.installedVersion);
-  // A premium download sends the entitlement itself.
-  if (missing.length > 0) await Promise.all(missing.map(queueDownload));
-  else await enqueue({ userId, type: JobType.sendEntitlement, subject: 'entitlement' });
+  await Promise.all(missing.map(queueDownload));
   return true;
 }
 
@@ -66,4 +76,9 @@ const changeSandbox = (change) => changeRecords(change).then(checkPremium);
 export const setSandboxBehavior = (behavior) =>
   changeSandbox(() => billingService().sandbox.setBehavior(behavior));
 
-export const expireSandboxSubscription = () => changeSandbox(billingService().sandbox.expire);
+export const expireSandboxSubscription = () =>
+  changeSandbox((userId) =>
+    billingService()
+      .sandbox.expire()
+      .then(() => tellServer(userId))
+  );

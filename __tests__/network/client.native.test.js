@@ -4,7 +4,7 @@ import { putEntitlement } from '../../network/account.js';
 import { postLogin, postSignUp } from '../../network/auth.js';
 import { onTokenExpired } from '../../network/client.js';
 import { PASSWORD, setUpConnectedPhone } from '../support/connectedPhone.js';
-import { FAULTS } from '../support/faultProxy.js';
+import { answerAsServer, FAULTS, gatewayError } from '../support/faultProxy.js';
 
 const TOKEN_SECONDS = 4;
 const world = setUpConnectedPhone({ TOKEN_TTL_SECONDS: String(TOKEN_SECONDS) });
@@ -12,7 +12,7 @@ const reportExpiry = jest.fn();
 const call = () => putEntitlement(world.user.id, { premium: false, expiresAt: null });
 const refreshCount = () => world.proxy.seen.filter((line) => line === 'POST /auth/refresh').length;
 const login = () => postLogin({ email: world.user.email, password: PASSWORD });
-const refuse = (request, response) => response.writeHead(401).end('{"message":"No"}');
+const refuse = (request, response) => answerAsServer(response, 401, '{"message":"No"}');
 
 beforeEach(() => onTokenExpired(reportExpiry.mockClear()));
 
@@ -29,6 +29,18 @@ test('a refused refresh reports the user', async () => {
   await storeToken(world.user.id, 'not-a-token');
   await expect(call()).rejects.toMatchObject({ status: 401 });
   expect([refreshCount(), reportExpiry.mock.calls]).toEqual([1, [[world.user.id]]]);
+});
+
+test("a proxy's 401 is not the server's, and signs nobody out", async () => {
+  world.proxy.failNext('PUT', gatewayError(401));
+  await expect(call()).rejects.toMatchObject({
+    status: null,
+    message: expect.stringMatching('401')
+  });
+  world.proxy.failNext('PUT', refuse);
+  world.proxy.failNext('POST /auth/refresh', gatewayError(401));
+  await expect(call()).rejects.toMatchObject({ status: null });
+  expect(reportExpiry).not.toHaveBeenCalled();
 });
 
 test('a second 401 is not refreshed again', async () => {

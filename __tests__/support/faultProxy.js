@@ -5,12 +5,21 @@ import { buffer } from 'node:stream/consumers';
 const sendWhole = (response, { status, headers }, body) =>
   response.writeHead(status, headers).end(body);
 
+/** Answers in the server's place, with the header that marks its own answers. */
+export const answerAsServer = (response, status, body) =>
+  response.writeHead(status, { 'Companion-API': '1' }).end(body);
+
+/** A fault in which a proxy answers by itself, with JSON much like the server's. */
+export const gatewayError = (status) => (request, response) =>
+  response.writeHead(status, { 'Content-Type': 'application/json' }).end('{"message":"No route"}');
+
 /** Each takes the request, its response, and `ask()`, which gets the real server's reply. */
 export const FAULTS = {
   offline: (request) => request.destroy(),
   silent: () => {},
   serverError: (request, response) => response.writeHead(500).end(),
   loginPage: (request, response) => response.writeHead(200).end('<html>Accept the terms</html>'),
+  notFoundPage: (request, response) => response.writeHead(404).end('<html>Not Found</html>'),
   async lostReply(request, response, ask) {
     await ask();
     response.destroy();

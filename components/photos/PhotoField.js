@@ -2,8 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MAX_PHOTO_MB } from '../../constants/limits.js';
-import { isCameraDenied, pickPhoto } from '../../libs/photos/pickPhoto.js';
+import { MAX_MEGAPIXELS } from '../../constants/photos.js';
+import { reportError } from '../../libs/errors/reportError.js';
+import { isCameraDenied, pickPhoto, preparePhoto } from '../../libs/photos/pickPhoto.js';
+import { signedInUser } from '../../stores/session.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import Inline from '../ui/Inline.js';
@@ -16,19 +18,34 @@ export default function PhotoField({ control }) {
   const { field } = useController({ control, name: 'photo' });
   const [outcome, setOutcome] = useState(null);
   const [justDenied, setJustDenied] = useState(false);
+  const [isPreparing, setIsPreparing] = useState(false);
   const deniedBefore = useQuery({ queryKey: ['cameraDenied'], queryFn: isCameraDenied }).data;
 
   async function attach(source) {
-    const picked = await pickPhoto(source).catch(() => ({ outcome: 'notAnImage' }));
-    setOutcome(picked.outcome);
-    if (picked.outcome === 'denied') setJustDenied(true);
-    if (picked.asset) field.onChange({ asset: picked.asset });
+    const before = field.value;
+    try {
+      const picked = await pickPhoto(source);
+      setOutcome(picked.outcome);
+      if (picked.outcome === 'denied') setJustDenied(true);
+      if (!picked.asset) return;
+      const asset = preparePhoto(picked.asset, signedInUser().id);
+      // A Save that is tapped meanwhile waits for the photo.
+      setIsPreparing(true);
+      field.onChange({ asset });
+      field.onChange({ asset: await asset });
+    } catch (error) {
+      reportError(error, 'Attaching a photo');
+      field.onChange(before);
+      setOutcome('notAnImage');
+    } finally {
+      setIsPreparing(false);
+    }
   }
 
   const problem = {
     denied: t('The camera is not allowed. You can allow it in the system settings.'),
-    tooLarge: t('This photo is larger than {{limit}} MB. Choose a smaller one.', {
-      limit: MAX_PHOTO_MB
+    tooLarge: t('This photo has more than {{limit}} megapixels. Choose a smaller one.', {
+      limit: MAX_MEGAPIXELS
     }),
     notAnImage: t('This could not be read as a photo. Choose a JPEG, PNG or WebP image.')
   }[outcome];
@@ -43,6 +60,7 @@ export default function PhotoField({ control }) {
             kind="text"
             icon="photo-camera"
             title={t('Take photo')}
+            disabled={isPreparing}
             onPress={() => attach('camera')}
           />
         )}
@@ -50,9 +68,10 @@ export default function PhotoField({ control }) {
           kind="text"
           icon="image"
           title={t('Choose photo')}
+          disabled={isPreparing}
           onPress={() => attach('library')}
         />
-        {field.value && (
+        {field.value && !isPreparing && (
           <Button
             kind="text"
             icon="close"

@@ -1,4 +1,3 @@
-import { putEntitlement } from '../../network/account.js';
 import { readSetting, writeSetting } from '../database/settings.js';
 
 const GRACE_MS = 7 * 24 * 60 * 60 * 1000;
@@ -21,10 +20,4 @@ export function premiumStatus(cached, now = Date.now()) {
   // A check dated in the future means that the clock was set back.
   const age = now - Date.parse(cached.checkedAt);
   return age >= 0 && age < GRACE_MS ? 'active' : 'unchecked';
-}
-
-/** Tells the server what the billing service last said. */
-export async function sendEntitlement({ userId }) {
-  const { premium = false, expiresAt = null } = (await readEntitlement(userId)) ?? {};
-  await putEntitlement(userId, { premium, expiresAt });
 }

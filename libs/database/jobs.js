@@ -29,7 +29,7 @@ export const listJobs = () => selectRecords('SELECT * FROM jobs ORDER BY runAt, 
 
 export const removeJob = (id) => write((db) => db.runAsync('DELETE FROM jobs WHERE id = ?', [id]));
 
-/** `runAt` is in ms since 1970. A refused job stays, to show its reason, and never runs again. */
+/** `runAt` is in ms since 1970. A refused job stays, to show its reason. */
 export const recordFailure = (id, { runAt, error, refused }) =>
   write((db) =>
     db.runAsync(
@@ -38,8 +38,12 @@ export const recordFailure = (id, { runAt, error, refused }) =>
     )
   );
 
+/** Ends the waits, but for refused jobs, which a better network does not help. */
 export const makeJobsDue = () =>
-  write((db) => db.runAsync('UPDATE jobs SET runAt = 0 WHERE runAt > 0'));
+  write((db) => db.runAsync('UPDATE jobs SET runAt = 0 WHERE runAt > 0 AND NOT refused'));
+
+export const makeJobDue = (id) =>
+  write((db) => db.runAsync('UPDATE jobs SET runAt = 0 WHERE id = ?', [id]));
 
 export const isBeingDeleted = (jobs, userId) =>
   jobs.some((job) => job.type === JobType.deleteAccount && job.userId === userId);

@@ -1,7 +1,7 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { t } from '../../i18n.js';
 import { fetchCatalog, fetchLibraryText } from '../../network/libraries.js';
-import { sendEntitlement } from '../billing/entitlement.js';
+import { sendEntitlement } from '../billing/serverCopy.js';
 import { installDownload } from '../database/libraries.js';
 import { nextTurn } from './nextTurn.js';
 import { packLibraryFile } from './packFile.js';

@@ -1,13 +1,23 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 const folderOf = (userId) => new Directory(Paths.document, 'photos', userId);
+const cacheOf = (userId) => new Directory(Paths.cache, 'photos', userId);
 const pickerCache = () => new Directory(Paths.cache, 'ImagePicker');
 
 // The path is rebuilt from the id, since iOS moves the app's folder on an update. Readers go by
 // content, but React Native on iOS appends .png to a path that has no extension.
 const fileOf = (userId, id) => new File(folderOf(userId), `${id}.jpg`);
 
-/** Copies a picked asset out of the picker's cache, and resolves to its lasting URI. */
+/** Moves a cached asset to where only its own user's deletion removes it. Resolves to the asset. */
+export async function moveToCacheOf(userId, { uri }) {
+  cacheOf(userId).create({ intermediates: true, idempotent: true });
+  const source = new File(uri);
+  const moved = new File(cacheOf(userId), source.name);
+  await source.move(moved);
+  return { uri: moved.uri };
+}
+
+/** Copies an asset out of the cache, and resolves to its lasting URI. */
 export async function storePhotoFile(userId, id, asset) {
   folderOf(userId).create({ intermediates: true, idempotent: true });
   const file = fileOf(userId, id);
@@ -21,11 +31,14 @@ export async function photoUri(userId, id) {
   return file.exists ? file.uri : null;
 }
 
-/** Resolves to what FormData takes as a file, or to null if the file is gone. */
-export async function photoFormPart(userId, id) {
+/** Resolves to a stored photo as an asset, or to null if the file is gone. */
+export async function photoAsset(userId, id) {
   const uri = await photoUri(userId, id);
-  return uri && { uri, name: `${id}.jpg`, type: 'image/jpeg' };
+  return uri && { uri };
 }
+
+/** A JPEG asset as FormData takes a file. */
+export const toFormPart = ({ uri }) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' });
 
 /** Resolves to a stored photo as a Uint8Array, or to null if the file is gone. */
 export async function readPhotoBytes(userId, id) {
@@ -48,10 +61,10 @@ function removeIfPresent(entry) {
 export const removePhotoFile = async (userId, id) => removeIfPresent(fileOf(userId, id));
 
 export async function removeAllPhotoFiles(userId) {
-  [folderOf(userId), pickerCache()].forEach(removeIfPresent);
+  [folderOf(userId), cacheOf(userId), pickerCache()].forEach(removeIfPresent);
 }
 
-/** Removes the picker's own copy of an asset, and never the user's original. */
-export async function removePickedCopy({ uri }) {
+/** Removes the picker's or the encoder's copy of an asset, and never the user's original. */
+export async function removeCachedCopy({ uri }) {
   if (uri.startsWith(Paths.cache.uri)) removeIfPresent(new File(uri));
 }

@@ -5,16 +5,21 @@ export async function storePhotoFile(userId, id, asset) {
   return `indexeddb:${id}`;
 }
 
-export const photoFormPart = (userId, id) => get([userId, id]);
-
-export async function photoUri(userId, id) {
-  const file = await photoFormPart(userId, id);
-  return file ? URL.createObjectURL(file) : null;
+export async function photoAsset(userId, id) {
+  const file = await get([userId, id]);
+  return file ? { file } : null;
 }
 
+export async function photoUri(userId, id) {
+  const asset = await photoAsset(userId, id);
+  return asset && URL.createObjectURL(asset.file);
+}
+
+export const toFormPart = ({ file }) => file;
+
 export async function readPhotoBytes(userId, id) {
-  const file = await photoFormPart(userId, id);
-  return file ? new Uint8Array(await file.arrayBuffer()) : null;
+  const asset = await photoAsset(userId, id);
+  return asset && new Uint8Array(await asset.file.arrayBuffer());
 }
 
 export const writePhotoBytes = (userId, id, bytes) =>
@@ -25,5 +30,4 @@ export const removePhotoFile = (userId, id) => del([userId, id]);
 // An array sorts after every string, so this range holds all of a user's keys.
 export const removeAllPhotoFiles = (userId) => del(IDBKeyRange.bound([userId], [userId, []]));
 
-// A browser's picker makes no copy.
-export async function removePickedCopy() {}
+export const removeCachedCopy = async ({ uri }) => URL.revokeObjectURL(uri);

@@ -1,18 +1,25 @@
 import * as ImagePicker from 'expo-image-picker';
-import { MAX_PHOTO_BYTES } from '../../constants/limits.js';
+import { MAX_MEGAPIXELS } from '../../constants/photos.js';
+import { reporting } from '../errors/reportError.js';
+import { encodePhoto } from './encodePhoto';
+import { removeCachedCopy } from './photoFiles';
 
-const SERVER_TAKES = /^image\/(jpe?g|png|webp|gif|tiff|heic|heif|avif)$/;
 const OPTIONS = {
   mediaTypes: ['images'],
-  quality: 0.8,
+  // The photo is compressed once, by encodePhoto.
+  quality: 1,
   // iOS then hands over JPEG in place of HEIC.
   preferredAssetRepresentationMode:
     ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible
 };
 
+// The picker's copy still holds the location.
+const removeOriginal = (asset) =>
+  removeCachedCopy(asset).catch(reporting('Removing a picked photo'));
+
 /**
  * Lets the user pick a photo from 'camera' or 'library'. Resolves to `{ outcome, asset? }`, where
- * outcome is 'picked', 'cancelled', 'denied', 'tooLarge' or 'notAnImage'.
+ * outcome is 'picked', 'cancelled', 'denied' or 'tooLarge'.
  */
 export async function pickPhoto(source) {
   // The system's photo picker shares only what the user picks, so it needs no permission.
@@ -24,11 +31,14 @@ export async function pickPhoto(source) {
     : ImagePicker.launchImageLibraryAsync(OPTIONS));
   if (result.canceled) return { outcome: 'cancelled' };
   const [asset] = result.assets;
-  if (asset.fileSize > MAX_PHOTO_BYTES) return { outcome: 'tooLarge' };
-  if (asset.width === 0 || !SERVER_TAKES.test(asset.mimeType ?? 'image/jpeg'))
-    return { outcome: 'notAnImage' };
-  return { outcome: 'picked', asset };
+  if (asset.width * asset.height <= MAX_MEGAPIXELS * 1e6) return { outcome: 'picked', asset };
+  await removeOriginal(asset);
+  return { outcome: 'tooLarge' };
 }
+
+/** Resolves to a picked asset as the app keeps it (see encodePhoto). Rejects if it is damaged. */
+export const preparePhoto = (asset, userId) =>
+  encodePhoto(asset, userId).finally(() => removeOriginal(asset));
 
 /** Whether the camera was refused for good. Asks the user nothing. */
 export async function isCameraDenied() {

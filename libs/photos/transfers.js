@@ -1,11 +1,35 @@
+import pLimit from 'p-limit';
+import { t } from '../../i18n.js';
 import { deletePhotoOnServer, postPhoto } from '../../network/photos.js';
+import { requireServer } from '../../network/reachability.js';
 import { recordUploadedPhoto } from '../database/photoLinks.js';
-import { photoFormPart, removePhotoFile } from './photoFiles';
+import { encodePhoto } from './encodePhoto';
+import { photoAsset, removeCachedCopy, removePhotoFile, toFormPart } from './photoFiles';
 
+// A camera's original takes hundreds of megabytes while it is decoded.
+const inTurn = pLimit(1);
+
+const encodeForSending = (asset, userId) =>
+  inTurn(encodePhoto, asset, userId).catch((cause) => {
+    throw Object.assign(new Error(t('The photo could not be read'), { cause }), { final: true });
+  });
+
+/**
+ * Sends a redrawn copy and never the stored file, which may be a camera's original with its
+ * location: an earlier release kept those, and a backup can bring them.
+ */
 export async function uploadPhoto({ userId, subject: photoId }, onProgress) {
-  const part = await photoFormPart(userId, photoId);
-  if (!part) return;
-  await recordUploadedPhoto(userId, photoId, await postPhoto(userId, photoId, part, onProgress));
+  const stored = await photoAsset(userId, photoId);
+  if (!stored) return;
+  // Offline, each try would otherwise redraw every waiting photo.
+  await requireServer();
+  const copy = await encodeForSending(stored, userId);
+  try {
+    const photoUrl = await postPhoto(userId, photoId, toFormPart(copy), onProgress);
+    await recordUploadedPhoto(userId, photoId, photoUrl);
+  } finally {
+    await removeCachedCopy(copy);
+  }
 }
 
 export async function deletePhoto({ userId, subject: photoId }) {

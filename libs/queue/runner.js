@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { ServerError } from '../../network/errors.js';
 import { PHONE } from '../database/connection.js';
 import {
   isBeingDeleted,
@@ -8,17 +9,20 @@ import {
   recordFailure,
   removeJob
 } from '../database/jobs.js';
+import { reportError, reporting } from '../errors/reportError.js';
 
 const MAX_RUNNING = 3;
-const FIRST_RETRY_MS = 2000;
-const LONGEST_RETRY_MS = 5 * 60 * 1000;
+const HOUR_MS = 60 * 60 * 1000;
+const AFTER_FAILURE_MS = { first: 2000, longest: 5 * 60 * 1000 };
+const AFTER_REFUSAL_MS = { first: HOUR_MS, longest: 24 * HOUR_MS };
 
-/** The wait in ms before the next try, after `attempts` earlier failures. */
-const retryDelay = (attempts) => Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** attempts);
+/** The wait in ms before the next try, after `attempts` earlier ones. */
+const retryDelay = ({ first, longest }, attempts) => Math.min(longest, first * 2 ** attempts);
 
 /**
- * Works through the jobs table. `handlers[type]` is `{ run(job, onProgress), isRefusal?(error) }`;
- * a run may be repeated after a crash, so it must be safe to repeat. `onChange` gets the jobs,
+ * Works through the jobs table. `handlers[type]` is `{ run(job, onProgress), isRefusal?(error),
+ * retriesRefusals? }`. A run may be repeated after a crash, so it must be safe to repeat, and a
+ * refused job runs again only with `retriesRefusals`, hours later. `onChange` gets the jobs,
  * `onProgress(job, 0–1)` the progress of a running one, and `onDone(job)` each one that succeeded.
  */
 export function createQueue({ handlers, signedInUserId, onChange, onProgress, onDone }) {
@@ -29,7 +33,8 @@ export function createQueue({ handlers, signedInUserId, onChange, onProgress, on
   let stopped = false;
 
   function mayRun(job, jobs) {
-    if (job.refused || runningSubjects.has(job.subject)) return false;
+    if (job.refused && !handlers[job.type].retriesRefusals) return false;
+    if (runningSubjects.has(job.subject)) return false;
     if (job.type === JobType.deleteAccount || job.userId === PHONE) return true;
     return job.userId === signedInUserId() && !isBeingDeleted(jobs, job.userId);
   }
@@ -41,11 +46,11 @@ export function createQueue({ handlers, signedInUserId, onChange, onProgress, on
       await onDone(job);
       await removeJob(job.id);
     } catch (error) {
-      await recordFailure(job.id, {
-        runAt: Date.now() + retryDelay(job.attempts),
-        error: error.message,
-        refused: isRefusal?.(error) ?? false
-      });
+      // The job shows its reason, which is all that there is to say about the network.
+      if (!(error instanceof ServerError)) reportError(error, `Running ${job.type}`);
+      const refused = isRefusal?.(error) ?? false;
+      const wait = retryDelay(refused ? AFTER_REFUSAL_MS : AFTER_FAILURE_MS, job.attempts);
+      await recordFailure(job.id, { runAt: Date.now() + wait, error: error.message, refused });
     }
   }
 
@@ -59,13 +64,16 @@ export function createQueue({ handlers, signedInUserId, onChange, onProgress, on
     // If even the failure cannot be recorded, the job stays due: pause before it runs again.
     attempt(job).then(
       () => release(0),
-      () => release(LONGEST_RETRY_MS)
+      (error) => {
+        reportError(error, 'Recording a failed job');
+        release(AFTER_FAILURE_MS.longest);
+      }
     );
   }
 
   function advanceIn(ms) {
     clearTimeout(timer);
-    if (!stopped) timer = setTimeout(advance, Math.min(ms, LONGEST_RETRY_MS));
+    if (!stopped) timer = setTimeout(advance, Math.min(ms, AFTER_FAILURE_MS.longest));
   }
 
   /** Starts whatever is due. Call it after adding a job. */
@@ -82,12 +90,15 @@ export function createQueue({ handlers, signedInUserId, onChange, onProgress, on
         if (runningSubjects.size < MAX_RUNNING || job.type === JobType.deleteAccount) start(job);
       }
       onChange(jobs.map((job) => ({ ...job, running: runningSubjects.has(job.subject) })));
-    }).catch(() => advanceIn(FIRST_RETRY_MS));
+    }).catch((error) => {
+      reportError(error, 'Reading the queue');
+      advanceIn(AFTER_FAILURE_MS.first);
+    });
 
   return {
     advance,
     /** Retries now, whatever the backoff says. */
-    wake: () => makeJobsDue().then(advance, advance),
+    wake: () => makeJobsDue().catch(reporting('Waking the queue')).then(advance),
     stop() {
       stopped = true;
       clearTimeout(timer);

@@ -1,11 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
+import { MAX_MEGAPIXELS } from '../../constants/photos.js';
 import { t } from '../../i18n.js';
 import { Refusal } from '../errors.js';
 
-// Above the 200 megapixels of the largest phone cameras.
-const MAX_MEGAPIXELS = 210;
 const MAX_DECODING_BYTES = 100 * 2 ** 20;
 // Of the raw pixels. The most measured was 3.3, for a wide 16-bit PNG.
 const COPIES_WHILE_DECODING = 3.5;

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { cacheEntitlement } from '../../../libs/billing/entitlement.js';
+import { createLocalBilling } from '../../../libs/billing/localBilling.js';
 import { PHONE } from '../../../libs/database/connection.js';
 import { addJob, JobType } from '../../../libs/database/jobs.js';
 import {
@@ -10,7 +10,7 @@ import {
   readDownload
 } from '../../../libs/database/libraries.js';
 import { setUpConnectedPhone } from '../../support/connectedPhone.js';
-import { FAULTS } from '../../support/faultProxy.js';
+import { answerAsServer, FAULTS, gatewayError } from '../../support/faultProxy.js';
 import { disk } from '../../support/native/sqlite.js';
 
 const world = setUpConnectedPhone({ SANDBOX_BILLING: '0' });
@@ -70,6 +70,8 @@ test.each([
   ['no network', FAULTS.offline],
   ['a server that is silent', FAULTS.silent],
   ['a 500', FAULTS.serverError],
+  ["a proxy's 404 page", FAULTS.notFoundPage],
+  ["a gateway's 403", gatewayError(403)],
   ['a lost reply', FAULTS.lostReply],
   ['a server killed midway', killServerMidway],
   ['one changed digit', FAULTS.corrupt]
@@ -104,9 +106,9 @@ test('a malformed library with a right checksum is refused for good', async () =
   const text = JSON.stringify({ ...update, colors: [{ code: '1', name: 'Bad', lab: [50] }] });
   const sha256 = createHash('sha256').update(text).digest('hex');
   world.proxy.failNext('GET /libraries', (incoming, response) =>
-    response.end(JSON.stringify([{ ...update, colors: undefined, sha256 }]))
+    answerAsServer(response, 200, JSON.stringify([{ ...update, colors: undefined, sha256 }]))
   );
-  world.proxy.failNext(DOWNLOAD, (incoming, response) => response.end(text));
+  world.proxy.failNext(DOWNLOAD, (incoming, response) => answerAsServer(response, 200, text));
   await world.runQueue();
   expect(await world.runQueue()).toMatchObject([
     { attempts: 1, refused: true, error: expect.stringMatching(/malformed/) }
@@ -119,14 +121,14 @@ test('a library removed while it downloads stays removed', async () => {
   await request('inks');
   world.proxy.failNext(DOWNLOAD, async (incoming, response, ask) => {
     await deleteDownload('inks');
-    response.end((await ask()).body);
+    answerAsServer(response, 200, (await ask()).body);
   });
   await world.runQueue();
   expect(await listDownloadedLibraries()).toEqual([]);
 });
 
 test('a server without sandbox billing refuses the premium library with a reason, once', async () => {
-  await cacheEntitlement(world.user.id, { premium: true, expiresAt: '2099-01-01T00:00:00.000Z' });
+  await createLocalBilling(world.user).purchase('monthly');
   await request('premium-atlas', world.user.id);
   await world.runQueue();
   expect(await world.runQueue()).toMatchObject([

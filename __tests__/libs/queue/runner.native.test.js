@@ -7,6 +7,12 @@ let queue;
 let runs;
 const never = () => new Promise(() => {});
 const fail = () => Promise.reject(new Error('No'));
+const refuse = () => Promise.reject(new Error('Refused'));
+const isRefusal = ({ message }) => message === 'Refused';
+const refusals = {
+  [JobType.uploadPhoto]: { isRefusal, retriesRefusals: true },
+  [JobType.downloadLibrary]: { isRefusal }
+};
 const add = (subject, userId = 'me', type = JobType.uploadPhoto) =>
   addJob({ userId, type, subject });
 
@@ -16,7 +22,9 @@ async function startQueue(behaviors = {}) {
     runs.push(subject);
     await behaviors[subject]?.();
   };
-  const handlers = Object.fromEntries(Object.values(JobType).map((type) => [type, { run }]));
+  const handlers = Object.fromEntries(
+    Object.values(JobType).map((type) => [type, { run, ...refusals[type] }])
+  );
   queue = createQueue({ handlers, signedInUserId: () => 'me', onChange() {}, onDone() {} });
   await queue.advance();
   await jest.advanceTimersByTimeAsync(10);
@@ -43,6 +51,20 @@ test('a failing job backs off 2, 4 and 8 seconds, and waking skips the wait', as
   expect(counts).toEqual([1, 2, 2, 3, 3, 4]);
   await queue.wake();
   expect(runs).toHaveLength(5);
+});
+
+test('a refused photo waits 1 and then 2 hours, even if woken, and a refused download for ever', async () => {
+  await add('photo');
+  await add('library', PHONE, JobType.downloadLibrary);
+  await startQueue({ photo: refuse, library: refuse });
+  const counts = [];
+  for (const minutes of [59, 2, 118, 2]) {
+    await queue.wake();
+    await jest.advanceTimersByTimeAsync(60000 * minutes);
+    counts.push(runs.filter((subject) => subject === 'photo').length);
+  }
+  expect(counts).toEqual([1, 2, 2, 3]);
+  expect(runs).toHaveLength(4);
 });
 
 test('failing and hanging jobs do not hold up the others', async () => {
