@@ -1,11 +1,16 @@
+import { driveApp, PHONE_SIZE } from '../../scripts/browser/appDriver.js';
 import { setUpBrowserTests } from './support/browser.js';
 
 const browserTest = setUpBrowserTests();
+const API = /\/(account|libraries|health)/;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 const premiumRows = (app) => app.marked('match-row').filter({ hasText: 'Premium Atlas' });
 const openPaywall = (app) =>
-  app.marked('library-premium-atlas').getByRole('button').first().click();
+  app
+    .marked('library-premium-atlas')
+    .getByRole('button', { name: /^Subscri/ })
+    .click();
 
 async function subscribeAndScan(app) {
   await app.signUp();
@@ -101,4 +106,40 @@ browserTest(
     await onPaywall(app, () => app.radio('Succeed').click());
     await premiumRows(app).first().waitFor();
   }
+);
+
+browserTest(
+  'a purchase made offline reaches the server though its download is cancelled, and a second phone restores it',
+  async (app, backend) => {
+    const email = await app.signUp();
+    const context = await app.page.context().browser().newContext({ viewport: PHONE_SIZE });
+    try {
+      const second = driveApp(await context.newPage());
+      await second.page.goto(backend.url);
+      await second.signIn(email);
+
+      await app.page.route(API, (route) => route.abort());
+      await app.openTab('Libraries');
+      await openPaywall(app);
+      await app.tap('Restore');
+      await app.see(/could not be reached/);
+      await app.tap('Subscribe Yearly');
+      await app.tap(/^Cancel Premium/);
+      await app.openTab('Settings');
+      await app.see('Subscription updates: 1');
+      await app.page.unroute(API);
+      await app.text('Subscription updates: 1').waitFor({ state: 'detached' });
+
+      await second.openTab('Libraries');
+      await openPaywall(second);
+      await second.tap('Restore');
+      await second
+        .marked('library-premium-atlas')
+        .getByText('Installed', { exact: true })
+        .waitFor();
+    } finally {
+      await context.close();
+    }
+  },
+  { cutsNetwork: true }
 );
