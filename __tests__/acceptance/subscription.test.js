@@ -5,7 +5,9 @@ const browserTest = setUpBrowserTests();
 const API = /\/(account|libraries|health)/;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-const premiumRows = (app) => app.marked('match-row').filter({ hasText: 'Premium Atlas' });
+// A saved copy of a premium color is the user's own, and stays in Matches.
+const premiumRows = (app) =>
+  app.marked('match-row').filter({ hasText: 'Premium Atlas', hasNotText: /Saved ·/ });
 const openPaywall = (app) =>
   app
     .marked('library-premium-atlas')
