@@ -22,12 +22,15 @@ export const signedInUser = () => selectUser(useSession.getState());
 export const useLockedOutUser = () =>
   useSession(({ status, user }) => (status === 'signedIn' ? null : user));
 
+// Android's backup brings back the database, but not the secure store.
+const hasLostToken = (userId) =>
+  readToken(userId).then((token) => !token, reporting('Reading the sign-in', false));
+
 export async function loadSession() {
   const session = await readSession();
   if (session.user) await rememberAccount(session.user).catch(reporting('Noting the account'));
-  // Android's backup brings back the database, but not the secure store.
-  const hasLostToken = session.status === 'signedIn' && !(await readToken(session.user.id));
-  useSession.setState(hasLostToken ? { ...session, status: 'expired' } : session);
+  const isLockedOut = session.status === 'signedIn' && (await hasLostToken(session.user.id));
+  useSession.setState(isLockedOut ? { ...session, status: 'expired' } : session);
 }
 
 async function changeSession(session) {

@@ -3,6 +3,7 @@ import { openDatabase } from '../libs/database/connection.js';
 import { JobType } from '../libs/database/jobs.js';
 import { emptyTrash } from '../libs/database/scans.js';
 import { reporting } from '../libs/errors/reportError.js';
+import { removePickedFiles } from '../libs/files/pickFile';
 import { onTokenExpired } from '../network/client.js';
 import { onServerReachable } from '../network/reachability.js';
 import { showFinishedDeletion } from './accountDeletion.js';
@@ -44,6 +45,7 @@ function onAppState(state) {
 export async function startApp() {
   await openDatabase();
   await Promise.all([loadSession(), loadPreferences(), loadLibraryList()]);
+  removePickedFiles().catch(reporting('Removing picked files'));
   onTokenExpired(expireSession);
   const queue = startQueue(afterJob);
   await resumeUser();

@@ -1,4 +1,4 @@
-import { strFromU8 } from 'fflate';
+import { utf8toString } from '@exodus/bytes/utf8.js';
 import { z } from 'zod';
 import { t } from '../../i18n.js';
 import {
@@ -29,12 +29,12 @@ export async function openBackup(file) {
   // Packing a backup again usually puts it in a folder.
   const manifestPath = zip.names.find((name) => `/${name}`.endsWith(`/${MANIFEST}`));
   if (!manifestPath) throw notABackup();
-  const read = (name) => zip.read(manifestPath.slice(0, -MANIFEST.length) + name);
+  const read = (name, pause) => zip.read(manifestPath.slice(0, -MANIFEST.length) + name, pause);
 
   async function readJson(name) {
     const bytes = await read(name);
     try {
-      return JSON.parse(strFromU8(bytes));
+      return JSON.parse(utf8toString(bytes));
     } catch (error) {
       throw damaged(name, error);
     }
@@ -49,7 +49,7 @@ export async function openBackup(file) {
 
   return {
     manifest: checked(manifestSchema, stated, MANIFEST),
-    readPhoto: (id) => read(photoName(id)),
+    readPhoto: (id, pause) => read(photoName(id), pause),
 
     /** Awaits `onPage(items)` for each page of the `count` items of `schema` in a folder. */
     async forEachPage({ folder, count, schema }, onPage) {

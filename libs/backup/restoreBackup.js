@@ -69,7 +69,7 @@ async function restorePhotos({ db, userId, backup, progress }) {
   const awaited = await selectAwaitedPhotoIds(db, userId);
   for (const id of backup.manifest.photoIds) {
     if (awaited.has(id)) {
-      const uri = await writePhotoBytes(userId, id, await backup.readPhoto(id));
+      const uri = await writePhotoBytes(userId, id, await backup.readPhoto(id, progress.pause));
       await adoptPhoto(db, userId, { id, uri });
     }
     await progress.step();

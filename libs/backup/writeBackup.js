@@ -32,7 +32,7 @@ const addRecords = (zip, userId, progress) =>
       let index = 0;
       const request = { userId, fields: fieldsOf(table), pageSize: ROWS_PER_PAGE };
       await forEachPage(db, table, request, async (records) => {
-        addJson(zip, pageName(table, index++), records);
+        await addJson(zip, pageName(table, index++), records);
         for (const { photoId } of records) if (photoId) photoIds.add(photoId);
         await progress.step();
       });
@@ -44,7 +44,7 @@ async function addLibrary(zip, userId, { id, name, importKey, updatedAt }, progr
   const colors = await readOwnColors(userId, id);
   for (let index = 0; index * ROWS_PER_PAGE < colors.length; index++) {
     const page = colors.slice(index * ROWS_PER_PAGE, (index + 1) * ROWS_PER_PAGE);
-    addJson(zip, pageName(libraryFolder({ id }), index), page);
+    await addJson(zip, pageName(libraryFolder({ id }), index), page);
     await progress.pause();
   }
   return { id, name, colorCount: colors.length, importKey, updatedAt };
@@ -55,8 +55,8 @@ async function addLibrary(zip, userId, { id, name, importKey, updatedAt }, progr
  * `task` is as for pacing. Resolves to its manifest.
  */
 export async function writeBackup({ user, preferences }, append, task) {
-  const zip = createZipWriter(append);
   const progress = trackProgress(task);
+  const zip = createZipWriter(append, progress.pause);
   const createdAt = new Date().toISOString();
   const { counts, photoIds: linkedIds } = await addRecords(zip, user.id, progress);
 
@@ -64,7 +64,7 @@ export async function writeBackup({ user, preferences }, append, task) {
   for (const id of linkedIds) {
     const bytes = await readPhotoBytes(user.id, id);
     if (bytes) {
-      zip.add(photoName(id), bytes);
+      await zip.add(photoName(id), bytes);
       photoIds.push(id);
     }
     await progress.step();
@@ -86,7 +86,7 @@ export async function writeBackup({ user, preferences }, append, task) {
     preferences,
     matchSources: await readSetting(user.id, 'matchSources')
   };
-  addJson(zip, MANIFEST, manifest);
+  await addJson(zip, MANIFEST, manifest);
   zip.end();
   return manifest;
 }

@@ -1,8 +1,9 @@
 // Reads one entry of a ZIP at a time, by way of its directory. fflate's own readers either need the
 // whole file in memory, or look for an entry's end by a signature that a photo can also contain.
 // The offsets are those of PKWARE's APPNOTE, 4.3.
-import { inflateSync, strFromU8, ZipPassThrough } from 'fflate';
+import { inflateSync, strFromU8 } from 'fflate';
 import { MAX_PHOTO_BYTES } from '../../constants/limits.js';
+import { checksumOf } from './checksum.js';
 import { damaged, notABackup } from './problem.js';
 
 const END = { signature: 0x06054b50, length: 22, longestComment: 0xffff };
@@ -15,13 +16,6 @@ const MAX_DIRECTORY_BYTES = 16 * 2 ** 20;
 function fieldsOf(bytes) {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   return { short: (at) => view.getUint16(at, true), long: (at) => view.getUint32(at, true) };
-}
-
-function crc32(bytes) {
-  const entry = new ZipPassThrough('');
-  entry.ondata = () => {};
-  entry.push(bytes, true);
-  return entry.crc >>> 0;
 }
 
 async function readDirectory(file) {
@@ -56,13 +50,13 @@ function listEntries(directory) {
 }
 
 /**
- * Opens a file from pickFile as `{ names, read(name) }`. `read` resolves to an entry's checked
+ * Opens a file from pickFile as `{ names, read(name, pause?) }`. `read` resolves to an entry's checked
  * bytes. It also takes a ZIP that a computer has unpacked and packed again.
  */
 export async function openZip(file) {
   const entries = listEntries(await readDirectory(file));
 
-  async function read(name) {
+  async function read(name, pause) {
     const entry = entries.get(name);
     if (!entry || Math.max(entry.size, entry.storedSize) > MAX_ENTRY_BYTES) throw damaged(name);
     if (entry.start + HEADER_LENGTH > file.size) throw damaged(name);
@@ -76,7 +70,8 @@ export async function openZip(file) {
     } catch (error) {
       throw damaged(name, error);
     }
-    if (bytes.length !== entry.size || crc32(bytes) !== entry.crc) throw damaged(name);
+    if (bytes.length !== entry.size || (await checksumOf(bytes, pause)) !== entry.crc)
+      throw damaged(name);
     return bytes;
   }
 

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 function readRange(file, start, end) {
   const handle = file.open(FileMode.ReadOnly);
@@ -27,4 +27,10 @@ export async function pickFile() {
     read: async (start = 0, end = size) => readRange(file, start, Math.min(end, size)),
     release: () => file.exists && file.delete()
   };
+}
+
+/** Removes the copies that an app which was killed did not release. */
+export async function removePickedFiles() {
+  const folder = new Directory(Paths.cache, 'DocumentPicker');
+  if (folder.exists) folder.delete();
 }

@@ -12,3 +12,6 @@ export async function pickFile() {
     release: () => URL.revokeObjectURL(uri)
   };
 }
+
+// A browser's picker makes no copy.
+export async function removePickedFiles() {}
