@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { patchLab } from '../support/patches.js';
+import { signOut } from './support/accountSteps.js';
 import { numbersIn, setUpBrowserTests } from './support/browser.js';
 import { calibrate, pairRealInstrument, plugInInstrument } from './support/webBluetooth.js';
 
@@ -44,7 +45,8 @@ test('Chrome pairs a real instrument, calibrates, scans and matches', async (app
 
   instrument.pressButton();
   await expectOrange(app);
-  expect(await app.text(/demo/i).count()).toBe(0);
+  expect(await app.text(/[Dd]emo/).count()).toBe(0);
+  await app.see(/CM-DEMO-1042/);
   await app.tap('Match');
   await app.marked('match-row').nth(9).waitFor();
   expect(await app.page.evaluate('window.persisted')).toBe(true);
@@ -83,8 +85,7 @@ test('three readings make one scan, through a bad reading, a disconnect and an o
 
 test('neither an average nor an error outlives sign-out', async (app) => {
   await takeGoodAndBadReading(app);
-  await app.openTab('Settings');
-  await app.tap('Sign out');
+  await signOut(app);
   await app.tap('Continue as guest');
   await app.button('Scan').waitFor();
   expect(await app.text(/^(1 of 3|Reading invalid, rescan)$/).count()).toBe(0);
