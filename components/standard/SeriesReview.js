@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { judgeAlike, tally } from '../../libs/inspection/statistics.js';
@@ -19,6 +19,8 @@ function SeriesReview({ standard, allSeries }) {
   const { t } = useTranslation();
   const [pickedKey, setPickedKey] = useState(null);
   const series = allSeries.find(({ key }) => key === pickedKey) ?? allSeries[0];
+  // What starts below the screen's edge is drawn after the answer.
+  const detailed = useDeferredValue(series, null);
   const counts = tally(series.all);
   const today = { standardColor: standard.color, specification: standard.specification };
   const wasEdited = allSeries.some(
@@ -59,8 +61,8 @@ function SeriesReview({ standard, allSeries }) {
         <Findings series={series} />
       </Card>
       <TrendCard series={series} title={t('Trend by batch')} />
-      <PlotCard series={series} />
-      <StatisticsCard series={series} />
+      {detailed && <PlotCard series={detailed} />}
+      {detailed && <StatisticsCard series={detailed} />}
     </>
   );
 }

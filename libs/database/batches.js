@@ -2,7 +2,7 @@ import { ALL_DATES, rangeBounds } from '../text/dates.js';
 import { read } from './connection.js';
 import { selectRecord } from './rows.js';
 
-const PAGE_SIZE = 1000;
+const PAGE_SIZE = 2000;
 // Sorts after every ISO date.
 const NEVER = '9999';
 const [DEMO, OTHER] = [{ origin: 'demo' }, {}];

@@ -2,11 +2,10 @@ import { t } from '../../i18n.js';
 import { differencePlot } from '../charts/differencePlot.js';
 import { spectrumChart } from '../charts/spectrum.js';
 import { hasSpectrum, labOf } from '../color/index.js';
-import { formatVerdictDE, inspectionLook } from '../inspection/labels.js';
+import { formatVerdictDE, inspectionLook, readingsLabel } from '../inspection/labels.js';
 import { splitIntoSeries } from '../inspection/statistics.js';
 import { formatMoment } from '../text/dates.js';
 import { formulaLabel } from '../text/labels.js';
-import { formatFixed } from '../text/numbers.js';
 import { differencesTable, voidLabel } from './tables.js';
 import { outlineKey } from './findings.js';
 import { html, isolated } from './html.js';
@@ -16,14 +15,6 @@ import { chartFigure, facts, namedSwatches, sheet, smallPrint } from './template
 // In the charts' own units. The page scales them to fit.
 const SPECTRUM = { width: 400, height: 324, zoomed: true };
 const PLOT = { width: 380 };
-
-const readingsLine = ({ readingCount, spread }) =>
-  spread === null
-    ? readingCount
-    : t('{{readings}}, averaged, with a spread of {{spread}} dE2000', {
-        readings: readingCount,
-        spread: formatFixed(spread)
-      });
 
 function curves({ standardColor, color }) {
   const colors = [standardColor, color].filter(hasSpectrum);
@@ -56,7 +47,7 @@ export function inspectionReport({ inspection, madeAt }) {
           ...specificationFacts(series),
           [t('Batch Lab'), labWithOrigin(labOf(color, specification.conditions), color)],
           [t('Instrument'), isolated(inspection.instrumentSerial || t('Not recorded'))],
-          [t('Readings'), readingsLine(inspection)],
+          [t('Readings'), readingsLabel(inspection) ?? 1],
           [t('Inspected'), formatMoment(inspection.createdAt)],
           [t('Note'), inspection.note && isolated(inspection.note)]
         ])}

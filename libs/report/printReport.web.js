@@ -1,3 +1,6 @@
+// Spares a long report a layout for the screen before the one for paper.
+const PAPER_ONLY = '<style media="screen">body { display: none }</style>';
+
 let frame;
 
 /** Opens the browser's print dialog, which can save a PDF, with a report `{ title, html }`. */
@@ -5,7 +8,8 @@ export async function printReport({ title, html }) {
   // expo-print would print the app's own page here, so the report gets a frame of its own. It stays
   // until the next one, since some browsers return from print() with the dialog still open.
   frame?.remove();
-  frame = Object.assign(document.createElement('iframe'), { title, srcdoc: html, inert: true });
+  frame = Object.assign(document.createElement('iframe'), { title, inert: true });
+  frame.srcdoc = html.replace('</head>', `${PAPER_ONLY}</head>`);
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
   const { contentWindow } = await new Promise((resolve) => {
     frame.addEventListener('load', ({ target }) => resolve(target), { once: true });

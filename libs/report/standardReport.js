@@ -4,10 +4,11 @@ import { measureLabel } from '../charts/measures.js';
 import { trendChart } from '../charts/trend.js';
 import { LAB_AXES, splitIntoSeries, tally } from '../inspection/statistics.js';
 import { formatDay } from '../text/dates.js';
+import { joinDetails } from '../text/labels.js';
 import { formatCount, formatFixed } from '../text/numbers.js';
 import { driftFinding, formatPassRate, marksKey, outlineKey, tallyLabel } from './findings.js';
 import { html, isolated } from './html.js';
-import { demoNotice, limitsLine, signsNote, specificationFacts } from './specificationFacts.js';
+import { demoNotice, limitsLine, seriesLabel, signsNote, specificationFacts } from './specificationFacts.js';
 import { batchTable, differencesTable, statisticsTable } from './tables.js';
 import { chartFigure, facts, namedSwatches, sheet, smallPrint } from './template.js';
 
@@ -119,7 +120,7 @@ export function standardReport({ name, inspections, range, madeAt }) {
     t('Part {{part}} of {{parts}}: {{tally}}', {
       part: position + 1,
       parts: allSeries.length,
-      tally: tallyLabel(tally(series.all))
+      tally: joinDetails(tallyLabel(tally(series.all)), seriesLabel(series))
     });
   return sheet({
     kind: t('Color inspection report'),

@@ -42,7 +42,7 @@ header > :first-child { flex: 1; min-width: 0; }
 .columns { display: flex; gap: 16pt; margin-bottom: 8pt; break-inside: avoid; }
 .columns > * { flex: 1; min-width: 0; }
 .columns > .narrow { flex: 0 0 36%; }
-.columns figure + *, .columns table + p { margin-top: 5pt; }
+.columns figure + :not(figure), .columns table + p { margin-top: 5pt; }
 .series + .series { break-before: page; }
 dl div { display: flex; gap: 8pt; padding: 1pt 0; }
 dt { flex: 0 0 72pt; color: ${Palette.muted}; }
@@ -64,7 +64,7 @@ thead .running { font-size: 11pt; padding: 4pt 0 3pt; border: 0; white-space: no
 .batches tbody { break-inside: avoid; }
 .batches td { white-space: nowrap; }
 .batches .figure { padding-left: 7pt; }
-.batches tr > :last-child { padding-left: 10pt; }
+.batches tr > :last-child:not(.running) { padding-left: 10pt; }
 .batches .wide { width: 100%; white-space: normal; }
 .batches .continued td { border-bottom: 0; padding-bottom: 0; }
 .batches .remark td { padding: 0 4pt 2pt; white-space: normal; }

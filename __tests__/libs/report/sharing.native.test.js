@@ -33,10 +33,10 @@ beforeEach(async () => {
 
 test('the light read of many batches gives the series that the whole records give', async () => {
   const [usual, other] = [specificationWith(), specificationWith({ formula: 'dE76' })];
-  const batches = driftingBatches(2300, [1.5, 0, -1]).map(({ differences }, position) =>
+  const batches = driftingBatches(4300, [1.5, 0, -1]).map(({ differences }, position) =>
     batchAt([differences.dL, differences.da, differences.db], position + 1, {
       // Changes fall on, before and after the edges of pages, and times repeat across one.
-      specification: [3, 999, 1000, 2000].includes(position) ? other : usual,
+      specification: [3, 1999, 2000, 4000].includes(position) ? other : usual,
       id: String(position).padStart(4, '0'),
       createdAt: onDay(1 + Math.floor(position / 700)),
       origin: position % 500 === 7 ? 'demo' : 'measured',
