@@ -15,7 +15,9 @@ import { useHeaderButtons } from '../components/ui/useHeaderButtons.js';
 import { Routes } from '../constants/routes.js';
 import { Space } from '../constants/theme.js';
 import { useDateRange } from '../hooks/useDateRange.js';
+import { specificationOf } from '../libs/inspection/index.js';
 import { standardLines } from '../libs/report/specificationFacts.js';
+import { usePreferences } from '../stores/preferences.js';
 import { shareStandardReport, useSeries } from '../stores/reports.js';
 import { useSavedColor } from '../stores/savedColors.js';
 
@@ -41,7 +43,11 @@ export default function StandardScreen({ navigation, route }) {
   const dates = useDateRange();
   const { range } = dates;
   const standardQuery = useSavedColor(standardId);
-  const standard = standardQuery.data;
+  const saved = standardQuery.data;
+  const standard = useMemo(
+    () => saved && { ...saved, specification: specificationOf(saved, usePreferences.getState()) },
+    [saved]
+  );
   // Under a run, this page would otherwise read all its batches again for each new one.
   const seriesQuery = useSeries(standardId, range, { subscribed: useIsFocused() });
   const { data: allSeries, isPlaceholderData: isStale } = seriesQuery;
@@ -50,7 +56,7 @@ export default function StandardScreen({ navigation, route }) {
     standard && {
       icon: 'edit',
       label: t('Edit'),
-      onPress: () => navigation.navigate(Routes.editColor, { saved: standard })
+      onPress: () => navigation.navigate(Routes.editColor, { saved })
     },
     standard && {
       icon: 'ios-share',

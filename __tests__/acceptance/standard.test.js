@@ -8,6 +8,7 @@ import {
 import { catchPrinting, countPages } from '../../scripts/browser/printing.js';
 import { withStoredDatabase } from '../../scripts/browser/storedDatabase.js';
 import { setUpBrowserTests } from './support/browser.js';
+import { verdictOf } from './support/inspection.js';
 
 const browserTest = setUpBrowserTests();
 
@@ -74,6 +75,19 @@ browserTest('an edited specification changes no verdict, and the page says so', 
   await app.see(/^dE76 ≤ 0\.2/);
   await app.see('60%');
   await app.see(/^The specification was edited along the way/);
+});
+
+browserTest('a new batch shows on return from a run, and the demo is kept apart', async (app) => {
+  await openStandardWith(app, darkening());
+  await app.see('60%');
+  await app.tap('Inspect batches');
+  await app.tap('Calibrate');
+  await app.tap('Scan');
+  await verdictOf(app, 'LOT-021');
+  await app.back();
+  await app.radio(/^dE76 · D65\/10° · Demo.+0 of 1 passed/).waitFor();
+  await app.radio(/12 of 20 passed/).click();
+  await app.see('60%');
 });
 
 browserTest('a folder of five paints prints on one page, A4 or Letter', async (app) => {

@@ -23,9 +23,7 @@ function SeriesReview({ standard, allSeries }) {
   const detailed = useDeferredValue(series, null);
   const counts = tally(series.all);
   const today = { standardColor: standard.color, specification: standard.specification };
-  const wasEdited = allSeries.some(
-    (other) => other.stages.length > 1 || (today.specification && !judgeAlike(other, today))
-  );
+  const wasEdited = allSeries.some((other) => other.stages.length > 1 || !judgeAlike(other, today));
   return (
     <>
       {wasEdited && (

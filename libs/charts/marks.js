@@ -37,7 +37,11 @@ export function reachOf(values, allowed) {
  */
 export function batchMarks(batches, xs, ys, isBeyond, { showsPasses = true } = {}) {
   const radius = batches.length > MOST_LARGE_MARKS ? 1.5 : 3;
-  const [passes, fails, strays] = [dot, cross, square].map((draw) => ({ draw, taken: new Set(), outlines: [] }));
+  const [passes, fails, strays] = [dot, cross, square].map((draw) => ({
+    draw,
+    taken: new Set(),
+    outlines: []
+  }));
   const cellSize = batches.length > MOST_LARGE_MARKS ? 3 : 1;
   for (let position = 0; position < batches.length; position++) {
     const kind = isBeyond(position) ? strays : batches[position].pass ? passes : fails;

@@ -37,10 +37,7 @@ export const seriesLabel = ({ specification: { conditions, tolerance }, isDemo }
   );
 
 /** A saved standard's specification and its Lab, a line each. */
-export const standardLines = ({ color, specification }) =>
-  specification
-    ? [
-        specificationSummary(specification),
-        `Lab ${labWithOrigin(labOf(color, specification.conditions), color)}`
-      ]
-    : [];
+export const standardLines = ({ color, specification }) => [
+  specificationSummary(specification),
+  `Lab ${labWithOrigin(labOf(color, specification.conditions), color)}`
+];

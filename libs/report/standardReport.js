@@ -8,7 +8,13 @@ import { joinDetails } from '../text/labels.js';
 import { formatCount, formatFixed } from '../text/numbers.js';
 import { driftFinding, formatPassRate, marksKey, outlineKey, tallyLabel } from './findings.js';
 import { html, isolated } from './html.js';
-import { demoNotice, limitsLine, seriesLabel, signsNote, specificationFacts } from './specificationFacts.js';
+import {
+  demoNotice,
+  limitsLine,
+  seriesLabel,
+  signsNote,
+  specificationFacts
+} from './specificationFacts.js';
 import { batchTable, differencesTable, statisticsTable } from './tables.js';
 import { chartFigure, facts, namedSwatches, sheet, smallPrint } from './template.js';
 
