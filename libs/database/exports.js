@@ -1,5 +1,39 @@
 // What Export reads beyond the lists of History and Saved.
-import { selectRecords, timeline } from './rows.js';
+import { selectRecord, selectRecords, timeline } from './rows.js';
+import { scanTimeline } from './scans.js';
+
+function unpackScan([id, takenAt, note, readingCount, spread, serial, model], colorText) {
+  return {
+    id,
+    takenAt,
+    note,
+    color: JSON.parse(colorText),
+    bandsText: colorText.slice(colorText.indexOf('[') + 1, colorText.indexOf(']')),
+    readingCount: readingCount ?? 1,
+    spread,
+    instrumentSerial: serial,
+    instrumentModel: model
+  };
+}
+
+/**
+ * The scans' timeline for a large export. A page comes as two texts, since each cell costs a call
+ * into SQLite, and `bandsText` is a spectrum as stored, since printing numbers is slow.
+ */
+export const packedScanTimeline = {
+  count: (filter) => scanTimeline.count(filter),
+  async page(filter) {
+    const [page, params] = scanTimeline.pageQuery(filter);
+    const { fields, colors } = await selectRecord(
+      `SELECT group_concat(color, char(10)) AS colors, json_group_array(json_array(
+         id, takenAt, note, json_array_length(readings), spread, instrumentSerial, instrumentModel
+       )) AS fields FROM (${page})`,
+      params
+    );
+    const colorTexts = colors?.split('\n');
+    return JSON.parse(fields).map((scan, index) => unpackScan(scan, colorTexts[index]));
+  }
+};
 
 /** Also filters by `folder`, where '' is the colors that have none. */
 export const folderTimeline = timeline('savedColors', 'updatedAt', ({ folder }) =>

@@ -59,14 +59,17 @@ export function timeline(table, timeColumn, equalsFor = () => ({})) {
     }
     return [terms.map(([sql]) => sql).join(' AND '), terms.flatMap(([, ...params]) => params)];
   }
+  /** `[sql, params]` of a page. */
+  function pageQuery(filter) {
+    const [conditions, params] = where(filter);
+    return [
+      `SELECT * FROM ${table} WHERE ${conditions} ORDER BY ${timeColumn} DESC, id DESC LIMIT ?`,
+      [...params, filter.limit]
+    ];
+  }
   return {
-    page(filter) {
-      const [conditions, params] = where(filter);
-      return selectRecords(
-        `SELECT * FROM ${table} WHERE ${conditions} ORDER BY ${timeColumn} DESC, id DESC LIMIT ?`,
-        [...params, filter.limit]
-      );
-    },
+    pageQuery,
+    page: (filter) => selectRecords(...pageQuery(filter)),
     async count(filter) {
       const [conditions, params] = where(filter);
       const sql = `SELECT count(*) AS total FROM ${table} WHERE ${conditions}`;

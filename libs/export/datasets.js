@@ -1,7 +1,6 @@
 import { labOf } from '../color/index.js';
-import { folderTimeline } from '../database/exports.js';
+import { folderTimeline, packedScanTimeline } from '../database/exports.js';
 import { inspectionTimeline } from '../database/inspections.js';
-import { scanTimeline } from '../database/scans.js';
 import { DIFFERENCES, specificationOf } from '../inspection/index.js';
 import { DEFAULT_FACTORS } from '../inspection/specification.js';
 import { scanLabel } from '../text/labels.js';
@@ -11,8 +10,11 @@ const FACTORS = { kL: 'kL', kC: 'kC', kH: 'kH', l: 'cmcL', c: 'cmcC' };
 /** Other programs show no origin, so a name says when its color came from the demo instrument. */
 export const markingDemo = (name, { origin }) => (origin === 'demo' ? `${name} (demo)` : name);
 
+// By origin, since translating the same word for each of 50,000 scans is slow.
+const unnamed = {};
+
 export const scanName = (note, color) =>
-  note ? markingDemo(note, color) : scanLabel({ note, color });
+  note ? markingDemo(note, color) : (unnamed[color.origin] ??= scanLabel({ note, color }));
 
 const toFourDecimals = (value) => Number(value.toFixed(4)) || 0;
 
@@ -81,11 +83,11 @@ function savedColorColumns(saved, preferences) {
 export const DATASETS = {
   scans: {
     fileName: 'scans',
-    timeline: scanTimeline,
+    timeline: packedScanTimeline,
     head: ({ id, takenAt, note, color }) => ({ id, date: takenAt, name: scanName(note, color) }),
     tail: (scan) => ({
       origin: scan.color.origin,
-      readingCount: scan.readings?.length ?? 1,
+      readingCount: scan.readingCount,
       spread: scan.spread,
       instrumentSerial: scan.instrumentSerial,
       instrumentModel: scan.instrumentModel

@@ -3,10 +3,10 @@ import { writeColorFileInSteps } from '../formats/index.js';
 import { dayOf } from '../text/dates.js';
 import { DATASETS } from './datasets.js';
 import { createExportFile } from './exportFile';
-import { FORMATS, pageText } from './formats.js';
+import { FORMATS } from './formats.js';
 import { tradeColors } from './tradeColors.js';
 
-const RECORDS_PER_PAGE = 400;
+const RECORDS_PER_PAGE = 1000;
 const CHARACTERS_PER_WRITE = 128 * 1024;
 
 /** Calls `take(records, isFirst)` for each page, newest first. Resolves to the number of records. */
@@ -30,9 +30,8 @@ async function eachPage({ dataset, userId, range, folder, standardId }, pause, t
 
 async function writeRows(request, file, pause) {
   const format = FORMATS[request.format];
-  const layout = { format, dataset: DATASETS[request.dataset], conditions: request.conditions };
   const count = await eachPage(request, pause, (records, isFirst) =>
-    file.append(pageText(layout, records, isFirst))
+    file.append(format.page(records, DATASETS[request.dataset], request.conditions, isFirst))
   );
   file.append(format.end);
   return { count, notes: [] };

@@ -1,36 +1,30 @@
-import { csvHeader, csvLine, FIRST_COLUMNS, firstCells } from '../formats/index.js';
+import { bandCells, csvHeader, csvLine, FIRST_COLUMNS, leadingCells } from '../formats/index.js';
 
-const toObject = (titles, cells) => Object.fromEntries(titles.map((title, n) => [title, cells[n]]));
+function csvPage(records, { head, tail }, conditions, isFirst) {
+  const lines = records.map((record) =>
+    csvLine(
+      leadingCells(head(record), record.color, conditions),
+      record.bandsText ?? bandCells(record.color).join(),
+      Object.values(tail(record, conditions))
+    )
+  );
+  return (isFirst ? csvHeader(Object.keys(tail(records[0], conditions))) : '') + lines.join('');
+}
+
+function jsonPage(records, { head, tail }, conditions, isFirst) {
+  const lines = records.map((record) => {
+    const cells = leadingCells(head(record), record.color, conditions).concat(bandCells(record.color));
+    const first = Object.fromEntries(FIRST_COLUMNS.map((title, index) => [title, cells[index]]));
+    return JSON.stringify(Object.assign(first, tail(record, conditions)));
+  });
+  return (isFirst ? '[\n' : ',\n') + lines.join(',\n');
+}
 
 /** A format with a `page` holds whole records in rows. The others hold colors, for other programs. */
 export const FORMATS = {
-  csv: {
-    extension: 'csv',
-    mediaType: 'text/csv',
-    page: (titles, rows, isFirst) =>
-      (isFirst ? csvHeader(titles) : '') + rows.map(csvLine).join(''),
-    end: ''
-  },
-  json: {
-    extension: 'json',
-    mediaType: 'application/json',
-    page: (titles, rows, isFirst) =>
-      (isFirst ? '[\n' : ',\n') +
-      rows.map((cells) => JSON.stringify(toObject(titles, cells))).join(',\n'),
-    end: '\n]\n'
-  },
+  csv: { extension: 'csv', mediaType: 'text/csv', page: csvPage, end: '' },
+  json: { extension: 'json', mediaType: 'application/json', page: jsonPage, end: '\n]\n' },
   cxf: { extension: 'cxf', mediaType: 'application/octet-stream' },
   cgats: { extension: 'txt', mediaType: 'text/plain' },
   qtx: { extension: 'qtx', mediaType: 'application/octet-stream' }
 };
-
-/** The text of one page of `records` in a format that has pages. */
-export function pageText({ format, dataset, conditions }, records, isFirst) {
-  const titles = [...FIRST_COLUMNS, ...Object.keys(dataset.tail(records[0], conditions))];
-  const rows = records.map((record) =>
-    firstCells(dataset.head(record), record.color, conditions).concat(
-      Object.values(dataset.tail(record, conditions))
-    )
-  );
-  return format.page(titles, rows, isFirst);
-}

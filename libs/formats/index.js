@@ -1,4 +1,4 @@
-export { csvHeader, csvLine, FIRST_COLUMNS, firstCells } from './csvWriter.js';
+export { bandCells, csvHeader, csvLine, FIRST_COLUMNS, leadingCells } from './csvWriter.js';
 export { listOf } from './findings.js';
 export { assertFileSize } from './limits.js';
 export { FileProblem } from './problem.js';
