@@ -9,8 +9,7 @@ import Notice from '../components/ui/Notice.js';
 import Page from '../components/ui/Page.js';
 import { Routes } from '../constants/routes.js';
 import { outcomeLabel } from '../libs/import/labels.js';
-import { useImportFile } from '../stores/import.js';
-import { useOwnLibraries } from '../stores/libraries.js';
+import { useImportFile, useReplacedLibrary } from '../stores/import.js';
 import { useUser } from '../stores/session.js';
 import { showToast } from '../stores/toasts.js';
 
@@ -20,7 +19,7 @@ export default function ImportScreen({ navigation, route }) {
   const user = useUser();
   const source = useImportFile();
   const { file, contents, reading, error, choose } = source;
-  const replaced = useOwnLibraries().data?.find(({ id }) => id === libraryId);
+  const replaced = useReplacedLibrary(libraryId);
 
   function onImported(outcome) {
     showToast(outcomeLabel(outcome));

@@ -1,13 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
+import { listOwnLibraries } from '../libs/database/ownLibraries.js';
 import { pickFile } from '../libs/files/pickFile';
 import { assertFileSize } from '../libs/formats/index.js';
 import { importIntoFolder } from '../libs/import/folderImport.js';
 import { importAsLibrary } from '../libs/import/libraryImport.js';
 import { readFile } from '../libs/import/readFile.js';
 import { useLongTask } from './longTask.js';
-import { changeRecords } from './records.js';
+import { changeRecords, useRecordsQuery } from './records.js';
 
 const storeImport = ({ contents, choices, libraryId }, task) =>
   choices.target === 'library'
@@ -16,6 +17,10 @@ const storeImport = ({ contents, choices, libraryId }, task) =>
 
 /** A long task that stores `{ contents, choices, libraryId? }`, and gives what was imported. */
 export const useImport = () => useLongTask(storeImport);
+
+/** The user's own library with that id, which an import is to update. */
+export const useReplacedLibrary = (libraryId) =>
+  useRecordsQuery('ownLibraries', listOwnLibraries).data?.find(({ id }) => id === libraryId);
 
 async function pickWholeFile() {
   const picked = await pickFile();
