@@ -48,7 +48,7 @@ browserTest(
     await app.button('Match').waitFor();
     await app.back();
     await app.openTab('Settings');
-    await app.see(/^Photo of Door panel .*: Full/);
+    await app.see(/^Photo of “Door panel .*: Full/);
     await Promise.all([app.page.waitForResponse('**/photos'), app.tap(/^Retry now/)]);
 
     await app.tap(/^Remove photo of Door panel/);

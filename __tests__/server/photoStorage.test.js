@@ -45,7 +45,7 @@ test("an account's quota holds for uploads at once, and a deletion makes room", 
   const keys = [randomUUID(), randomUUID(), randomUUID()];
   const replies = await Promise.all(keys.map((key) => api.upload(token, large, { key })));
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 403]);
-  expect(replies.find(({ status }) => status === 403).body.message).toMatch('Your 1 MB');
+  expect(replies.find(({ status }) => status === 403).body.message).toMatch('(1 MB) is full');
   expect(api.photoFiles()).toHaveLength(2);
 
   const key = keys[replies.findIndex(({ status }) => status === 200)];

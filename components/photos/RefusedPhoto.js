@@ -19,7 +19,7 @@ export default function RefusedPhoto({ job }) {
   const record = joinDetails(name, detail);
   return (
     <>
-      <Notice error>{t('Photo of {{record}}: {{reason}}', { record, reason: job.error })}</Notice>
+      <Notice error>{t('Photo of “{{record}}”: {{reason}}', { record, reason: job.error })}</Notice>
       <Inline wrap>
         <Button
           kind="text"
@@ -38,7 +38,7 @@ export default function RefusedPhoto({ job }) {
       {isAsking && (
         <Dialog
           title={t('Remove this photo?')}
-          message={t('The server has no copy of it. {{record}} stays, without a photo.', {
+          message={t('The server has no copy of it. “{{record}}” stays, without a photo.', {
             record
           })}
           confirm={{ title: t('Remove'), onPress: () => removePhoto(job.subject) }}

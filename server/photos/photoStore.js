@@ -48,7 +48,10 @@ export async function openPhotoStore(database, { dataDir, photoQuotaMb }, warn) 
     if (select.get(photo.userId, photo.id)) return false;
     if (selectBytesOf.get(photo.userId) + photo.bytes > photoQuotaMb * 2 ** 20) {
       const size = photoQuotaMb;
-      throw new Refusal(403, t('Your {{size}} MB for photos are full. Remove some', { size }));
+      throw new Refusal(
+        403,
+        t('Your photo storage ({{size}} MB) is full. Remove some photos', { size })
+      );
     }
     if (unlistLeftover.run(photo.file).changes === 0) {
       throw new Error('Another server started on this DATA_DIR, and removed an upload under way');
