@@ -1,12 +1,20 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
 import { usePreferences } from '../stores/preferences.js';
 
-const ignoreChanges = () => () => {};
-
-/** The preferences for a screen, which is not drawn again while another covers it. */
-export const useScreenPreferences = () =>
-  useSyncExternalStore(
-    useIsFocused() ? usePreferences.subscribe : ignoreChanges,
-    usePreferences.getState
+/** The preferences for a screen. While another covers it, a change waits until it is back. */
+export function useScreenPreferences() {
+  const navigation = useNavigation();
+  // useIsFocused would draw the screen again just as the next one opens.
+  const subscribe = useCallback(
+    (notify) => {
+      const stops = [
+        usePreferences.subscribe(() => navigation.isFocused() && notify()),
+        navigation.addListener('focus', notify)
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [navigation]
   );
+  return useSyncExternalStore(subscribe, usePreferences.getState);
+}

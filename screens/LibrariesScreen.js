@@ -11,12 +11,12 @@ import QueryState from '../components/ui/QueryState.js';
 import { useHeaderButtons } from '../components/ui/useHeaderButtons.js';
 import { Routes } from '../constants/routes.js';
 import { useSignedInNavigation } from '../hooks/useSignedInNavigation.js';
+import { premiumLockLabel } from '../libs/billing/labels.js';
+import { useJobs } from '../stores/jobs.js';
 import { useCatalogCheck, useLibraries } from '../stores/libraries.js';
 import { useSearchableLibraries } from '../stores/librarySearch.js';
+import { usePremium } from '../stores/premium.js';
 import { useSources } from '../stores/sources.js';
-
-const renderCard = ({ item }) =>
-  item.kind === 'own' ? <OwnLibraryCard library={item} /> : <CatalogCard library={item} />;
 
 export default function LibrariesScreen() {
   const { t } = useTranslation();
@@ -35,6 +35,15 @@ export default function LibrariesScreen() {
     onPress: () => navigateSignedIn(Routes.import, { target: 'library' })
   });
 
+  const jobs = useJobs();
+  const lock = premiumLockLabel(usePremium().status);
+
+  function renderCard({ item: library }) {
+    if (library.kind === 'own') return <OwnLibraryCard library={library} />;
+    const job = jobs.find(({ subject }) => subject === library.id);
+    return <CatalogCard library={library} job={job} lock={library.premium ? lock : null} />;
+  }
+
   return (
     <SearchPage
       label={t('Search by name or code')}
@@ -45,6 +54,7 @@ export default function LibrariesScreen() {
         data={[...usable.filter(({ kind }) => kind === 'own'), ...libraries]}
         renderItem={renderCard}
         initialNumToRender={6}
+        maxToRenderPerBatch={2}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={usePageStyle()}

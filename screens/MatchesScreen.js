@@ -9,7 +9,7 @@ import Page from '../components/ui/Page.js';
 import QueryState from '../components/ui/QueryState.js';
 import { Routes } from '../constants/routes.js';
 import { useSignedInNavigation } from '../hooks/useSignedInNavigation.js';
-import { changeMatchOptions, useMatcher, useMatchOptions } from '../stores/matching.js';
+import { changeMatchOptions, useLoadedMatcher, useMatchOptions } from '../stores/matching.js';
 
 function NoMatches({ selected, sort, onChangeSources }) {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export default function MatchesScreen({ navigation, route }) {
   const { target } = route.params;
   const [chosenSort, setSort] = useState('dE');
   const sort = target.color.reflectance ? chosenSort : 'dE';
-  const { selected, locked, isTicked, loaded, query } = useMatcher();
+  const { selected, locked, isTicked, loaded, query } = useLoadedMatcher();
   const navigateSignedIn = useSignedInNavigation();
 
   const changeSources = () => navigation.navigate(Routes.librarySelection);

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { PHONE } from '../libs/database/connection.js';
 import { JobType } from '../libs/database/jobs.js';
@@ -22,7 +22,9 @@ export async function loadLibraryList() {
   const downloads = await listDownloadedLibraries();
   const catalog = await readSetting(PHONE, 'catalog');
   const removedIds = await readRemovedIds();
-  useLibraries.setState({ libraries: buildLibraryList({ downloads, catalog, removedIds }) });
+  const list = buildLibraryList({ downloads, catalog, removedIds });
+  // A row that has not changed stays the same object, so its card is not drawn again.
+  useLibraries.setState(({ libraries }) => ({ libraries: replaceEqualDeep(libraries, list) }));
 }
 
 /** Asks the server what it offers, and keeps the answer for times without a network. */

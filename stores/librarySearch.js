@@ -5,8 +5,19 @@ import { nextTurn } from '../libs/libraries/nextTurn.js';
 import { namedColorAt, sourceKey } from '../libs/libraries/sources.js';
 import { prepareSearch, searchColors } from '../libs/libraries/textSearch.js';
 
-// A library of fewer colors is prepared without a pause.
-const QUICK_SIZE = 1000;
+const COLORS_PER_TURN = 2000;
+
+async function prepareInTurns(libraries) {
+  let sincePause = Infinity;
+  for (const library of libraries) {
+    for (const count of prepareSearch(library)) {
+      sincePause += count;
+      if (sincePause < COLORS_PER_TURN) continue;
+      sincePause = 0;
+      await nextTurn();
+    }
+  }
+}
 
 /** The query of `sources`, ready to search, each as `{ source, brand, library }`. */
 export const useSearchableLibraries = (sources, enabled = true) =>
@@ -15,10 +26,7 @@ export const useSearchableLibraries = (sources, enabled = true) =>
     enabled,
     async queryFn() {
       const libraries = await loadLibraries(sources);
-      for (const library of libraries) {
-        if (library.size > QUICK_SIZE) await nextTurn();
-        prepareSearch(library);
-      }
+      await prepareInTurns(libraries);
       return sources.map((source, at) => ({ source, brand: source.brand, library: libraries[at] }));
     }
   });

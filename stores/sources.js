@@ -6,7 +6,7 @@ import { listFolderVersions } from '../libs/database/matchFolders.js';
 import { listOwnLibraries } from '../libs/database/ownLibraries.js';
 import { readSetting, writeSetting } from '../libs/database/settings.js';
 import { usableLibraries } from '../libs/libraries/libraryList.js';
-import { folderSource, isPrivate, ownSource } from '../libs/libraries/sources.js';
+import { folderId, folderSource, isPrivate, ownSource } from '../libs/libraries/sources.js';
 import { inNaturalOrder } from '../libs/records/naturalOrder.js';
 import { useLibraries } from './libraries.js';
 import { changePreferences, usePreferences } from './preferences.js';
@@ -79,4 +79,12 @@ export function chooseSources(offered, chosen, { newFolders } = {}) {
     ticks: { ...choice.ticks, ...Object.fromEntries(ticks) },
     newFolders: newFolders ?? choice.newFolders
   }));
+}
+
+/** Carries a folder's tick over to its new name. */
+export async function moveFolderTick(userId, from, to) {
+  const choice = await readSetting(userId, CHOICE);
+  if (!choice) return;
+  const { [folderId(from)]: tick = choice.newFolders, ...others } = choice.ticks;
+  await writeSetting(userId, CHOICE, { ...choice, ticks: { ...others, [folderId(to)]: tick } });
 }

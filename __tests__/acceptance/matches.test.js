@@ -1,5 +1,6 @@
 import { differenceCiede2000 } from 'culori';
 import { readCsv } from '../support/readCsv.js';
+import { signOut } from './support/accountSteps.js';
 import { setUpBrowserTests } from './support/browser.js';
 
 const browserTest = setUpBrowserTests();
@@ -8,12 +9,6 @@ const rowsOf = async (app) => {
   await app.marked('match-row').first().waitFor();
   return app.marked('match-row').allInnerTexts();
 };
-
-async function signOut(app) {
-  await app.openTab('Settings');
-  await app.tap('Sign out');
-  await app.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-}
 
 /** The paint of a brand that culori puts nearest to `lab`, but for one at no distance. */
 function nearestIn(brand, lab) {

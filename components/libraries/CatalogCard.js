@@ -1,24 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Routes } from '../../constants/routes.js';
 import { Space } from '../../constants/theme.js';
-import { premiumLockLabel } from '../../libs/billing/labels.js';
-import { useJobs, withdrawJob } from '../../stores/jobs.js';
+import { withdrawJob } from '../../stores/jobs.js';
 import { addLibrary, queueDownload, removeLibrary } from '../../stores/libraries.js';
-import { usePremium } from '../../stores/premium.js';
 import JobStatus from '../queue/JobStatus.js';
 import Icon from '../ui/Icon.js';
 import LibraryCard from './LibraryCard.js';
 
-/** The card of a bundled or downloadable library: a row of buildLibraryList. */
-export default function CatalogCard({ library }) {
+/**
+ * The card of a row of buildLibraryList. `job` is its queued download, and `lock` says why it is
+ * locked.
+ */
+export default memo(function CatalogCard({ library, job, lock }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, name, premium, installedVersion, newerVersion } = library;
-  const job = useJobs().find(({ subject }) => subject === id);
-  const { status } = usePremium();
-  const lock = premium ? premiumLockLabel(status) : null;
   const isQueued = job && !job.refused;
   const canFetch = !lock && !isQueued;
   const openPaywall = () => navigation.navigate(Routes.paywall);
@@ -48,6 +47,6 @@ export default function CatalogCard({ library }) {
       )}
     </LibraryCard>
   );
-}
+});
 
 const styles = StyleSheet.create({ job: { padding: Space.m, paddingTop: 0 } });

@@ -1,16 +1,23 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Space } from '../../constants/theme.js';
 import { useScreenPreferences } from '../../hooks/useScreenPreferences.js';
+import { useSteadyHandler } from '../../hooks/useSteadyHandler.js';
+import { swatchOf } from '../../libs/color/index.js';
+import { describeMatches } from '../../libs/libraries/matchLabels.js';
 import { useMatches } from '../../stores/matching.js';
 import Card from '../ui/Card.js';
 import Txt from '../ui/Txt.js';
-import MatchRow from './MatchRow.js';
+import MatchRow, { MatchRows } from './MatchRow.js';
 
 /** The nearest colors to the named color `target`, or `empty`. It follows the pickers by itself. */
 export default function MatchList({ loaded, target, sort, empty, onCompare, onKeep }) {
   const { t } = useTranslation();
   const matches = useMatches(loaded, target, { ...useScreenPreferences(), sort });
+  const targetHex = useMemo(() => swatchOf(target.color).hex, [target]);
+  const compare = useSteadyHandler((rank) => onCompare(matches[rank].named));
+  const keep = useSteadyHandler((rank) => onKeep(matches[rank].named));
   if (matches.length === 0) return empty;
   return (
     <>
@@ -18,16 +25,17 @@ export default function MatchList({ loaded, target, sort, empty, onCompare, onKe
         <Txt variant="caption" numberOfLines={1} style={styles.heading}>
           {t('Nearest to {{name}}, on the left', { name: target.name })}
         </Txt>
-        {matches.map((match, rank) => (
-          <MatchRow
-            key={rank}
-            color={target.color}
-            match={match}
-            showFit={sort === 'spectral'}
-            onCompare={onCompare}
-            onKeep={onKeep}
-          />
-        ))}
+        <MatchRows value={describeMatches(matches, sort)}>
+          {matches.map((_, rank) => (
+            <MatchRow
+              key={rank}
+              rank={rank}
+              targetHex={targetHex}
+              onCompare={compare}
+              onKeep={keep}
+            />
+          ))}
+        </MatchRows>
       </Card>
       {matches.some(({ named }) => named.color.origin === 'srgb') && (
         <Txt variant="caption">

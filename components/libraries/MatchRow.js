@@ -1,59 +1,112 @@
-import { useTranslation } from 'react-i18next';
+// A picker change alters only words and colors. They come through context, so that a row's frame
+// is drawn once; and the row is built of few parts, since Match waits for ten of them.
+import { createContext, memo, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Space } from '../../constants/theme.js';
-import { conditionsLabel } from '../../libs/color/index.js';
-import { closenessLabel } from '../../libs/libraries/labels.js';
-import { joinDetails, originLabel } from '../../libs/text/labels.js';
-import { formatFixed } from '../../libs/text/numbers.js';
-import Swatch from '../color/Swatch.js';
-import IconButton from '../ui/IconButton.js';
-import Row from '../ui/Row.js';
+import { Palette, PRESSED_OPACITY, Size, Space } from '../../constants/theme.js';
+import Icon from '../ui/Icon.js';
+import Touchable from '../ui/Touchable.js';
 import Txt from '../ui/Txt.js';
 
-// A paint's origin is told once, beneath the list.
-const UNMARKED_ORIGINS = ['srgb', 'library'];
+/** What each row shows, by rank: the results of describeMatches. */
+export const MatchRows = createContext([]);
 
-/** A row of useMatches, whose swatch touches that of `color`. A saved color needs no keeping. */
-export default function MatchRow({ color, match, showFit, onCompare, onKeep }) {
-  const { t } = useTranslation();
-  const { name, named, dE, rms, conditions } = match;
-  const { origin } = named.color;
-  const isSaved = Boolean(named.savedColorId);
+const Line = memo(Txt);
+
+// One view, whose left half is a border, so that no seam can show between the two colors.
+const Pair = memo(function Pair({ left, right }) {
+  return <View style={[styles.pair, { borderLeftColor: left, backgroundColor: right }]} />;
+});
+
+function Colors({ rank, targetHex }) {
+  return <Pair left={targetHex} right={useContext(MatchRows)[rank].hex} />;
+}
+
+function Names({ rank }) {
+  const { name, details } = useContext(MatchRows)[rank];
   return (
-    <Row
-      leading={<Swatch colors={[color, named.color]} />}
-      title={name}
-      details={[
-        joinDetails(
-          isSaved && t('Saved'),
-          named.detail,
-          !UNMARKED_ORIGINS.includes(origin) && originLabel(origin),
-          conditionsLabel(conditions)
-        ),
-        showFit && t('Spectral fit: RMS {{rms}}', { rms: formatFixed(rms, 4) })
-      ]}
-      trailing={
-        <View style={styles.figure}>
-          <Txt variant="heading" testID="match-dE">
-            {formatFixed(dE)}
-          </Txt>
-          <Txt variant="caption">{closenessLabel(dE)}</Txt>
-        </View>
-      }
-      action={
-        <IconButton
-          icon={isSaved ? 'bookmark' : 'bookmark-border'}
-          label={isSaved ? t('Open {{name}}', { name }) : t('Keep {{name}}', { name })}
-          onPress={() => onKeep(named)}
-          testID="keep-match"
-        />
-      }
-      onPress={() => onCompare(named)}
-      testID="match-row"
-    />
+    <>
+      <Line variant="large">{name}</Line>
+      <Line variant="caption">{details}</Line>
+    </>
   );
 }
 
+function Figure({ rank }) {
+  const { dE, closeness } = useContext(MatchRows)[rank];
+  return (
+    <>
+      <Line variant="heading" testID="match-dE">
+        {dE}
+      </Line>
+      <Line variant="caption">{closeness}</Line>
+    </>
+  );
+}
+
+const [KEEP_ICON, KEPT_ICON] = [
+  <Icon key="icon" name="bookmark-border" />,
+  <Icon key="icon" name="bookmark" />
+];
+
+function Keep({ rank, onKeep }) {
+  const { keepLabel, isSaved } = useContext(MatchRows)[rank];
+  return (
+    <Touchable
+      role="button"
+      aria-label={keepLabel}
+      testID="keep-match"
+      onPress={() => onKeep(rank)}
+      style={({ pressed }) => [styles.keep, pressed && styles.faded]}
+    >
+      {isSaved ? KEPT_ICON : KEEP_ICON}
+    </Touchable>
+  );
+}
+
+/** The match at `rank`, with its swatch touching the target's. The handlers get the rank. */
+export default memo(function MatchRow({ rank, targetHex, onCompare, onKeep }) {
+  return (
+    <View style={styles.row}>
+      <Touchable
+        role="button"
+        testID="match-row"
+        onPress={() => onCompare(rank)}
+        style={({ pressed }) => [styles.main, pressed && styles.pressed]}
+      >
+        <Colors rank={rank} targetHex={targetHex} />
+        <View style={styles.names}>
+          <Names rank={rank} />
+        </View>
+        <View style={styles.figure}>
+          <Figure rank={rank} />
+        </View>
+      </Touchable>
+      <Keep rank={rank} onKeep={onKeep} />
+    </View>
+  );
+});
+
+const PAIR_WIDTH = 1.5 * Size.touch;
+
 const styles = StyleSheet.create({
-  figure: { alignItems: 'flex-end', marginLeft: -Space.s, marginRight: -Space.m }
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: Space.m,
+    paddingVertical: Space.s
+  },
+  pressed: { backgroundColor: Palette.pressed },
+  pair: {
+    width: PAIR_WIDTH,
+    height: Size.touch,
+    borderLeftWidth: PAIR_WIDTH / 2,
+    // Outlines a white on the white card.
+    boxShadow: `0 0 0 ${Size.line}px ${Palette.divider}`
+  },
+  names: { flex: 1, marginLeft: Space.m, marginRight: Space.xs },
+  figure: { alignItems: 'flex-end' },
+  keep: { width: Size.touch, height: Size.touch, alignItems: 'center', justifyContent: 'center' },
+  faded: { opacity: PRESSED_OPACITY }
 });

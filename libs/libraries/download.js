@@ -1,8 +1,8 @@
-import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { t } from '../../i18n.js';
 import { fetchCatalog, fetchLibraryText } from '../../network/libraries.js';
 import { sendEntitlement } from '../billing/serverCopy.js';
 import { installDownload } from '../database/libraries.js';
+import { checksumOf } from './checksum';
 import { nextTurn } from './nextTurn.js';
 import { packLibraryFile } from './packFile.js';
 
@@ -26,7 +26,7 @@ export async function downloadLibrary(job, onProgress) {
 
   const text = await fetchLibraryText(job.userId, listed, onProgress);
   await nextTurn();
-  if ((await digestStringAsync(CryptoDigestAlgorithm.SHA256, text)) !== listed.sha256) {
+  if ((await checksumOf(text)) !== listed.sha256) {
     throw new Error(t('The download was damaged'));
   }
   const { description, pages } = await packAsListed(text, listed);

@@ -12,11 +12,13 @@ export const ownSource = (userId, library) => ({
   origin: 'imported'
 });
 
+export const folderId = (name) => `folder:${name}`;
+
 export const folderSource = (userId, listed) => ({
   ...listed,
   userId,
   kind: 'folder',
-  id: `folder:${listed.folder}`,
+  id: folderId(listed.folder),
   name: folderLabel(listed.folder)
 });
 

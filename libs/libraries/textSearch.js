@@ -7,33 +7,38 @@ const RANKS = 4;
 const CODE_END = '\u0001';
 const LINE_END = '\u0002';
 
+const COLORS_PER_PART = 2000;
+
 const indexes = new WeakMap();
 
 /**
- * Folds a library's codes and names for searching, unless that is done. Each color has a line of
- * `words`, in which a space precedes every word, and a `compact` line: its code and name, unspaced.
+ * The folded codes and names of the colors from `first` on. Each color has a line of `words`, in
+ * which a space precedes every word, and a `compact` line: its code and name, unspaced.
  */
-export function prepareSearch(library) {
-  if (!indexes.has(library)) {
-    const { codes, names } = library;
-    const lineOf = (name, index) => ` ${codes[index]}${CODE_END} ${name}`;
-    // Folded as one text, since a call for each color would take ten times as long.
-    const text = foldWords(names.map(lineOf).join(LINE_END));
-    const compact = text.replaceAll(' ', '');
-    indexes.set(library, {
-      words: text.split(LINE_END),
-      compact: compact.split(LINE_END),
-      whole: compact
-    });
+function foldPart({ codes, names }, first) {
+  const lines = names
+    .slice(first, first + COLORS_PER_PART)
+    .map((name, at) => ` ${codes[first + at]}${CODE_END} ${name}`);
+  // Folded as one text, since a call for each color would take far longer.
+  const text = foldWords(lines.join(LINE_END));
+  const whole = text.replaceAll(' ', '');
+  return { first, whole, words: text.split(LINE_END), compact: whole.split(LINE_END) };
+}
+
+/** Prepares a library for searchColors, unless that is done. Yields the size of each part folded. */
+export function* prepareSearch(library) {
+  if (!indexes.has(library)) indexes.set(library, []);
+  const parts = indexes.get(library);
+  while (parts.length * COLORS_PER_PART < library.size) {
+    parts.push(foldPart(library, parts.length * COLORS_PER_PART));
+    yield parts.at(-1).words.length;
   }
-  return indexes.get(library);
 }
 
 /** Calls `onHit(index, rank)` for each color that has all `words`, in any order. */
-function searchLibrary(library, words, isWanted, onHit) {
-  const index = prepareSearch(library);
-  if (!words.every((word) => index.whole.includes(word))) return;
-  const { compact } = index;
+function searchPart(part, words, isWanted, onHit) {
+  if (!words.every((word) => part.whole.includes(word))) return;
+  const { compact } = part;
   const [longest, ...others] = [...words].sort((one, other) => other.length - one.length);
   const typedLength = words.join('').length;
   const starts = words.map((word) => ` ${word}`);
@@ -45,7 +50,7 @@ function searchLibrary(library, words, isWanted, onHit) {
     if (line.length - codeLength - 1 === typedLength && isAll(line.slice(codeLength))) {
       return EXACT_NAME;
     }
-    return isWanted(WORD_STARTS) && starts.every((start) => index.words[at].includes(start))
+    return isWanted(WORD_STARTS) && starts.every((start) => part.words[at].includes(start))
       ? WORD_STARTS
       : ANYWHERE;
   }
@@ -56,13 +61,14 @@ function searchLibrary(library, words, isWanted, onHit) {
       line.includes(longest) &&
       (others.length === 0 || others.every((word) => line.includes(word)))
     ) {
-      onHit(at, rankOf(line, at));
+      onHit(part.first + at, rankOf(line, at));
     }
   }
 }
 
 /**
- * Finds colors by code or name in `sources`, each `{ brand, library }`. Gives the `total` and the
+ * Finds colors by code or name in `sources`, each `{ brand, library }` and prepared.
+ * Gives the `total` and the
  * first `limit` `hits`, as `{ source, index }`: exact codes, exact names, then colors with words
  * that begin as typed, then the rest. Colors that need the brand for a word ("behr white") follow.
  */
@@ -76,17 +82,16 @@ export function searchColors(sources, query, limit) {
     const rest = words.filter((word) => word !== brand && !brandWords.includes(word));
     const usesBrand = rest.length > 0 && rest.length < words.length;
     const found = new Set();
-    const collect = (typed, offset) =>
-      searchLibrary(
-        source.library,
-        typed,
-        (rank) => ranked[offset + rank].length < limit,
-        (index, rank) => {
-          if (usesBrand && (found.has(index) || !found.add(index))) return;
-          total++;
-          if (ranked[offset + rank].length < limit) ranked[offset + rank].push({ source, index });
-        }
-      );
+    function collect(typed, offset) {
+      const hasRoom = (rank) => ranked[offset + rank].length < limit;
+      function onHit(index, rank) {
+        if (found.has(index)) return;
+        if (usesBrand) found.add(index);
+        total++;
+        if (hasRoom(rank)) ranked[offset + rank].push({ source, index });
+      }
+      for (const part of indexes.get(source.library)) searchPart(part, typed, hasRoom, onHit);
+    }
     collect(words, 0);
     if (usesBrand) collect(rest, RANKS);
   }

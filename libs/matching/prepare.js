@@ -5,9 +5,9 @@ const GRAY = { reflectance: WAVELENGTHS.map(() => 0.2) };
 // Long enough for a frame and a tap to get in between two steps.
 const PAUSE_MS = 30;
 
-/** Builds a matcher's index for `{ illuminant, observer }` now, instead of at its first search. */
-export function prepareMatcher(matcher, { illuminant, observer }) {
-  matcher.find(GRAY, { illuminant, observer, formula: 'dE76' });
+/** Builds a matcher's index for these options of `find` now, instead of at its first search. */
+export function prepareMatcher(matcher, { illuminant, observer, spectraOnly }) {
+  matcher.find(GRAY, { illuminant, observer, spectraOnly, formula: 'dE76' });
 }
 
 /** Prepares all conditions in the background, one at a time. Returns a function that stops it. */

@@ -1,17 +1,22 @@
 import { BUNDLED_LIBRARIES } from '../../../constants/libraries/index.js';
 import pages from '../../../constants/libraries/pages.json';
 import { libraryFromPages } from '../../../libs/libraries/pages.js';
-import { searchColors } from '../../../libs/libraries/textSearch.js';
+import { prepareSearch, searchColors } from '../../../libs/libraries/textSearch.js';
 import { libraryFromColors } from '../../../libs/matching/index.js';
+
+function prepared(library) {
+  Array.from(prepareSearch(library));
+  return library;
+}
 
 const bundled = BUNDLED_LIBRARIES.map(({ id, brand }) => ({
   brand,
-  library: libraryFromPages(id, pages[id])
+  library: prepared(libraryFromPages(id, pages[id]))
 }));
 
 function sourceOf(...rows) {
   const colors = rows.map(([code, name]) => ({ code, name, lab: [50, 0, 0] }));
-  return { brand: 'Own', library: libraryFromColors('own', colors) };
+  return { brand: 'Own', library: prepared(libraryFromColors('own', colors)) };
 }
 
 const search = (query, sources = bundled) =>
