@@ -30,8 +30,8 @@ export default function FolderScreen({ navigation, route }) {
     navigation.setParams({ folder: name });
   }
 
-  const action = (icon, title, onPress) => (
-    <Button kind="text" icon={icon} title={title} onPress={onPress} disabled={!colors.length} />
+  const action = (title, onPress) => (
+    <Button kind="text" title={title} onPress={onPress} disabled={!colors.length} />
   );
   const summary = (
     <Card style={styles.summary}>
@@ -40,13 +40,11 @@ export default function FolderScreen({ navigation, route }) {
       </Txt>
       <Txt variant="caption">{colorCountLabel(colors.length)}</Txt>
       <Inline wrap style={styles.actions}>
-        {action('picture-as-pdf', t('Share PDF'), () =>
-          shareFolderReport(folderLabel(folder), colors)
-        )}
-        {action('ios-share', t('Export'), () =>
+        {action(t('Share PDF'), () => shareFolderReport(folderLabel(folder), colors))}
+        {action(t('Export'), () =>
           navigation.navigate(Routes.export, { dataset: 'savedColors', folder })
         )}
-        {action('edit', t('Rename'), () => setRenaming(true))}
+        {action(t('Rename'), () => setRenaming(true))}
       </Inline>
     </Card>
   );
@@ -68,5 +66,5 @@ export default function FolderScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   summary: { gap: 0, paddingBottom: Space.xs },
-  actions: { marginHorizontal: -Space.s, gap: 0, justifyContent: 'space-between' }
+  actions: { marginHorizontal: -Space.s, rowGap: 0 }
 });

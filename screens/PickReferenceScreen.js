@@ -10,7 +10,7 @@ import Segmented from '../components/ui/Segmented.js';
 import { Routes } from '../constants/routes.js';
 import { namedSavedColor, namedScan } from '../libs/records/namedColor.js';
 import { useSavedColors } from '../stores/savedColors.js';
-import { latestScan, useScans } from '../stores/scans.js';
+import { useScans } from '../stores/scans.js';
 import { useUser } from '../stores/session.js';
 
 export default function PickReferenceScreen({ navigation, route }) {
@@ -67,7 +67,7 @@ export default function PickReferenceScreen({ navigation, route }) {
   const message = user ? noColors : t('Sign in to compare with saved colors and earlier scans');
   const signIn = {
     title: t('Sign in'),
-    onPress: () => navigation.navigate(Routes.signIn, { scan: latestScan() })
+    onPress: () => navigation.navigate(Routes.signIn)
   };
   return (
     <SavedColorList

@@ -1,7 +1,6 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import SavedColorFields from '../components/records/SavedColorFields.js';
-import Button from '../components/ui/Button.js';
 import FormFooter from '../components/ui/FormFooter.js';
 import Page from '../components/ui/Page.js';
 import QueryState from '../components/ui/QueryState.js';
@@ -25,12 +24,10 @@ function NewColorForm({ navigation, source, matchedTo, isStandard = !source, fol
     return form.submit();
   }
   const footer = (
-    <>
-      <FormFooter form={{ ...form, submit: () => submit(false) }} />
-      {matchedTo?.scanId && (
-        <Button icon="colorize" title={t('Save and scan next')} onPress={() => submit(true)} />
-      )}
-    </>
+    <FormFooter
+      form={{ ...form, submit: () => submit(false) }}
+      beside={matchedTo?.scanId && { title: t('Save and scan next'), onPress: () => submit(true) }}
+    />
   );
   return (
     <Page footer={footer}>

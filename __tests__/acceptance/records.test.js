@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { patch } from '../support/patches.js';
 import { reflectanceOf } from '../support/readCsv.js';
+import { signOut } from './support/accountSteps.js';
 import { setUpBrowserTests } from './support/browser.js';
 import { inspectBatch, startWithStandard } from './support/steps.js';
 
@@ -146,18 +147,14 @@ browserTest(
 );
 
 browserTest('two users on one phone never see each other’s records', async (app) => {
-  const signOut = async () => {
-    await app.openTab('Settings');
-    await app.tap('Sign out');
-  };
   const first = await startWithStandard(app);
-  await signOut();
+  await signOut(app);
   await app.signUp();
   await app.button('Scan').waitFor();
   expect(await app.marked('scan-row').count()).toBe(0);
   await app.openTab('Saved');
   await app.see('Save a scan to create your first color');
-  await signOut();
+  await signOut(app);
   await app.signIn(first);
   await app.openTab('Saved');
   await app.see('Orange');

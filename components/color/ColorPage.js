@@ -1,24 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Routes } from '../../constants/routes.js';
 import { hasSpectrum } from '../../libs/color/index.js';
 import { useMatcher } from '../../stores/matching.js';
 import SpectrumChart from '../charts/SpectrumChart.js';
-import Button from '../ui/Button.js';
-import Inline from '../ui/Inline.js';
+import ButtonRow from '../ui/ButtonRow.js';
 import Page from '../ui/Page.js';
 import PreferencesLine from './PreferencesLine.js';
-
-function ButtonRow({ buttons }) {
-  return (
-    <Inline style={styles.row}>
-      {buttons.filter(Boolean).map((button) => (
-        <Button key={button.title} {...button} style={styles.button} />
-      ))}
-    </Inline>
-  );
-}
 
 /**
  * The page of a named color: `top`, the pickers and curve if it has a spectrum, then `children`.
@@ -55,8 +43,3 @@ export default function ColorPage({ named, top, actions, children }) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'stretch' },
-  button: { flex: 1 }
-});

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useSaveForm } from '../../hooks/useSaveForm.js';
 import { folderNameSchema } from '../../libs/records/colorForm.js';
 import { renameFolder, useFolders } from '../../stores/savedColors.js';
-import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import Field from '../ui/Field.js';
 import FormFooter from '../ui/FormFooter.js';
@@ -29,8 +28,7 @@ export default function RenameFolder({ folder, onClose }) {
         autoFocus
         onSubmitEditing={form.submit}
       />
-      <FormFooter form={form} />
-      <Button kind="text" title={t('Cancel')} onPress={() => onClose(folder)} />
+      <FormFooter form={form} beside={{ title: t('Cancel'), onPress: () => onClose(folder) }} />
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useScreenPreferences } from '../../hooks/useScreenPreferences.js';
 import { conditionsLabel, labOf } from '../../libs/color/index.js';
-import { averageLabel } from '../../libs/records/labels.js';
 import { formatSecond } from '../../libs/text/dates.js';
 import { joinDetails, originLabel, scanLabel } from '../../libs/text/labels.js';
 import { formatLab } from '../../libs/text/numbers.js';
@@ -19,7 +18,7 @@ export default function ScanRow({ scan, ...row }) {
   const circumstances = joinDetails(
     formatSecond(scan.takenAt),
     scan.note && originLabel(scan.color.origin),
-    averageLabel(scan),
+    scan.readings && t('Mean of {{count}}', { count: scan.readings.length }),
     scan.inspected && t('Inspected')
   );
   return (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import Button from './Button.js';
+import ButtonRow from './ButtonRow.js';
 import Dialog from './Dialog.js';
 import Notice from './Notice.js';
 
@@ -18,15 +18,17 @@ export function DiscardDialog({ form }) {
   );
 }
 
-/** The Save button of a useSaveForm, with its failure and its DiscardDialog. */
-export default function FormFooter({ form, title }) {
+/** The Save button of a useSaveForm, with its failure and its DiscardDialog. `beside` is another Button's props. */
+export default function FormFooter({ form, title, beside }) {
   const { t } = useTranslation();
   return (
     <>
       {form.failed && (
         <Notice error>{t('This could not be saved. What you typed is kept: try again.')}</Notice>
       )}
-      <Button kind="filled" title={title ?? t('Save')} onPress={form.submit} />
+      <ButtonRow
+        buttons={[beside, { kind: 'filled', title: title ?? t('Save'), onPress: form.submit }]}
+      />
       <DiscardDialog form={form} />
     </>
   );

@@ -33,7 +33,8 @@ export default function SwipeToDelete({ onDelete, children }) {
       toastingFailure(t('The change could not be saved. Try again.'))(error);
       offset.set(withTiming(0, SLIDE));
     }
-    setSwiping(false);
+    // A row that was dragged back has no way to slide, and gets here ahead of the click.
+    setTimeout(() => setSwiping(false), SLIDE.duration);
   });
   const pan = useMemo(
     () =>
