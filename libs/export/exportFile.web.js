@@ -1,14 +1,25 @@
 // The browser needs the address until it has started the download.
 const KEEP_ADDRESS_MS = 60 * 1000;
+// Each Blob is a call to another process, which then holds the contents in place of the page.
+const BLOB_LENGTH = 4 * 2 ** 20;
 
 export function createExportFile(userId, name, mediaType) {
-  const parts = [];
+  const blobs = [];
+  const waiting = [];
+  let waitingLength = 0;
   return {
-    append: (contents) => parts.push(new Blob([contents])),
-    discard: () => parts.splice(0),
+    append(contents) {
+      // Bytes are copied, since their owner may use the array again.
+      waiting.push(contents.slice());
+      waitingLength += contents.length;
+      if (waitingLength < BLOB_LENGTH) return;
+      blobs.push(new Blob(waiting.splice(0)));
+      waitingLength = 0;
+    },
+    discard: () => [blobs, waiting].forEach((parts) => parts.splice(0)),
     async share() {
       const link = document.createElement('a');
-      link.href = URL.createObjectURL(new Blob(parts, { type: mediaType }));
+      link.href = URL.createObjectURL(new Blob([...blobs, ...waiting], { type: mediaType }));
       link.download = name;
       link.click();
       setTimeout(() => URL.revokeObjectURL(link.href), KEEP_ADDRESS_MS);

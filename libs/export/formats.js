@@ -13,7 +13,9 @@ function csvPage(records, { head, tail }, conditions, isFirst) {
 
 function jsonPage(records, { head, tail }, conditions, isFirst) {
   const lines = records.map((record) => {
-    const cells = leadingCells(head(record), record.color, conditions).concat(bandCells(record.color));
+    const cells = leadingCells(head(record), record.color, conditions).concat(
+      bandCells(record.color)
+    );
     const first = Object.fromEntries(FIRST_COLUMNS.map((title, index) => [title, cells[index]]));
     return JSON.stringify(Object.assign(first, tail(record, conditions)));
   });
