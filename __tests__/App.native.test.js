@@ -1,75 +1,17 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import App from '../App.js';
 import { navigationRef } from '../stores/navigation.js';
-import { client } from '../network/client.js';
-import { startBackend } from './support/backend.js';
 import { installFakeBle } from './support/fakeBle.js';
-import { startIdentityProvider } from './support/identityProvider.js';
-import {
-  androidPicker,
-  appleAuthentication,
-  googleSignIn,
-  imagePicker,
-  keychain
-} from './support/native/modules.js';
+import { androidPicker, imagePicker } from './support/native/modules.js';
 import { pickedPhoto, resetPhone, rowCount, sharedText } from './support/native/phone.js';
 import { disk } from './support/native/sqlite.js';
+import { openTab, press, see, setUpBackendWithProviders } from './support/native/steps.js';
 import { patchLab } from './support/patches.js';
 import { serverPhotoCount } from './support/serverPhotos.js';
 
-configure({ asyncUtilTimeout: 60000 });
-
-let backend;
-let provider;
-beforeAll(async () => {
-  provider = await startIdentityProvider();
-  backend = await startBackend({
-    env: {
-      APPLE_CLIENT_IDS: 'bundle-id',
-      APPLE_KEYS_URL: provider.keysUrl,
-      GOOGLE_CLIENT_IDS: 'web-client',
-      GOOGLE_KEYS_URL: provider.keysUrl
-    }
-  });
-  client.defaults.baseURL = backend.url;
-});
-afterAll(() => Promise.all([provider.close(), backend.stop()]));
-
-const see = (text) => screen.findByText(text);
-async function press(name, role = 'button') {
-  // The first, since iOS also calls a tab a button.
-  const [control] = await screen.findAllByRole(role, { name, disabled: false, busy: false });
-  await act(async () => void fireEvent.press(control));
-}
-const openTab = (name) => act(async () => fireEvent.press(screen.getAllByLabelText(name).at(-1)));
-
-async function signInWithThePhonesProvider() {
-  const email = 'colorist@example.com';
-  if (Platform.OS === 'ios') {
-    const identityToken = provider.issue({
-      iss: 'https://appleid.apple.com',
-      aud: 'bundle-id',
-      email
-    });
-    appleAuthentication.requestAsync
-      .mockRejectedValueOnce(
-        Object.assign(new Error('Cancelled'), { code: 'ERR_REQUEST_CANCELED' })
-      )
-      .mockResolvedValueOnce({ identityToken, authorizationCode: 'code', user: 'user' });
-  } else {
-    googleSignIn.signIn
-      .mockRejectedValueOnce(Object.assign(new Error('Cancelled'), { code: '12501' }))
-      .mockResolvedValueOnce({
-        idToken: provider.issue({ iss: 'https://accounts.google.com', aud: 'web-client', email })
-      });
-  }
-  const button = Platform.OS === 'ios' ? 'Sign in with Apple' : 'Sign in with Google';
-  await press(button);
-  expect(screen.queryByText('Sign-in did not complete.')).toBeNull();
-  await press(button);
-}
+const world = setUpBackendWithProviders();
 
 async function pickFirstDay(date) {
   const timestamp = date.getTime();
@@ -83,13 +25,13 @@ async function pickFirstDay(date) {
 }
 
 test('a day on the phone: sign in, pair, scan, match, attach a photo, inspect and export', async () => {
+  const { backend } = world;
   resetPhone();
   const ble = installFakeBle({ radio: 'PoweredOff' });
   render(<App />);
-  await signInWithThePhonesProvider();
+  await world.signIn();
 
   await see('Bluetooth is off');
-  expect(keychain.size).toBe(1);
   await press('Open settings');
   expect(Platform.OS === 'ios' ? Linking.openSettings : Linking.sendIntent).toHaveBeenCalled();
   act(() => ble.setRadio('PoweredOn'));
@@ -106,7 +48,9 @@ test('a day on the phone: sign in, pair, scan, match, attach a photo, inspect an
       .map((value) => value.toFixed(2))
       .join(', ')
   );
-  expect(disk.database.prepare('SELECT origin FROM scans').pluck().all()).toEqual(['measured']);
+  expect(disk.database.prepare("SELECT color ->> 'origin' FROM scans").pluck().all()).toEqual([
+    'measured'
+  ]);
 
   await press(/Note and photo/);
   expect(imagePicker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
@@ -116,9 +60,10 @@ test('a day on the phone: sign in, pair, scan, match, attach a photo, inspect an
   expect(screen.queryByText('Take photo')).toBeNull();
   imagePicker.launchImageLibraryAsync.mockResolvedValueOnce({
     canceled: false,
-    assets: [pickedPhoto()]
+    assets: [{ ...pickedPhoto(), height: 1024 }]
   });
   await press('Choose photo');
+  await see('Remove photo');
   fireEvent.changeText(screen.getByLabelText('Note'), 'Hall wall');
 
   disk.failing = /UPDATE scans/;
