@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import SignInPrompt from '../components/account/SignInPrompt.js';
@@ -14,8 +15,15 @@ import { useDateRange } from '../hooks/useDateRange.js';
 import { useHeaderButtons } from '../components/ui/useHeaderButtons.js';
 import { useScanTrash } from '../hooks/useScanTrash.js';
 import { useInspections } from '../stores/inspections.js';
+import { useMatcher } from '../stores/matching.js';
 import { useScans } from '../stores/scans.js';
 import { useUser } from '../stores/session.js';
+
+/** A row leads to Match. This is apart from the list, which need not draw again as focus moves. */
+function MatchAhead() {
+  useMatcher(useIsFocused());
+  return null;
+}
 
 export default function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
@@ -97,6 +105,7 @@ export default function HistoryScreen({ navigation }) {
         }
         renderRecord={showsScans ? renderScan : renderInspection}
       />
+      {scans.data?.length > 0 && <MatchAhead />}
       {trash.count > 0 && (
         <UndoBar
           message={t('{{count}} scans deleted', { count: trash.count })}

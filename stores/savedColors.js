@@ -14,6 +14,7 @@ import { specificationOf } from '../libs/inspection/index.js';
 import { saveWithPhoto } from '../libs/photos/saveWithPhoto.js';
 import { usePreferences } from './preferences.js';
 import { changeRecords, useRecordsQuery } from './records.js';
+import { moveFolderTick } from './sources.js';
 
 const LAST_FOLDER = 'lastFolder';
 
@@ -43,6 +44,7 @@ export const saveColor = (saved) =>
 export const renameFolder = (folder, name) =>
   changeRecords(async (userId) => {
     await renameSavedFolder(userId, folder, name);
+    await moveFolderTick(userId, folder, name);
     const wasLast = (await readSetting(userId, LAST_FOLDER)) === folder;
     if (wasLast) await writeSetting(userId, LAST_FOLDER, name);
   });
