@@ -1,17 +1,24 @@
 import { useState } from 'react';
 import { inspect } from '../libs/inspection/index.js';
-import { useStandards } from '../stores/savedColors.js';
+import { useSuggestedStandard } from '../stores/inspections.js';
+import { useSavedColor, useStandards } from '../stores/savedColors.js';
 
-/** The standard inspected against last, or the only one. */
-const suggestedOf = (standards) =>
-  standards[0]?.lastUsed || standards.length === 1 ? standards[0] : undefined;
-
-/** Judges a scan against the standard in hand, at first the suggested one. `pick(null)` puts it down. */
+/**
+ * Judges a scan against the standard in hand, at first the suggested one. `pick(null)` puts it down.
+ * All the `standards` are read only to pick from, since a verdict should not wait for thousands.
+ */
 export function useInspection(scan) {
-  const standards = useStandards();
-  const [pickedId, pick] = useState();
-  const all = standards.data ?? [];
-  const standard =
-    pickedId === undefined ? suggestedOf(all) : all.find(({ id }) => id === pickedId);
-  return { standards, standard, inspection: standard && inspect(scan, standard), pick };
+  const [picked, pick] = useState();
+  const suggested = useSuggestedStandard();
+  const inHand = picked === undefined ? suggested.data : picked;
+  // The instrument's button can lead away from this screen, and to an edit of the standard.
+  const { data: current = inHand } = useSavedColor(inHand?.id);
+  const standard = current?.isStandard ? current : null;
+  const standards = useStandards({ enabled: !standard && suggested.isSuccess });
+  return {
+    standards: suggested.isSuccess ? standards : suggested,
+    standard,
+    inspection: standard && inspect(scan, standard),
+    pick
+  };
 }

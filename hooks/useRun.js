@@ -9,6 +9,7 @@ import {
   vibrateVerdict
 } from '../stores/inspections.js';
 import { useReadings } from './useReadings.js';
+import { useSessionHold } from './useSessionHold.js';
 
 /** The next batch's label as a form. It follows `lastBatch` until the user types. */
 function useCountingLabel(lastBatch) {
@@ -41,6 +42,8 @@ export function useRun(standard, lastBatch) {
   const [judged, setJudged] = useState(null);
   const [unsaved, setUnsaved] = useState([]);
   const waiting = useRef([]);
+  // A run needs no server, and has work under way at any moment.
+  useSessionHold(true);
 
   async function storeWaiting() {
     const batches = waiting.current.splice(0);

@@ -52,7 +52,7 @@ export default function InspectionScreen({ navigation, route }) {
               }}
             />
           }
-          onPick={({ id: standardId }) => pick(standardId)}
+          onPick={pick}
         />
         <DiscardDialog form={form} />
       </>

@@ -4,6 +4,7 @@ import { findInspection } from '../libs/database/batches.js';
 import {
   countInspectionsOf,
   findLastBatch,
+  findSuggestedStandard,
   inspectionTimeline,
   markVoid,
   relabelInspection,
@@ -26,6 +27,9 @@ export const useInspectionCount = (standardId) =>
 export const useCurrentInspection = (inspection) =>
   useRecordsQuery('inspection', findInspection, [inspection?.id], { enabled: Boolean(inspection) })
     .data ?? inspection;
+
+export const useSuggestedStandard = () =>
+  useRecordsQuery('suggestedStandard', findSuggestedStandard);
 
 export const useLastBatch = (standardId) =>
   useRecordsQuery('lastBatch', findLastBatch, [standardId]);

@@ -4,6 +4,7 @@ import { useScreenPreferences } from '../../hooks/useScreenPreferences.js';
 import { areComparable, conditionsLabel, lockedConditions } from '../../libs/color/index.js';
 import { compareColors } from '../../libs/compare/comparison.js';
 import { comparisonRoles, directionSentence, lockNote } from '../../libs/compare/labels.js';
+import { closenessLabel } from '../../libs/libraries/labels.js';
 import { formulaLabel, joinDetails } from '../../libs/text/labels.js';
 import { formatFixed } from '../../libs/text/numbers.js';
 import SpectrumChart from '../charts/SpectrumChart.js';
@@ -64,7 +65,7 @@ export default function Comparison({ pair, onType }) {
           </Txt>
           <Txt tone="muted">{joinDetails(formulaLabel(formula), conditionsLabel(conditions))}</Txt>
         </Inline>
-        <Txt variant="large">{directionSentence(labs[0], differences)}</Txt>
+        <Txt variant="large">{`${closenessLabel(terms.total)}. ${directionSentence(labs[0], differences)}`}</Txt>
       </SwatchPair>
       <Card title={t('Sample minus reference')}>
         <Differences reference={labs[0]} differences={differences} />

@@ -1,11 +1,21 @@
 import { write } from './connection.js';
-import { selectRecord, timeline, upsert } from './rows.js';
+import { selectRecord, selectRecords, timeline, upsert } from './rows.js';
 import { insertScan } from './scans.js';
 
 /** Also filters by `standardId`. */
 export const inspectionTimeline = timeline('inspections', 'createdAt', ({ standardId }) =>
   standardId ? { standardId } : {}
 );
+
+/** The standard inspected against last, or the user's only one; else null. */
+export async function findSuggestedStandard(userId) {
+  const [first, second] = await selectRecords(
+    `SELECT * FROM savedColors NOT INDEXED WHERE userId = ? AND isStandard
+     ORDER BY lastUsed DESC LIMIT 2`,
+    [userId]
+  );
+  return first && (first.lastUsed || !second) ? first : null;
+}
 
 /** The last batch that the user labelled for a standard. By row, since a clock can be wrong. */
 export const findLastBatch = (userId, standardId) =>

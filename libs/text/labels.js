@@ -12,16 +12,18 @@ export function formulaLabel(formula, factors = {}) {
 /** Parts of one line, without the empty ones. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
+// Functions, so that a row translates only the one that it shows.
+const ORIGIN_LABELS = {
+  demo: () => t('Demo'),
+  typed: () => t('Typed'),
+  imported: () => t('Imported'),
+  library: () => t('From a library'),
+  computed: () => t('Computed'),
+  srgb: () => t('Converted from sRGB')
+};
+
 /** Where a color's values came from; null if they were measured here. */
-export const originLabel = (origin) =>
-  ({
-    demo: t('Demo'),
-    typed: t('Typed'),
-    imported: t('Imported'),
-    library: t('From a library'),
-    computed: t('Computed'),
-    srgb: t('Converted from sRGB')
-  })[origin] ?? null;
+export const originLabel = (origin) => ORIGIN_LABELS[origin]?.() ?? null;
 
 export const colorCountLabel = (count) =>
   t('{{shown}} colors', { count, shown: formatCount(count) });

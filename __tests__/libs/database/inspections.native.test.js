@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { findInspection } from '../../../libs/database/batches.js';
 import {
   findLastBatch,
+  findSuggestedStandard,
   markVoid,
   relabelInspection,
   storeBatches
@@ -45,6 +46,19 @@ test('the last batch is the last one labelled here, whatever the clock said', as
   expect(await findLastBatch(ME, standard.id)).toEqual({ batchLabel: 'LOT-002', voidedAt: null });
   expect(await findLastBatch(OTHER, standard.id)).toBeNull();
   expect(await findLastBatch(ME, (await addColor(ME)).id)).toBeNull();
+});
+
+test('the only standard is suggested, and among several the one used last', async () => {
+  const suggested = async (userId) => (await findSuggestedStandard(userId))?.id;
+  const first = standard;
+  expect([await suggested(ME), await suggested(OTHER)]).toEqual([first.id, undefined]);
+  const second = await addColor(ME);
+  expect(await suggested(ME)).toBeUndefined();
+  for (const used of [first, second, first]) {
+    standard = used;
+    await storeBatches(ME, [batch('A')]);
+    expect(await suggested(ME)).toBe(used.id);
+  }
 });
 
 test('only its owner corrects or voids an inspection, and its figures stay', async () => {
