@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Routes } from '../../constants/routes.js';
 import { useInspections } from '../../stores/inspections.js';
@@ -24,7 +24,9 @@ function RunBatches({ standardId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const batches = useInspections({ standardId });
-  if (!batches.data?.length) return <QueryState query={batches} />;
+  // The verdict and the Scan button are drawn first.
+  const rows = useDeferredValue(batches.data);
+  if (!rows?.length) return <QueryState query={batches} />;
   return (
     <>
       <Card flush>
@@ -35,7 +37,7 @@ function RunBatches({ standardId }) {
         />
       </Card>
       <Txt variant="caption">{t('Latest batches. Tap one to correct or void it.')}</Txt>
-      {batches.data.map((inspection) => (
+      {rows.map((inspection) => (
         <BatchRow key={inspection.id} inspection={inspection} />
       ))}
     </>

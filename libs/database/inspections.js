@@ -37,7 +37,8 @@ async function insertInspection(db, userId, inspection) {
   // A count and not a time, since a clock can be wrong.
   await db.runAsync(
     `UPDATE savedColors SET lastUsed =
-       (SELECT coalesce(max(lastUsed), 0) + 1 FROM savedColors WHERE userId = ?) WHERE id = ?`,
+       (SELECT coalesce(max(lastUsed), 0) + 1 FROM savedColors NOT INDEXED WHERE userId = ?)
+     WHERE id = ?`,
     [userId, inspection.standardId]
   );
 }
@@ -75,6 +76,8 @@ export const markVoid = (userId, id, reason) =>
   });
 
 export async function countInspectionsOf(userId, standardId) {
-  const sql = 'SELECT count(*) AS total FROM inspections WHERE standardId = ? AND userId = ?';
+  // The standard tells whose they are, so that the index alone can count them.
+  const sql = `SELECT count(*) AS total FROM inspections
+    WHERE standardId = (SELECT id FROM savedColors WHERE id = ? AND userId = ?)`;
   return (await selectRecord(sql, [standardId, userId])).total;
 }
