@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import AllBatchesLink from '../components/inspection/AllBatchesLink.js';
 import InspectionDetails from '../components/inspection/InspectionDetails.js';
 import Button from '../components/ui/Button.js';
 import Card from '../components/ui/Card.js';
 import Inline from '../components/ui/Inline.js';
-import LinkRow from '../components/ui/LinkRow.js';
 import Notice from '../components/ui/Notice.js';
 import Page from '../components/ui/Page.js';
 import Txt from '../components/ui/Txt.js';
@@ -64,13 +64,7 @@ export default function InspectionRecordScreen({ navigation, route }) {
           </Inline>
         </Card>
       </InspectionDetails>
-      <Card flush>
-        <LinkRow
-          icon="insights"
-          title={t('All batches and charts')}
-          onPress={() => navigation.navigate(Routes.standard, { standardId })}
-        />
-      </Card>
+      <AllBatchesLink standardId={standardId} />
     </Page>
   );
 }

@@ -3,10 +3,9 @@ import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Routes } from '../../constants/routes.js';
 import { useInspections } from '../../stores/inspections.js';
-import Card from '../ui/Card.js';
-import LinkRow from '../ui/LinkRow.js';
 import QueryState from '../ui/QueryState.js';
 import Txt from '../ui/Txt.js';
+import AllBatchesLink from './AllBatchesLink.js';
 import InspectionRow from './InspectionRow.js';
 
 // Every batch has the list read again, and only one row is new.
@@ -22,20 +21,13 @@ const BatchRow = memo(
 /** A standard's latest batches, beneath the way to all of them. */
 function RunBatches({ standardId }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const batches = useInspections({ standardId });
   // The verdict and the Scan button are drawn first.
   const rows = useDeferredValue(batches.data);
   if (!rows?.length) return <QueryState query={batches} />;
   return (
     <>
-      <Card flush>
-        <LinkRow
-          icon="insights"
-          title={t('All batches and charts')}
-          onPress={() => navigation.navigate(Routes.standard, { standardId })}
-        />
-      </Card>
+      <AllBatchesLink standardId={standardId} />
       <Txt variant="caption">{t('Latest batches. Tap one to correct or void it.')}</Txt>
       {rows.map((inspection) => (
         <BatchRow key={inspection.id} inspection={inspection} />

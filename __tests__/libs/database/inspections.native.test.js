@@ -28,7 +28,10 @@ function batch(batchLabel, fields) {
 }
 
 test('a batch is stored with its scan, or neither is', async () => {
-  await expect(storeBatches(ME, [batch('A', { standardId: 'gone' })])).rejects.toThrow();
+  await expect(storeBatches(ME, [batch('A', { standardId: 'gone' })])).rejects.toHaveProperty(
+    'message',
+    expect.stringContaining('FOREIGN KEY')
+  );
   expect([rowCount('scans'), rowCount('inspections')]).toEqual([0, 0]);
   const good = batch('A');
   await storeBatches(ME, [good]);

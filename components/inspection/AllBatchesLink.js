@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Routes } from '../../constants/routes.js';
+import Card from '../ui/Card.js';
+import LinkRow from '../ui/LinkRow.js';
+
+export default function AllBatchesLink({ standardId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card flush>
+      <LinkRow
+        icon="insights"
+        title={t('All batches and charts')}
+        onPress={() => navigation.navigate(Routes.standard, { standardId })}
+      />
+    </Card>
+  );
+}
