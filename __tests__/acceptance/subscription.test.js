@@ -90,8 +90,8 @@ browserTest(
     await app.back();
     await app.tap('Compare');
     await app.tap(/^From the atlas/);
-    await app.see(/under each illuminant/);
-    await app.see('Computed');
+    await app.marked('metamerism').waitFor();
+    await app.see(/Computed/);
   }
 );
 
