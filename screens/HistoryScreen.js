@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import SignInPrompt from '../components/account/SignInPrompt.js';
@@ -14,14 +13,17 @@ import { Routes } from '../constants/routes.js';
 import { useDateRange } from '../hooks/useDateRange.js';
 import { useHeaderButtons } from '../components/ui/useHeaderButtons.js';
 import { useScanTrash } from '../hooks/useScanTrash.js';
+import { useWhenIdle } from '../hooks/useWhenIdle.js';
 import { useInspections } from '../stores/inspections.js';
 import { useMatcher } from '../stores/matching.js';
 import { useScans } from '../stores/scans.js';
 import { useUser } from '../stores/session.js';
 
-/** A row leads to Match. This is apart from the list, which need not draw again as focus moves. */
+/** A row leads to Match. Apart from the list, which need not draw again for it. */
 function MatchAhead() {
-  useMatcher(useIsFocused());
+  const [isWanted, setWanted] = useState(false);
+  useWhenIdle(() => setWanted(true));
+  useMatcher(isWanted);
   return null;
 }
 
