@@ -3,12 +3,13 @@ import Papa from 'papaparse';
 import { t } from '../../i18n.js';
 import { CgatsKeywords } from './cgatsKeywords.js';
 import { problemAt } from './problem.js';
-import { layoutOf, missingColumn } from './table/layout.js';
+import { layoutOf, missingColumn, MOST_COLUMNS } from './table/layout.js';
 import { TableReader } from './table/tableReader.js';
 import { cellText, wordsOf } from './table/words.js';
 import { eachLine } from './text.js';
 
 const MARKER = /^[ \t"]*((?:BEGIN|END)_DATA(?:_FORMAT)?)(?![\w])"?/i;
+const LONGEST_LINE = 20 * MOST_COLUMNS;
 const NUMBERS_ONLY = /^[-+\d.,eE\s]+$/;
 
 export const isCgats = (text) => /^[ \t"]*BEGIN_DATA(_FORMAT)?["\s,;]*?($|\s)/im.test(text);
@@ -112,6 +113,9 @@ export function* readCgats(text, findings) {
     lastLine = line;
     const found = MARKER.exec(content);
     const marker = found?.[1].toUpperCase();
+    if (content.length > LONGEST_LINE || table.fields.length > MOST_COLUMNS) {
+      throw problemAt(line, t('the table is too wide to be one of colors.'));
+    }
     if (part === 'format') return readFormat(content);
     if (part === 'data' && !marker) return table.readLine(content, line);
     if (!marker) return keywords.readLine(content);

@@ -5,7 +5,7 @@ import { assertColorCount } from './limits.js';
 import { assertSurface, problemAt } from './problem.js';
 import { conditionsInText, modeIn } from './statedConditions.js';
 import { findHeader } from './table/header.js';
-import { layoutOf } from './table/layout.js';
+import { layoutOf, MOST_COLUMNS } from './table/layout.js';
 import { eachRow, filledWidth } from './table/rows.js';
 import { TableReader } from './table/tableReader.js';
 import { meaningOf, wavelengthIn } from './table/titles.js';
@@ -51,6 +51,8 @@ function* readColorsAcrossColumns(text, start, findings, options) {
   const steps = eachRow(text, start, (all, line) => {
     const cells = all.slice(start.column);
     assertColorCount(cells.length - 1);
+    if (rows.length > MOST_COLUMNS)
+      throw problemAt(line, t('the column of wavelengths is too long.'));
     const { role, axis } = meaningOf(cells[0]);
     if (wavelengthIn(cells[0] ?? '')) return rows.push({ cells, line, isBand: true });
     if (line !== start.line && !role && !axis) return findings.leaveOut(line, cells[0]);

@@ -44,7 +44,11 @@ export const PREFIX = '(?:[\\w.-]{1,40}:)?';
 
 export const brokenXml = (line) => problemAt(line, t('the XML is damaged or cut short.'));
 
+// Room for a picture of the sample, which an object may hold.
+const LONGEST_PART = 2 * 2 ** 20;
+
 function parsePart(part, line) {
+  if (part.length > LONGEST_PART) throw problemAt(line, t('the object is larger than 2 MB.'));
   const wrapped = `<part>${part}</part>`;
   const { err } = XMLValidator.validate(wrapped);
   if (err) throw brokenXml(line + (err.line ?? 1) - 1);

@@ -147,6 +147,7 @@ test.each([
   [Buffer.from([0xff, 0xd8, 0xff, 0xe0]), 'image'],
   [Buffer.alloc(32 * 2 ** 20 + 1), 'larger than 32 MB'],
   [`L,a,b\n${'1,2,3\n'.repeat(100001)}`, 'more than 100,000 colors'],
+  [cgats('LAB_L\n'.repeat(6000), ''), 'too wide'],
   ['Dear customer,\nplease find', 'No colors were found'],
   ['name,L,a\nRed,50,60', 'Line 1: the column "b" is missing'],
   ['name,L,a,b,L,a,b\nRed,1,2,3,4,5,6', 'two columns are called "L"'],

@@ -5,7 +5,7 @@ import { meaningOf } from './titles.js';
 
 // Fewer numeric titles than this are something else, such as the sizes of cans.
 const FEWEST_BANDS = 5;
-const MOST_COLUMNS = 5000;
+export const MOST_COLUMNS = 5000;
 // Runs of columns whose letters would be taken for Lab's or XYZ's.
 const OTHER_SPACES = ['rgb', 'hsl', 'hsb', 'luv', 'lch'];
 
