@@ -34,12 +34,14 @@ function useCountingLabel(lastBatch) {
 
 /**
  * Judges and stores every reading against `standard` while the screen is in front. `latest` is the
- * last inspection of this visit. Batches that could not be stored are `unsaved`, and are tried again
- * with the next one or by `retry`. `control` is for the field "batchLabel".
+ * last inspection of this visit, and `isStoring` says that a newer one is on its way. Batches that
+ * could not be stored are `unsaved`, and are tried again with the next one or by `retry`. `control`
+ * is for the field "batchLabel".
  */
 export function useRun(standard, lastBatch) {
   const { control, takeLabel } = useCountingLabel(lastBatch);
   const [judged, setJudged] = useState(null);
+  const [storing, setStoring] = useState(0);
   const [unsaved, setUnsaved] = useState([]);
   const waiting = useRef([]);
   // A run needs no server, and has work under way at any moment.
@@ -59,11 +61,14 @@ export function useRun(standard, lastBatch) {
   useReadings(async (reading) => {
     const batch = judgeBatch(reading, standard, takeLabel());
     waiting.current.push(batch);
+    setStoring((count) => count + 1);
     // First, so that a verdict that has been seen is on record, or is said not to be.
     await storeWaiting();
     setJudged(batch.inspection);
+    setStoring((count) => count - 1);
     vibrateVerdict(batch.inspection.pass);
   });
 
-  return { control, latest: useCurrentInspection(judged), unsaved, retry: storeWaiting };
+  const latest = useCurrentInspection(judged);
+  return { control, latest, isStoring: storing > 0, unsaved, retry: storeWaiting };
 }

@@ -31,10 +31,10 @@ import { useSavedColor } from '../stores/savedColors.js';
 
 function Run({ standard, lastBatch }) {
   const { t } = useTranslation();
-  const { control, latest, unsaved, retry } = useRun(standard, lastBatch);
+  const { control, latest, isStoring, unsaved, retry } = useRun(standard, lastBatch);
   const { activity, problem } = useInstrument();
   // The last verdict must not pass for that of a batch under way, or of one that was not read.
-  const isOutdated = useIsAveraging() || activity === 'scanning' || Boolean(problem);
+  const isOutdated = useIsAveraging() || activity === 'scanning' || isStoring || Boolean(problem);
   const page = useRef(null);
   useEffect(() => {
     page.current?.scrollTo({ y: 0 });
