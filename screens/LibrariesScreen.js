@@ -14,20 +14,14 @@ import { useSignedInNavigation } from '../hooks/useSignedInNavigation.js';
 import { premiumLockLabel } from '../libs/billing/labels.js';
 import { useJobs } from '../stores/jobs.js';
 import { useCatalogCheck, useLibraries } from '../stores/libraries.js';
-import { useSearchableLibraries } from '../stores/librarySearch.js';
 import { usePremium } from '../stores/premium.js';
 import { useSources } from '../stores/sources.js';
 
 export default function LibrariesScreen() {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const libraries = useLibraries((state) => state.libraries);
   const { usable, locked, isWhole, query: ownQuery } = useSources();
-  const catalog = useCatalogCheck(isFocused);
-  const search = useSearchableLibraries(
-    usable.filter(({ kind }) => kind !== 'folder'),
-    isFocused && isWhole
-  );
+  const catalog = useCatalogCheck(useIsFocused());
   const navigateSignedIn = useSignedInNavigation();
   useHeaderButtons({
     icon: 'file-open',
@@ -47,7 +41,8 @@ export default function LibrariesScreen() {
   return (
     <SearchPage
       label={t('Search by name or code')}
-      query={isWhole ? search : ownQuery}
+      sources={usable.filter(({ kind }) => kind !== 'folder')}
+      waitingFor={!isWhole && ownQuery}
       footnote={<LockedNotice locked={locked} />}
     >
       <FlatList

@@ -35,7 +35,7 @@ function LibraryColors({ source, navigation }) {
   }
 
   return (
-    <SearchPage label={t('Search this library')} query={query}>
+    <SearchPage label={t('Search this library')} sources={[source]}>
       <VirtualizedList
         data={entry}
         getItemCount={(data) => data?.library.size ?? 0}

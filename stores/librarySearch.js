@@ -1,21 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { pacing } from '../libs/files/pace.js';
 import { loadLibraries } from '../libs/libraries/loadLibraries.js';
-import { nextTurn } from '../libs/libraries/nextTurn.js';
 import { namedColorAt, sourceKey } from '../libs/libraries/sources.js';
-import { prepareSearch, searchColors } from '../libs/libraries/textSearch.js';
-
-const COLORS_PER_TURN = 2000;
+import { prepareMoreSearch, searchColors } from '../libs/libraries/textSearch.js';
 
 async function prepareInTurns(libraries) {
-  let sincePause = Infinity;
+  const pause = pacing();
   for (const library of libraries) {
-    for (const count of prepareSearch(library)) {
-      sincePause += count;
-      if (sincePause < COLORS_PER_TURN) continue;
-      sincePause = 0;
-      await nextTurn();
-    }
+    while (prepareMoreSearch(library)) await pause();
   }
 }
 

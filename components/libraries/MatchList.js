@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Space } from '../../constants/theme.js';
@@ -7,9 +7,15 @@ import { useSteadyHandler } from '../../hooks/useSteadyHandler.js';
 import { swatchOf } from '../../libs/color/index.js';
 import { describeMatches } from '../../libs/libraries/matchLabels.js';
 import { useMatches } from '../../stores/matching.js';
+import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import Txt from '../ui/Txt.js';
+import { KeepableMatches } from './KeepButton.js';
 import MatchRow, { MatchRows } from './MatchRow.js';
+
+const NONE = [];
+// The best of each of hundreds of folders is drawn this many at a time.
+const ROWS_AT_ONCE = 50;
 
 /** The nearest colors to the named color `target`, or `empty`. It follows the pickers by itself. */
 export default function MatchList({ loaded, target, sort, empty, onCompare, onKeep }) {
@@ -18,6 +24,12 @@ export default function MatchList({ loaded, target, sort, empty, onCompare, onKe
   const targetHex = useMemo(() => swatchOf(target.color).hex, [target]);
   const compare = useSteadyHandler((rank) => onCompare(matches[rank].named));
   const keep = useSteadyHandler((rank) => onKeep(matches[rank].named));
+  const [limit, setLimit] = useState(ROWS_AT_ONCE);
+  const rows = useMemo(
+    () => describeMatches(matches.slice(0, limit), sort),
+    [matches, limit, sort]
+  );
+  const keepable = useDeferredValue(matches, NONE);
   if (matches.length === 0) return empty;
   return (
     <>
@@ -25,18 +37,23 @@ export default function MatchList({ loaded, target, sort, empty, onCompare, onKe
         <Txt variant="caption" numberOfLines={1} style={styles.heading}>
           {t('Nearest to {{name}}, on the left', { name: target.name })}
         </Txt>
-        <MatchRows value={describeMatches(matches, sort)}>
-          {matches.map((_, rank) => (
-            <MatchRow
-              key={rank}
-              rank={rank}
-              targetHex={targetHex}
-              onCompare={compare}
-              onKeep={keep}
-            />
-          ))}
+        <MatchRows value={rows}>
+          <KeepableMatches value={keepable}>
+            {rows.map((_, rank) => (
+              <MatchRow
+                key={rank}
+                rank={rank}
+                targetHex={targetHex}
+                onCompare={compare}
+                onKeep={keep}
+              />
+            ))}
+          </KeepableMatches>
         </MatchRows>
       </Card>
+      {matches.length > limit && (
+        <Button title={t('Show more')} onPress={() => setLimit(limit + ROWS_AT_ONCE)} />
+      )}
       {matches.some(({ named }) => named.color.origin === 'srgb') && (
         <Txt variant="caption">
           {t(

@@ -2,10 +2,10 @@
 // is drawn once; and the row is built of few parts, since Match waits for ten of them.
 import { createContext, memo, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Palette, PRESSED_OPACITY, Size, Space } from '../../constants/theme.js';
-import Icon from '../ui/Icon.js';
+import { Palette, Size, Space } from '../../constants/theme.js';
 import Touchable from '../ui/Touchable.js';
 import Txt from '../ui/Txt.js';
+import KeepButton from './KeepButton.js';
 
 /** What each row shows, by rank: the results of describeMatches. */
 export const MatchRows = createContext([]);
@@ -43,26 +43,6 @@ function Figure({ rank }) {
   );
 }
 
-const [KEEP_ICON, KEPT_ICON] = [
-  <Icon key="icon" name="bookmark-border" />,
-  <Icon key="icon" name="bookmark" />
-];
-
-function Keep({ rank, onKeep }) {
-  const { keepLabel, isSaved } = useContext(MatchRows)[rank];
-  return (
-    <Touchable
-      role="button"
-      aria-label={keepLabel}
-      testID="keep-match"
-      onPress={() => onKeep(rank)}
-      style={({ pressed }) => [styles.keep, pressed && styles.faded]}
-    >
-      {isSaved ? KEPT_ICON : KEEP_ICON}
-    </Touchable>
-  );
-}
-
 /** The match at `rank`, with its swatch touching the target's. The handlers get the rank. */
 export default memo(function MatchRow({ rank, targetHex, onCompare, onKeep }) {
   return (
@@ -81,7 +61,7 @@ export default memo(function MatchRow({ rank, targetHex, onCompare, onKeep }) {
           <Figure rank={rank} />
         </View>
       </Touchable>
-      <Keep rank={rank} onKeep={onKeep} />
+      <KeepButton rank={rank} onKeep={onKeep} />
     </View>
   );
 });
@@ -106,7 +86,5 @@ const styles = StyleSheet.create({
     boxShadow: `0 0 0 ${Size.line}px ${Palette.divider}`
   },
   names: { flex: 1, marginLeft: Space.m, marginRight: Space.xs },
-  figure: { alignItems: 'flex-end' },
-  keep: { width: Size.touch, height: Size.touch, alignItems: 'center', justifyContent: 'center' },
-  faded: { opacity: PRESSED_OPACITY }
+  figure: { alignItems: 'flex-end' }
 });

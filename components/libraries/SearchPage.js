@@ -3,27 +3,32 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Routes } from '../../constants/routes.js';
 import { Size, Space } from '../../constants/theme.js';
+import { useSearchableLibraries } from '../../stores/librarySearch.js';
 import QueryState from '../ui/QueryState.js';
 import SearchField from '../ui/SearchField.js';
 import SearchResults from './SearchResults.js';
 
 /**
- * A search box over `children`, which give way to results while it holds text. `query` is of
- * useSearchableLibraries, and `footnote` follows the results.
+ * A search box over `children`, which give way to results while it holds text. `sources` are
+ * loaded once the box is touched; `waitingFor` is a query that must finish first, if any.
+ * `footnote` follows the results.
  */
-export default function SearchPage({ label, query, footnote, children }) {
+export default function SearchPage({ label, sources, waitingFor, footnote, children }) {
   const navigation = useNavigation();
   const [typed, setTyped] = useState('');
   const isSearching = typed.trim() !== '';
+  const [wasFocused, setFocused] = useState(false);
+  const search = useSearchableLibraries(sources, (wasFocused || isSearching) && !waitingFor);
+  const query = waitingFor || search;
   const open = (named) => navigation.navigate(Routes.color, { named });
   return (
     <>
-      <View style={styles.box}>
+      <View style={styles.box} onFocus={() => setFocused(true)}>
         <SearchField label={label} value={typed} onChange={setTyped} />
         {isSearching && <QueryState query={query} />}
       </View>
-      {isSearching && query.data && (
-        <SearchResults entries={query.data} typed={typed} onOpen={open}>
+      {isSearching && search.data && (
+        <SearchResults entries={search.data} typed={typed} onOpen={open}>
           {footnote}
         </SearchResults>
       )}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { formatCount } from '../../libs/text/numbers.js';
@@ -13,6 +13,7 @@ import LibraryColorRow from './LibraryColorRow.js';
 // What fits above a keyboard and a little more, so that a keystroke draws no more than it must.
 const FIRST_ROWS = 10;
 const MORE_ROWS = 50;
+const SCROLL_REPORT_MS = 100;
 
 /** The colors that `typed` finds in `entries` of useSearchableLibraries. `children` follow them. */
 export default function SearchResults({ entries, typed, onOpen, children }) {
@@ -20,14 +21,21 @@ export default function SearchResults({ entries, typed, onOpen, children }) {
   const [asked, setAsked] = useState(null);
   const limit = asked?.typed === typed ? asked.limit : FIRST_ROWS;
   const { colors, total } = useColorSearch(entries, typed, limit);
+  const scroller = useRef();
+  const isScrolled = useRef(false);
+  useLayoutEffect(() => {
+    if (isScrolled.current) scroller.current.scrollTo({ y: 0, animated: false });
+  }, [typed]);
   const brands = entries.filter(({ source }) => source.codesOnly).map(({ brand }) => brand);
   const hint =
     brands.length > 0 && t('{{brands}} can be found by code only.', { brands: brands.join(', ') });
   return (
     <ScrollView
+      ref={scroller}
+      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+      scrollEventThrottle={SCROLL_REPORT_MS}
       contentContainerStyle={usePageStyle()}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       tabIndex={0}
       testID="search-results"
     >

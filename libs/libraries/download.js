@@ -29,6 +29,7 @@ export async function downloadLibrary(job, onProgress) {
   if ((await checksumOf(text)) !== listed.sha256) {
     throw new Error(t('The download was damaged'));
   }
+  await nextTurn();
   const { description, pages } = await packAsListed(text, listed);
   await installDownload(job.id, { ...description, sizeBytes: listed.sizeBytes }, pages);
 }

@@ -55,11 +55,9 @@ export function pickerState(color, libraries, { sort, spectraOnly }) {
   if (sort === 'spectral' || spectraOnly) {
     return { lock: null, note: t('Lab-only libraries have no spectra, and are left out.') };
   }
-  const [first] = stated;
+  const labels = [...new Set(stated.map(conditionsLabel))];
   return {
-    lock: libraries.some((library) => library.hasSpectra) ? null : first,
-    note: stated.every((other) => sameConditions(other, first))
-      ? t('Lab-only library: shown at {{conditions}}', { conditions: conditionsLabel(first) })
-      : t('Lab-only colors are each shown under their own conditions')
+    lock: libraries.some((library) => library.hasSpectra) ? null : stated[0],
+    note: t('Lab-only library: shown at {{conditions}}', { conditions: labels.join(', ') })
   };
 }

@@ -1,6 +1,8 @@
+import pLimit from 'p-limit';
 import { readDownload } from '../database/libraries.js';
 import { listColorsInFolders } from '../database/matchFolders.js';
 import { readOwnLibrary } from '../database/ownLibraries.js';
+import { pacing } from '../files/pace.js';
 import { libraryFromColors } from '../matching/index.js';
 import { libraryFromPages } from './pages.js';
 
@@ -22,11 +24,20 @@ function loadOnce(source, load) {
   return loaded.get(keyOf(source)).library;
 }
 
-async function readLibrary(source) {
+// Bundled libraries are unpacked one after another, and the screen draws between them.
+const inTurn = pLimit(1);
+const pause = pacing();
+
+const readBundled = ({ id }) =>
+  inTurn(async () => {
+    const { default: pages } = await import('../../constants/libraries/pages.json');
+    await pause();
+    return libraryFromPages(id, pages[id]);
+  });
+
+function readLibrary(source) {
   if (source.kind === 'own') return readOwnLibrary(source.userId, source);
-  if (source.downloaded) return readDownload(source);
-  const { default: pages } = await import('../../constants/libraries/pages.json');
-  return libraryFromPages(source.id, pages[source.id]);
+  return source.downloaded ? readDownload(source) : readBundled(source);
 }
 
 /** Resolves to the matcher's form of installed and own libraries. Each version is read once. */

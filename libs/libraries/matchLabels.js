@@ -9,9 +9,8 @@ const UNMARKED_ORIGINS = ['srgb', 'library'];
 
 function describeMatch({ name, named, dE, rms, conditions }, sort) {
   const { origin } = named.color;
-  const isSaved = Boolean(named.savedColorId);
   const source = joinDetails(
-    isSaved && t('Saved'),
+    named.savedColorId && t('Saved'),
     named.detail,
     !UNMARKED_ORIGINS.includes(origin) && originLabel(origin),
     conditionsLabel(conditions)
@@ -22,9 +21,7 @@ function describeMatch({ name, named, dE, rms, conditions }, sort) {
     hex: swatchOf(named.color).hex,
     details: fit ? `${source}\n${fit}` : source,
     dE: formatFixed(dE),
-    closeness: closenessLabel(dE),
-    isSaved,
-    keepLabel: isSaved ? t('Open {{name}}', { name }) : t('Keep {{name}}', { name })
+    closeness: closenessLabel(dE)
   };
 }
 

@@ -1,7 +1,7 @@
 // Libraries are stored and bundled as pages: JSON text of the matcher's runs (libs/matching/library.js)
 // with their numbers in base64. A page is checked as it is written, so reading one only copies.
 // It is text because expo-sqlite corrupts BLOBs in the browser.
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { libraryFromRuns, runsOf } from '../matching/index.js';
 
 // Few enough that the screen answers between pages.
@@ -9,21 +9,26 @@ export const COLORS_PER_PAGE = 1000;
 const REFLECTANCE_SCALE = 10000;
 const LAB_SCALE = 100;
 
-const toBase64 = (numbers) => fromByteArray(new Uint8Array(numbers.buffer));
+const toText = (numbers) => toBase64(new Uint8Array(numbers.buffer));
+
+function fromText(text, Numbers) {
+  const { buffer, byteOffset, length } = fromBase64(text);
+  return new Numbers(buffer, byteOffset, length / Numbers.BYTES_PER_ELEMENT);
+}
 
 /** Two bytes for each number where that gives every one back to the last bit, else eight. */
 function encode(values, scale) {
   const steps = new Int16Array(values.length);
   for (let at = 0; at < values.length; at++) {
     steps[at] = Math.round(values[at] * scale);
-    if (steps[at] / scale !== values[at]) return { doubles: toBase64(new Float64Array(values)) };
+    if (steps[at] / scale !== values[at]) return { doubles: toText(new Float64Array(values)) };
   }
-  return { scale, steps: toBase64(steps) };
+  return { scale, steps: toText(steps) };
 }
 
 function decode({ doubles, scale, steps }) {
-  if (doubles) return new Float64Array(toByteArray(doubles).buffer);
-  const values = new Float64Array(new Int16Array(toByteArray(steps).buffer));
+  if (doubles) return fromText(doubles, Float64Array);
+  const values = new Float64Array(fromText(steps, Int16Array));
   for (let at = 0, end = values.length; at < end; at++) values[at] /= scale;
   return values;
 }

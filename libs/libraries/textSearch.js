@@ -25,14 +25,14 @@ function foldPart({ codes, names }, first) {
   return { first, whole, words: text.split(LINE_END), compact: whole.split(LINE_END) };
 }
 
-/** Prepares a library for searchColors, unless that is done. Yields the size of each part folded. */
-export function* prepareSearch(library) {
+/** Prepares one more part of a library for searchColors. False if there was none left. */
+export function prepareMoreSearch(library) {
   if (!indexes.has(library)) indexes.set(library, []);
   const parts = indexes.get(library);
-  while (parts.length * COLORS_PER_PART < library.size) {
-    parts.push(foldPart(library, parts.length * COLORS_PER_PART));
-    yield parts.at(-1).words.length;
-  }
+  const first = parts.length * COLORS_PER_PART;
+  if (first >= library.size) return false;
+  parts.push(foldPart(library, first));
+  return true;
 }
 
 /** Calls `onHit(index, rank)` for each color that has all `words`, in any order. */

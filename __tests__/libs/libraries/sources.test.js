@@ -20,7 +20,13 @@ test.each([
   ['spectra and paints', gray, [gray, lab(50)], null, 'Lab-only library: shown at D50/2°'],
   ['paints alone', gray, [lab(50)], D50, 'Lab-only library: shown at D50/2°'],
   ['typed colors alone', gray, [lab(50, D65)], D65, 'Lab-only library: shown at D65/10°'],
-  ['Lab under two conditions', gray, [gray, lab(50), lab(50, D65)], null, /their own conditions/],
+  [
+    'Lab under two conditions',
+    gray,
+    [gray, lab(50), lab(50, D65)],
+    null,
+    'shown at D50/2°, D65/10°'
+  ],
   ['a Lab that paints cannot meet', lab(50, D65), [gray, lab(50)], D65, /1 source .* left out/]
 ])('the pickers for %s', (_, target, colors, lock, note) => {
   const libraries = colors.map((color) => libraryOf(color));

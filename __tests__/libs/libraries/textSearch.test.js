@@ -1,11 +1,11 @@
 import { BUNDLED_LIBRARIES } from '../../../constants/libraries/index.js';
 import pages from '../../../constants/libraries/pages.json';
 import { libraryFromPages } from '../../../libs/libraries/pages.js';
-import { prepareSearch, searchColors } from '../../../libs/libraries/textSearch.js';
+import { prepareMoreSearch, searchColors } from '../../../libs/libraries/textSearch.js';
 import { libraryFromColors } from '../../../libs/matching/index.js';
 
 function prepared(library) {
-  Array.from(prepareSearch(library));
+  while (prepareMoreSearch(library));
   return library;
 }
 
