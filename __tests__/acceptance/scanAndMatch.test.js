@@ -121,6 +121,7 @@ browserTest('6. Matching: one library gives its 10 nearest colors by ascending d
   await app.marked('match-row').first().click();
   expect(Number(await app.marked('dE').innerText())).toBeCloseTo(expected[0], 2);
   await app.see('dE2000 · D50/2°');
+  await app.marked('pickers').click();
   expect(await app.radio('D65').isDisabled()).toBe(true);
 });
 
