@@ -8,6 +8,8 @@ import { attachPhoto, confirmAccountDeletion } from './support/steps.js';
 const browserTest = setUpBrowserTests();
 const REFUSALS = { cutsNetwork: true };
 
+const scansIn = (database) => database.prepare('SELECT * FROM scans').all();
+
 async function scanAsGuest(app) {
   await app.tap('Continue as guest');
   await app.prepareInstrument();
@@ -156,7 +158,26 @@ browserTest(
 
     await confirmAccountDeletion(app);
     await app.button('Continue as guest').waitFor();
-    const scans = (database) => database.prepare('SELECT * FROM scans').all();
-    expect(await withStoredDatabase(app.page, scans)).toEqual([]);
+    expect(await withStoredDatabase(app.page, scansIn)).toEqual([]);
   }
+);
+
+browserTest(
+  'a lost account’s records can be erased from Settings, after a question',
+  async (app, backend) => {
+    const email = await signUpAndScan(app);
+    await app.back();
+    await signOut(app);
+    await loseAccount(backend, email);
+    await app.signUp(email);
+    await app.tap('Decide later');
+    await app.openTab('Settings');
+    await app.tap('Records of an earlier account');
+    await app.tap('Erase the records');
+    await app.tap('Erase');
+    await app.see('The records were erased');
+    await app.button('Records of an earlier account').waitFor({ state: 'detached' });
+    expect(await withStoredDatabase(app.page, scansIn)).toEqual([]);
+  },
+  REFUSALS
 );

@@ -60,7 +60,7 @@ async function restoreLibraries({ db, userId, backup, progress, outcome }) {
         return progress.pause();
       }
     );
-    await putOwnLibrary(db, userId, { ...library, colors });
+    await putOwnLibrary(db, userId, { ...library, colors }, progress.pause);
     outcome[heldSince ? 'updated' : 'added']++;
   }
 }

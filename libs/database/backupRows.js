@@ -18,6 +18,9 @@ const REFERENCES = {
 // These change without an edit, so the phone's own value stands.
 const NOT_EDITS = ['id', 'lastUsed', 'inspected'];
 
+// A label that was corrected on another phone does not undo a voiding.
+const SET_ONCE = ['voidedAt', 'voidReason'];
+
 const notTrashed = (table) => (table === 'scans' ? 'AND NOT trashed' : '');
 
 export async function countRecords(db, table, userId) {
@@ -79,7 +82,11 @@ function upsertAll(db, table, userId, records) {
   const fields = Object.keys(records[0]);
   const updates = fields
     .filter((name) => !NOT_EDITS.includes(name))
-    .map((name) => `${name} = excluded.${name}`);
+    .map((name) =>
+      SET_ONCE.includes(name)
+        ? `${name} = coalesce(${name}, excluded.${name})`
+        : `${name} = excluded.${name}`
+    );
   if (PHOTO_TABLES.includes(table)) {
     updates.push('photoUrl = iif(photoId IS excluded.photoId, photoUrl, NULL)');
   }

@@ -14,6 +14,7 @@ import { addInspection, addScan, patchColor } from '../../support/records.js';
 import {
   addEverything,
   backUp,
+  edited,
   everythingOf,
   PREFERENCES,
   restore,
@@ -96,6 +97,19 @@ test('the later edit stands, whichever side made it', async () => {
   expect(await restore(bob, laterFile)).toEqual({ added: 0, updated: 2 });
   expect(await everythingOf(bob)).toEqual(later);
   expect(await jobsOfType('deletePhoto')).toMatchObject([{ subject: original.scans[0].photoId }]);
+});
+
+test('a label that another phone corrected later leaves an inspection void', async () => {
+  const later = { batchLabel: 'Lot 2b', updatedAt: '2999-01-01T00:00:00.000Z' };
+  const unvoided = { ...later, voidedAt: null, voidReason: null };
+  await restore(
+    ann,
+    edited(file, 'inspections/1.json', ([, voided]) => Object.assign(voided, unvoided))
+  );
+  expect((await everythingOf(ann)).inspections[1]).toEqual({
+    ...original.inspections[1],
+    ...later
+  });
 });
 
 test('an inspection marks a scan that the phone already had', async () => {
