@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { createExportFile, shareExistingFile } from '../../../libs/export/exportFile';
+import { createExportFile, shareExistingFile } from '../../../libs/export/exportFile.js';
 import { share } from '../../support/native/modules.js';
 import { resetPhone, sharedText } from '../../support/native/phone.js';
 
