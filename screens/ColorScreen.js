@@ -37,7 +37,7 @@ function StandardLink({ saved, onPress }) {
 export default function ColorScreen({ route }) {
   const { t } = useTranslation();
   const navigateSignedIn = useSignedInNavigation();
-  const query = useSavedColor(route.params.named.savedColorId);
+  const query = useSavedColor(route.params.named.savedColorId, route.params.saved);
   const saved = query.data;
   const named = saved ? namedSavedColor(saved) : route.params.named;
   const lock = lockedConditions(named.color);

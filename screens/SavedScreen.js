@@ -5,15 +5,13 @@ import FolderCard from '../components/records/FolderCard.js';
 import NothingFound from '../components/records/NothingFound.js';
 import OpenableColorRow from '../components/records/OpenableColorRow.js';
 import EmptyState from '../components/ui/EmptyState.js';
-import RecordList from '../components/ui/RecordList.js';
+import RecordList, { byPosition } from '../components/ui/RecordList.js';
 import SearchField from '../components/ui/SearchField.js';
 import Segmented from '../components/ui/Segmented.js';
 import { useHeaderButtons } from '../components/ui/useHeaderButtons.js';
 import { Routes } from '../constants/routes.js';
 import { useSavedList } from '../hooks/useSavedList.js';
 import { useUser } from '../stores/session.js';
-
-const keyOf = ({ id, name }) => id ?? `folder ${name}`;
 
 const renderEntry = (entry) =>
   entry.id ? (
@@ -90,7 +88,7 @@ export default function SavedScreen({ navigation }) {
     <RecordList
       query={query}
       records={entries ?? []}
-      keyOf={keyOf}
+      keyOf={byPosition}
       header={header}
       empty={empty}
       renderRecord={renderEntry}

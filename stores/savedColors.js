@@ -26,9 +26,12 @@ export const useFolderColors = (folder, options) =>
 export const useFolders = (options) => useRecordsQuery('folders', listFolders, [], options);
 export const useStandards = (options) => useRecordsQuery('standards', listStandards, [], options);
 
-/** Its `data` is null once the color is deleted. Without an `id` it reads nothing. */
-export const useSavedColor = (id) =>
-  useRecordsQuery('savedColor', findSavedColor, [id], { enabled: Boolean(id) });
+/** Its `data` is the record `inHand` until that is read again, and null once it is deleted. */
+export const useSavedColor = (id, inHand) =>
+  useRecordsQuery('savedColor', findSavedColor, [id], {
+    enabled: Boolean(id),
+    placeholderData: inHand
+  });
 
 /** The folder that a color was last put in, or null. */
 export const useLastFolder = () => useRecordsQuery(LAST_FOLDER, readSetting, [LAST_FOLDER]);

@@ -12,7 +12,7 @@ function OpenableColorRow({ saved, showFolder }) {
     <SavedColorRow
       saved={saved}
       showFolder={showFolder}
-      onPress={() => navigation.navigate(Routes.color, { named: namedSavedColor(saved) })}
+      onPress={() => navigation.navigate(Routes.color, { named: namedSavedColor(saved), saved })}
       action={<StandardStar saved={saved} />}
     />
   );

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { searchRecords } from '../../libs/records/search.js';
-import RecordList from '../ui/RecordList.js';
+import RecordList, { byPosition } from '../ui/RecordList.js';
 import SearchField from '../ui/SearchField.js';
 import NothingFound from './NothingFound.js';
 import SavedColorRow from './SavedColorRow.js';
@@ -26,6 +26,7 @@ export default function SavedColorList({
     <RecordList
       query={query}
       records={found}
+      keyOf={byPosition}
       header={
         <>
           {header}

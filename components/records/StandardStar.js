@@ -8,10 +8,11 @@ export default function StandardStar({ saved }) {
   const { t } = useTranslation();
   // A large folder takes a moment to be read again, and the star must not wait for that.
   const [tapped, setTapped] = useState(null);
-  const isStandard = tapped?.updatedAt === saved.updatedAt ? tapped.isStandard : saved.isStandard;
+  const version = `${saved.id} ${saved.updatedAt}`;
+  const isStandard = tapped?.version === version ? tapped.isStandard : saved.isStandard;
 
   async function toggle() {
-    setTapped({ updatedAt: saved.updatedAt, isStandard: !isStandard });
+    setTapped({ version, isStandard: !isStandard });
     try {
       await (isStandard ? archiveColor : starColor)(saved);
     } catch (error) {

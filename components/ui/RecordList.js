@@ -3,6 +3,9 @@ import { Space } from '../../constants/theme.js';
 import { usePageStyle } from './Page.js';
 import QueryState from './QueryState.js';
 
+/** A `keyOf` for a list that is searched: each keystroke then refills its rows, and builds no new ones. */
+export const byPosition = (_, position) => String(position);
+
 /** A page that lists a query's records, and asks a paged query for more as its end nears. */
 export default function RecordList({
   query,
@@ -22,7 +25,7 @@ export default function RecordList({
       onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
       contentContainerStyle={usePageStyle()}
       keyboardShouldPersistTaps="handled"
-      windowSize={5}
+      windowSize={3}
       tabIndex={0}
     />
   );
