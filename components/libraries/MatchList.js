@@ -15,7 +15,7 @@ import MatchRow, { MatchRows } from './MatchRow.js';
 
 const NONE = [];
 // The best of each of hundreds of folders is drawn this many at a time.
-const ROWS_AT_ONCE = 50;
+const ROWS_AT_ONCE = 20;
 
 /** The nearest colors to the named color `target`, or `empty`. It follows the pickers by itself. */
 export default function MatchList({ loaded, target, sort, empty, onCompare, onKeep }) {

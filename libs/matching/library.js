@@ -31,7 +31,8 @@ export function runsOf(colors) {
     const run = runs.at(-1);
     run.codes.push(code);
     run.names.push(name);
-    run.values.push(...(reflectance ?? lab));
+    // A spread would copy the values first.
+    Array.prototype.push.apply(run.values, reflectance ?? lab);
   });
   return runs;
 }
