@@ -1,8 +1,8 @@
 import { TEXT_LIMITS } from '../../constants/limits.js';
 import { t } from '../../i18n.js';
 
-// At most 15 digits, which a number holds exactly.
-const LAST_NUMBER = /\d{1,15}(?=\D*$)/;
+// At most 15 digits, which a number holds exactly. In "7/2027" the year stays.
+const LAST_NUMBER = /\d{1,15}(?=(\/20\d\d)?\D*$)/;
 
 const countOn = (digits) => String(Number(digits) + 1).padStart(digits.length, '0');
 

@@ -3,6 +3,8 @@ import { labelAfter, suggestLabel } from '../../../libs/inspection/batchLabel.js
 test.each([
   ['LOT-007', 'LOT-008'],
   ['LOT-099', 'LOT-100'],
+  ['LOT-7/2027', 'LOT-8/2027'],
+  ['LOT/2027', 'LOT/2028'],
   ['999', '1000'],
   ['2027-01-06 roll 9', '2027-01-06 roll 10'],
   ['B12 (redye)', 'B13 (redye)'],
