@@ -1,20 +1,18 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { initReactI18next } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ErrorGuard from './components/ui/ErrorGuard.js';
 import TapShields from './components/ui/TapShields.js';
 import Toasts from './components/ui/Toasts.js';
 import { Palette } from './constants/theme.js';
 import { useBrowserBack } from './hooks/useBrowserBack';
 import { useStartup } from './hooks/useStartup.js';
 import { i18n } from './i18n.js';
-import { reporting } from './libs/errors/reportError.js';
 import Navigation from './Navigation.js';
-import ErrorScreen from './screens/ErrorScreen.js';
 import StartupScreen from './screens/StartupScreen.js';
 import { navigationRef } from './stores/navigation.js';
 import { queryClient } from './stores/queryClient.js';
@@ -32,9 +30,7 @@ export default function App() {
         <QueryClientProvider client={queryClient}>
           <StatusBar style={ready ? 'light' : 'dark'} />
           <TapShields>
-            <ErrorBoundary FallbackComponent={ErrorScreen} onError={reporting('Drawing a screen')}>
-              {ready ? <Navigation /> : <StartupScreen error={error} />}
-            </ErrorBoundary>
+            <ErrorGuard>{ready ? <Navigation /> : <StartupScreen error={error} />}</ErrorGuard>
           </TapShields>
           <Toasts />
         </QueryClientProvider>

@@ -4,31 +4,26 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { material } from 'react-native-typography';
+import ErrorGuard from './components/ui/ErrorGuard.js';
 import Icon from './components/ui/Icon.js';
 import { Routes } from './constants/routes.js';
 import { Palette, Size } from './constants/theme.js';
 import { useFormerRecordsOffer } from './hooks/useFormerRecordsOffer.js';
 import { useSessionHold } from './hooks/useSessionHold.js';
-import { navigationRef } from './stores/navigation.js';
-import { useIsBeingDeleted } from './stores/jobs.js';
-import { useIsAveraging } from './stores/readings.js';
-import { useSession, useUser } from './stores/session.js';
 import DeletionPendingScreen from './screens/DeletionPendingScreen.js';
 import ExportScreen from './screens/ExportScreen.js';
 import ForgotPasswordScreen from './screens/ForgotPasswordScreen.js';
 import HistoryScreen from './screens/HistoryScreen.js';
 import LibrariesScreen from './screens/LibrariesScreen.js';
-import { accountScreens } from './screens/lists/account.js';
-import { filesScreens } from './screens/lists/files.js';
-import { inspectionScreens } from './screens/lists/inspection.js';
-import { instrumentScreens } from './screens/lists/instrument.js';
-import { librariesScreens } from './screens/lists/libraries.js';
-import { recordsScreens } from './screens/lists/records.js';
-import { reportsScreens } from './screens/lists/reports.js';
 import SavedScreen from './screens/SavedScreen.js';
 import ScanScreen from './screens/ScanScreen.js';
 import SettingsScreen from './screens/SettingsScreen.js';
 import SignInScreen from './screens/SignInScreen.js';
+import { stackedScreens } from './screens/stackedScreens.js';
+import { useIsBeingDeleted } from './stores/jobs.js';
+import { navigationRef } from './stores/navigation.js';
+import { useIsAveraging } from './stores/readings.js';
+import { useSession, useUser } from './stores/session.js';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -48,6 +43,9 @@ const HEADER = {
   },
   headerBackButtonDisplayMode: 'minimal'
 };
+
+// A fault stays within its screen, whose header and tabs then lead away from it.
+const guarded = ({ children }) => <ErrorGuard>{children}</ErrorGuard>;
 
 /** Apart from the tabs, which need not draw again for it. */
 function SessionWatch() {
@@ -74,6 +72,7 @@ function Tabs() {
     <>
       <SessionWatch />
       <Tab.Navigator
+        screenLayout={guarded}
         screenOptions={{
           ...HEADER,
           tabBarInactiveTintColor: Palette.muted,
@@ -91,16 +90,6 @@ function Tabs() {
   );
 }
 
-const SCREEN_LISTS = [
-  accountScreens,
-  filesScreens,
-  inspectionScreens,
-  instrumentScreens,
-  librariesScreens,
-  recordsScreens,
-  reportsScreens
-];
-
 const screen = (name, component, title) => (
   <Stack.Screen key={name} name={name} component={component} options={{ title }} />
 );
@@ -113,7 +102,7 @@ export default function Navigation() {
   const isInside = status === 'guest' || (user && !isLocked);
   return (
     <NavigationContainer ref={navigationRef} theme={THEME}>
-      <Stack.Navigator screenOptions={HEADER}>
+      <Stack.Navigator screenLayout={guarded} screenOptions={HEADER}>
         {isLocked && screen(Routes.deletionPending, DeletionPendingScreen, t('Deletion pending'))}
         {!isLocked && !isInside && screen(Routes.welcome, SignInScreen, t('Colour Companion'))}
         {isInside && (
@@ -123,7 +112,7 @@ export default function Navigation() {
               component={Tabs}
               options={{ headerShown: false, title: t('Home') }}
             />
-            {SCREEN_LISTS.flatMap((list) => list(t)).map((entry) => screen(...entry))}
+            {stackedScreens(t).map((entry) => screen(...entry))}
           </>
         )}
         {/* Sign-in offers these too. The key closes them when the user changes. */}

@@ -115,7 +115,7 @@ browserTest(
     expect(await readFile(await download.path(), 'utf8')).toMatch(
       /Drawing a screen\nTypeError: A spectrum must be/
     );
-    await app.tap('Back to the start');
+    await app.openTab('Scan');
     await app.button('Scan').waitFor();
   },
   { expectedError: /A spectrum must be/ }
