@@ -24,7 +24,7 @@ export default function LibrariesScreen() {
   const catalog = useCatalogCheck(useIsFocused());
   const navigateSignedIn = useSignedInNavigation();
   useHeaderButtons({
-    icon: 'file-open',
+    icon: 'save-alt',
     label: t('Import'),
     onPress: () => navigateSignedIn(Routes.import, { target: 'library' })
   });

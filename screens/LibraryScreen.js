@@ -10,6 +10,8 @@ import QueryState from '../components/ui/QueryState.js';
 import Txt from '../components/ui/Txt.js';
 import { Routes } from '../constants/routes.js';
 import { Space } from '../constants/theme.js';
+import { useSteadyHandler } from '../hooks/useSteadyHandler.js';
+import { swatchOf } from '../libs/color/index.js';
 import { libraryDetails } from '../libs/libraries/labels.js';
 import { namedColorAt } from '../libs/libraries/sources.js';
 import { useSearchableLibraries } from '../stores/librarySearch.js';
@@ -22,13 +24,17 @@ function LibraryColors({ source, navigation }) {
   const entry = query.data?.[0];
   useLayoutEffect(() => navigation.setOptions({ title: source.name }), [navigation, source.name]);
 
-  const open = (named) => navigation.navigate(Routes.color, { named });
+  const open = useSteadyHandler((index) =>
+    navigation.navigate(Routes.color, { named: namedColorAt(entry, index) })
+  );
   function renderColor({ index }) {
-    const named = namedColorAt(entry, index);
+    const { color, name, code } = namedColorAt(entry, index);
     return (
       <LibraryColorRow
-        named={named}
-        detail={named.code !== named.name && named.code}
+        place={index}
+        hex={swatchOf(color).hex}
+        name={name}
+        detail={code === name ? '' : code}
         onOpen={open}
       />
     );

@@ -1,15 +1,43 @@
-import Swatch from '../color/Swatch.js';
-import Row from '../ui/Row.js';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Palette, Size, Space } from '../../constants/theme.js';
+import Touchable from '../ui/Touchable.js';
+import Txt from '../ui/Txt.js';
 
-/** A named color of a library. `detail` is the line under its name. */
-export default function LibraryColorRow({ named, detail = named.detail, onOpen }) {
+/** A library's color, in few parts since a keystroke draws a page of them. `onOpen` gets `place`. */
+export default memo(function LibraryColorRow({ place, hex, name, detail, onOpen }) {
   return (
-    <Row
-      leading={<Swatch colors={[named.color]} />}
-      title={named.name}
-      details={[detail]}
-      onPress={() => onOpen(named)}
+    <Touchable
+      role="button"
       testID="library-color"
-    />
+      onPress={() => onOpen(place)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <View style={[styles.swatch, { backgroundColor: hex }]} />
+      <View style={styles.text}>
+        <Txt variant="large">{name}</Txt>
+        {detail !== '' && <Txt variant="caption">{detail}</Txt>}
+      </View>
+    </Touchable>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Space.m,
+    paddingHorizontal: Space.m,
+    paddingVertical: Space.s,
+    backgroundColor: Palette.card
+  },
+  pressed: { backgroundColor: Palette.pressed },
+  swatch: {
+    width: Size.touch,
+    height: Size.touch,
+    borderRadius: Size.radius,
+    borderWidth: Size.line,
+    borderColor: Palette.divider
+  },
+  text: { flex: 1 }
+});

@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
     // Outlines a white on the white card.
     boxShadow: `0 0 0 ${Size.line}px ${Palette.divider}`
   },
-  names: { flex: 1, marginLeft: Space.m, marginRight: Space.xs },
+  names: { flex: 1, marginHorizontal: Space.m },
   figure: { alignItems: 'flex-end' }
 });

@@ -1,6 +1,8 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useSteadyHandler } from '../../hooks/useSteadyHandler.js';
+import { swatchOf } from '../../libs/color/index.js';
 import { formatCount } from '../../libs/text/numbers.js';
 import { useColorSearch } from '../../stores/librarySearch.js';
 import Button from '../ui/Button.js';
@@ -11,7 +13,7 @@ import Txt from '../ui/Txt.js';
 import LibraryColorRow from './LibraryColorRow.js';
 
 // What fits above a keyboard and a little more, so that a keystroke draws no more than it must.
-const FIRST_ROWS = 10;
+const FIRST_ROWS = 8;
 const MORE_ROWS = 50;
 const SCROLL_REPORT_MS = 100;
 
@@ -21,6 +23,7 @@ export default function SearchResults({ entries, typed, onOpen, children }) {
   const [asked, setAsked] = useState(null);
   const limit = asked?.typed === typed ? asked.limit : FIRST_ROWS;
   const { colors, total } = useColorSearch(entries, typed, limit);
+  const open = useSteadyHandler((place) => onOpen(colors[place]));
   const scroller = useRef();
   const isScrolled = useRef(false);
   useLayoutEffect(() => {
@@ -48,7 +51,14 @@ export default function SearchResults({ entries, typed, onOpen, children }) {
           </Txt>
           <Card flush>
             {colors.map((named, place) => (
-              <LibraryColorRow key={place} named={named} onOpen={onOpen} />
+              <LibraryColorRow
+                key={place}
+                place={place}
+                hex={swatchOf(named.color).hex}
+                name={named.name}
+                detail={named.detail}
+                onOpen={open}
+              />
             ))}
           </Card>
           {total > limit && (
