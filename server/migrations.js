@@ -52,5 +52,9 @@ function addRevocationAndQuota(database, dataDir) {
   }
 }
 
+function markPhotosWithLocation(database) {
+  database.exec('ALTER TABLE photos ADD COLUMN mayHaveLocation INTEGER NOT NULL DEFAULT 1');
+}
+
 /** Append only: a database at version n has run the first n of these. */
-export const MIGRATIONS = [createTables, addRevocationAndQuota];
+export const MIGRATIONS = [createTables, addRevocationAndQuota, markPhotosWithLocation];

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { renameSync } from 'node:fs';
 import { mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import pLimit from 'p-limit';
 import { t } from '../../i18n.js';
 import { Refusal, signInRequired } from '../errors.js';
 import { identifyImage } from './identifyImage.js';
+import { withoutLocation } from './withoutLocation.js';
 
 // A file takes a block of the disk, however small it is.
 const BLOCK_BYTES = 4096;
@@ -16,7 +19,7 @@ const BLOCK_BYTES = 4096;
 export async function openPhotoStore(database, { dataDir, photoQuotaMb }, warn) {
   const folder = join(dataDir, 'photos');
   const insert = database.prepare(
-    'INSERT INTO photos VALUES (:userId, :id, :file, :contentType, :bytes)'
+    'INSERT INTO photos VALUES (:userId, :id, :file, :contentType, :bytes, 1)'
   );
   const select = database.prepare('SELECT * FROM photos WHERE userId = ? AND id = ?');
   const deleteRow = database.prepare('DELETE FROM photos WHERE userId = ? AND id = ?');
@@ -60,9 +63,48 @@ export async function openPhotoStore(database, { dataDir, photoQuotaMb }, warn) 
     return true;
   });
 
+  const mayHaveLocation = database
+    .prepare('SELECT mayHaveLocation FROM photos WHERE file = ?')
+    .pluck();
+  const markClean = database.prepare('UPDATE photos SET mayHaveLocation = 0 WHERE file = ?');
+  // Each holds a whole file in memory.
+  const inTurn = pLimit(1);
+
+  // The copy takes the file's place in one step, once it is on the disk and reads as an image.
+  async function replaceFile(file, bytes) {
+    const copy = randomUUID();
+    listLeftover.run(copy);
+    try {
+      await writeFile(join(folder, copy), bytes, { flush: true });
+      await identifyImage(join(folder, copy));
+      // The photo may have been deleted meanwhile, and must not come back.
+      if (mayHaveLocation.get(file)) renameSync(join(folder, copy), join(folder, file));
+    } finally {
+      await removeLeftovers([copy]);
+    }
+  }
+
+  const removeLocation = (file) =>
+    inTurn(async () => {
+      if (!mayHaveLocation.get(file)) return;
+      const bytes = await withoutLocation(join(folder, file));
+      if (bytes) await replaceFile(file, bytes);
+      markClean.run(file);
+    }).catch((error) =>
+      warn(`${join(folder, file)} may still hold its location, until the next start: ${error}`)
+    );
+
+  async function removeLocations() {
+    for (const file of filesIn('photos WHERE mayHaveLocation')) {
+      if (database.open) await removeLocation(file);
+    }
+  }
+
   await mkdir(folder, { recursive: true, mode: 0o700 });
   await removeLeftovers(filesIn('leftoverFiles'));
   await warnOfUnknownFiles();
+  // Not awaited: a server with many photos answers meanwhile.
+  removeLocations();
 
   return {
     /** Stores the chunks if they are an image. A photo that has this id already is kept instead. */
@@ -87,12 +129,14 @@ export async function openPhotoStore(database, { dataDir, photoQuotaMb }, warn) 
       } finally {
         if (!isKept) await removeLeftovers([file]);
       }
+      if (isKept) await removeLocation(file);
     },
 
     /** `{ contentType, stream }`, or null if the user has no such photo. */
     async read(userId, id) {
       const photo = select.get(userId, id);
       if (!photo) return null;
+      if (photo.mayHaveLocation) await removeLocation(photo.file);
       try {
         const handle = await open(join(folder, photo.file));
         return { contentType: photo.contentType, stream: handle.createReadStream() };
