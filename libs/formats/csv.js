@@ -15,6 +15,8 @@ const OUR_TITLES = FIRST_COLUMNS.slice(0, 8).join();
 const QUANTITY_ROW = /^[#\s"]*(quantity|(meas\w*|data)[ _](type|mode)|mode)\b(.*)/i;
 const QUANTITY_TITLE =
   /^[\s(%]*(transmittance|transmission|absorbance|%T\b|(spectral )?(ir)?radiance)/i;
+const ROW_TITLE =
+  /^(index|no\.?|nr\.?|#|id|pixel|time|date|energy|wavenumber|frequency|temp\w*)\s*([([].*)?$/i;
 const COLUMNS_PER_STEP = 50;
 
 const labelOf = (cell) => (/^-{1,2}$/.test(cell) ? '' : unguarded(cell));
@@ -46,19 +48,30 @@ function* readColorsDownRows(text, start, findings, options) {
   reader.finish();
 }
 
+/** Whether a column repeats the wavelengths or, standing before them, labels or counts the rows. */
+function describesRows(title, bands, column, isBefore) {
+  if (bands.every(({ cells }) => cells[column] === cells[0])) return true;
+  if (!isBefore) return false;
+  const values = bands.map(({ cells }) => toNumber(cells[column]));
+  const counts = values[0] <= 1 && values.every((value, n) => value === values[0] + n);
+  const isOneWholeNumber = Number.isInteger(values[0]) && new Set(values).size === 1;
+  return counts || isOneWholeNumber || values.every(Number.isNaN) || ROW_TITLE.test(title);
+}
+
 function* readColorsAcrossColumns(text, start, findings, options) {
   const rows = [];
   const steps = eachRow(text, start, (all, line) => {
-    const cells = all.slice(start.column);
+    const cells = [all[start.column] ?? '', ...all.filter((_, index) => index !== start.column)];
     assertColorCount(cells.length - 1);
     if (rows.length > MOST_COLUMNS)
       throw problemAt(line, t('the column of wavelengths is too long.'));
     const { role, axis } = meaningOf(cells[0]);
-    if (wavelengthIn(cells[0] ?? '')) return rows.push({ cells, line, isBand: true });
+    if (wavelengthIn(cells[0])) return rows.push({ cells, line, isBand: true });
     if (line !== start.line && !role && !axis) return findings.leaveOut(line, cells[0]);
     const isNames = !axis && (!role || role === 'wavelength');
     if (isNames) cells.forEach((cell) => assertSurface(QUANTITY_TITLE.exec(cell)?.[0] ?? ''));
-    if (isNames && /%/.test(cells[0] + cells[1])) findings.scaleHint = 100;
+    if (isNames && /%/.test(cells[0] + (all[start.column + 1] || cells[start.column])))
+      findings.scaleHint = 100;
     rows.push({ cells: isNames ? ['name', ...cells.slice(1)] : cells, line });
   });
   for (const progress of steps) yield progress / 2;
@@ -69,8 +82,14 @@ function* readColorsAcrossColumns(text, start, findings, options) {
   const uneven = rows.find(({ cells }) => cells.length < width);
   if (uneven) throw problemAt(uneven.line, t('the rows have different numbers of cells.'));
   const reader = new TableReader(layout, findings, options);
+  const bands = rows.filter(({ isBand }) => isBand);
   for (let column = 1; column < width; column++) {
     const cells = rows.map((row) => row.cells[column]);
+    const title = rows[0].isBand ? '' : cells[0];
+    if (describesRows(title, bands, column, column <= start.column)) {
+      if (title) findings.remark(t('The column "{{title}}" was not read as a color.', { title }));
+      continue;
+    }
     const bad = rows.find(
       ({ isBand }, n) => isBand && Number.isNaN(toNumber(cells[n])) && !isBlank(cells[n])
     );

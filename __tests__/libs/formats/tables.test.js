@@ -82,6 +82,15 @@ describe('spectra', () => {
       'wavelengths down the rows',
       `Title\nnm;Grey\n${across((nm) => `${nm};${percent(nm).replace('.', ',')}`).join('\n')}`
     ],
+    ...[
+      [
+        'in the fourth column',
+        'Row,Day,Energy (eV),nm,Grey',
+        (nm) => `${nm / 10 - 39},2026-03-01,${1240 / nm},${nm},${percent(nm)}`
+      ],
+      ['after empty columns', ',,,Wavelength,Grey', (nm) => `,,,${nm},${percent(nm)}`],
+      ['in the last column', 'Point;Grey;nm', (nm) => `${nm / 10 - 40};${percent(nm)};${nm}`]
+    ].map(([place, titles, row]) => [`wavelengths ${place}`, [titles, ...across(row)].join('\n')]),
     ['no titles', across((nm) => `${nm} ${ramp(nm)}`).join('\n')],
     [
       'a row for each value',
@@ -96,6 +105,19 @@ describe('spectra', () => {
     ]
   ])('read with %s', (_, text) => {
     expect(read(text).colors.map((color) => color.reflectance)).toEqual([RAMP]);
+  });
+
+  test.each([
+    ['A,B,nm,C', (nm) => `10.5,20.5,${nm},30.5`],
+    ['A,nm,B,C', (nm) => `10.5,${nm},20.5,30.5`],
+    ['nm,A,nm,B,nm,C', (nm) => `${nm},10.5,${nm},20.5,${nm},30.5`]
+  ])('are read on both sides of the wavelengths in %s', (titles, row) => {
+    const { colors } = read([titles, ...across(row)].join('\n'));
+    expect(colors.map(({ name, reflectance }) => [name, reflectance[15]])).toEqual([
+      ['A', 0.105],
+      ['B', 0.205],
+      ['C', 0.305]
+    ]);
   });
 
   test('repeat their ends beyond 420 and 680 nm', () => {

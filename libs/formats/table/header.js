@@ -11,7 +11,8 @@ const MOST_TITLE_CELLS = 20000;
 const MOST_LINES_IN_HEADER = 400;
 // So many rows in a run start with a wavelength where wavelengths go down the rows.
 const RUN = 5;
-const LABEL_CHARACTERS = 200;
+// How far into a line a column of wavelengths is looked for.
+const SEARCHED_CHARACTERS = 20000;
 
 function firstLines(text) {
   const lines = [];
@@ -40,22 +41,24 @@ function rowText(lines, index) {
 
 const cellsOf = (text, delimiter) => parseRows(text, delimiter).data[0] ?? [];
 
-/** `{ delimiter, column }` where wavelengths run down one of the first two columns from `index`. */
+/** `{ delimiter, column }` where wavelengths run down a column from `index`. */
 function wavelengthRunAt(lines, index) {
   const run = lines.slice(index, index + RUN * 2).filter(({ text }) => /\d/.test(text));
   if (run.length < RUN || run[0] !== lines[index] || !/\d{3}/.test(run[0].text)) return null;
   for (const delimiter of DELIMITERS) {
     const rows = run
       .slice(0, RUN)
-      .map(({ text }) => cellsOf(text.slice(0, LABEL_CHARACTERS), delimiter));
-    const column = [0, 1].find((candidate) => {
-      const nm = rows.map(
-        (cells) => cells.length > candidate + 1 && wavelengthIn(cells[candidate])
+      .map(
+        (line) => (line[delimiter] ??= cellsOf(line.text.slice(0, SEARCHED_CHARACTERS), delimiter))
       );
+    if (rows.some((cells) => cells.length < 2)) continue;
+    const column = rows[0].findIndex((first, candidate) => {
+      if (!wavelengthIn(first)) return false;
+      const nm = rows.map((cells) => wavelengthIn(cells[candidate] ?? ''));
       const steps = nm.slice(1).map((next, n) => (next - nm[n]) * Math.sign(nm[1] - nm[0]));
       return nm.every(Boolean) && steps.every((step) => step > 0 && step <= 25);
     });
-    if (column !== undefined) return { delimiter, column };
+    if (column >= 0) return { delimiter, column };
   }
   return null;
 }
@@ -102,7 +105,10 @@ export function* findHeader(text) {
       // Among words, "L a b" may be part of a sentence, and a lone pair is read as a column.
       const next = lines.slice(index + 1).find((below) => below.text.trim())?.text ?? '';
       const fits = delimiter !== ' ' || cellsOf(next, ' ').length === titles.length;
-      const isColumn = layout?.pairs === 1 && layout.roles.wavelength[0] === 0 && titles.length > 2;
+      const isColumn =
+        layout?.pairs === 1 &&
+        titles.length > 2 &&
+        (layout.roles.wavelength[0] === 0 || layout.roles.value.length > 1);
       if (layout && fits && !isColumn) return withTitles({ ...lines[index], delimiter, layout });
       const missing = delimiter !== ' ' && missingColumn(titles);
       if (missing) fault ??= problemAt(index + 1, missing);
