@@ -1,7 +1,7 @@
 import { differenceCiede2000 } from 'culori';
 import { spectrumToLab } from '../../../libs/color/index.js';
 import { createDemoInstrument } from '../../../libs/instrument/demo/instrument.js';
-import { addNoise, drift, loadSamples } from '../../../libs/instrument/demo/samples.js';
+import { addNoise, drift, SAMPLES } from '../../../libs/instrument/demo/samples.js';
 import { BLUE, CODE, fromHex, runOnFakeClock, ORANGE, pass, READY_FRAME, readyRig } from './rig.js';
 
 runOnFakeClock();
@@ -76,12 +76,12 @@ describe('the demo instrument', () => {
 });
 
 describe('the samples', () => {
-  test('are the 24 patches and 170 objects, with distinct codes', async () => {
-    expect(new Set((await loadSamples()).map(({ code }) => code)).size).toBe(194);
+  test('are the 24 patches and 170 objects, with distinct codes', () => {
+    expect(new Set(SAMPLES.map(({ code }) => code)).size).toBe(194);
   });
 
-  test.each([0.1, 0.8, 1.5, 5, 10])('all drift by exactly %d, and stay in range', async (dE) => {
-    for (const { reflectance } of await loadSamples()) {
+  test.each([0.1, 0.8, 1.5, 5, 10])('all drift by exactly %d, and stay in range', (dE) => {
+    for (const { reflectance } of SAMPLES) {
       const drifted = drift(reflectance, dE);
       expect(dE2000(reflectance, drifted)).toBeCloseTo(dE, 6);
       expect(Math.min(...drifted)).toBeGreaterThanOrEqual(0);
