@@ -2,6 +2,7 @@
 import { t } from '../../i18n.js';
 import { swatchOf } from '../color/index.js';
 import { formatMoment } from '../text/dates.js';
+import { joinDetails } from '../text/labels.js';
 import { html, inlineSvg, isolated, trusted } from './html.js';
 import { STYLES } from './styles.js';
 
@@ -46,12 +47,14 @@ export const chartFigure = (title, chart) =>
 export const smallPrint = (...sentences) =>
   html`<p class="small">${present(sentences).join(' ')}</p>`;
 
-const signatures = () =>
-  html`<div class="signatures small">
-    ${[t('Inspected by'), t('Date'), t('Approved by'), t('Date')].map(
-      (label) => html`<p>${label}</p>`
-    )}
-  </div>`;
+// The lines can fall on a page by themselves, which must still say what was signed.
+const signatures = (...subject) =>
+  html`<p class="small"><b>${isolated(joinDetails(...subject))}</b></p>
+    <div class="signatures small">
+      ${[t('Inspected by'), t('Date'), t('Approved by'), t('Date')].map(
+        (label) => html`<p>${label}</p>`
+      )}
+    </div>`;
 
 /**
  * A whole report as `{ title, html }`. `outcome` is `{ headline, detail, tone }`, `notices` are
@@ -90,7 +93,7 @@ export function sheet({ kind, name, outcome, notices = [], body, notes = [], sig
               moment: formatMoment(madeAt)
             })
           )}
-          ${signed && signatures()}
+          ${signed && signatures(kind, name, outcome.headline, outcome.detail)}
         </footer>
       </body>
     </html>`;
