@@ -17,6 +17,7 @@ import { Space } from '../constants/theme.js';
 import { useDateRange } from '../hooks/useDateRange.js';
 import { specificationOf } from '../libs/inspection/index.js';
 import { standardLines } from '../libs/report/specificationFacts.js';
+import { useLastBatch } from '../stores/inspections.js';
 import { usePreferences } from '../stores/preferences.js';
 import { shareStandardReport, useSeries } from '../stores/reports.js';
 import { useSavedColor } from '../stores/savedColors.js';
@@ -51,6 +52,9 @@ export default function StandardScreen({ navigation, route }) {
   // Under a run, this page would otherwise read all its batches again for each new one.
   const seriesQuery = useSeries(standardId, range, { subscribed: useIsFocused() });
   const { data: allSeries, isPlaceholderData: isStale } = seriesQuery;
+
+  // Read ahead, so that a run opens at once.
+  useLastBatch(standardId);
 
   useHeaderButtons(
     standard && {

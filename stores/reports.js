@@ -17,14 +17,10 @@ import { showToast, toastingFailure } from './toasts.js';
 
 // Over a hundred pages of batches, which a phone lays out in memory all at once.
 const MOST_ROWS = 5000;
-const RECENT_BATCHES = 30;
 
 const readSeries = async (...filter) => splitIntoSeries(await listBatches(...filter));
 
 const readOldestFirst = async (filter) => (await inspectionTimeline.page(filter)).reverse();
-
-const readRecentSeries = async (userId, standardId) =>
-  splitIntoSeries(await readOldestFirst({ userId, standardId, limit: RECENT_BATCHES }))[0] ?? null;
 
 /** A standard's batches in a range of days, as splitIntoSeries gives them. */
 export const useSeries = (standardId, range, options) =>
@@ -32,10 +28,6 @@ export const useSeries = (standardId, range, options) =>
     placeholderData: keepPreviousData,
     ...options
   });
-
-/** The series of a standard's latest batch, among its last thirty; null if it has none. */
-export const useRecentSeries = (standardId) =>
-  useRecordsQuery('recentSeries', readRecentSeries, [standardId]);
 
 /** Shares what `make(userId, madeAt)` resolves to, unless that is null. A failure is a toast. */
 async function share(make) {

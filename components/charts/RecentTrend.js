@@ -1,13 +1,19 @@
-import { memo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecentSeries } from '../../stores/reports.js';
+import { splitIntoSeries } from '../../libs/inspection/statistics.js';
+import { useInspections } from '../../stores/inspections.js';
 import Findings from '../standard/Findings.js';
 import TrendCard from './TrendCard.js';
 
 /** The trend of a standard's latest batches, with their drift. Nothing until there are two. */
 function RecentTrend({ standardId }) {
   const { t } = useTranslation();
-  const { data: series } = useRecentSeries(standardId);
+  // The verdict and the Scan button are drawn first.
+  const newestFirst = useDeferredValue(useInspections({ standardId }).data);
+  const [series] = useMemo(
+    () => splitIntoSeries([...(newestFirst ?? [])].reverse()),
+    [newestFirst]
+  );
   if (!series || series.batches.length < 2) return null;
   return (
     <TrendCard

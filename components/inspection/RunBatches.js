@@ -8,6 +8,9 @@ import Txt from '../ui/Txt.js';
 import AllBatchesLink from './AllBatchesLink.js';
 import InspectionRow from './InspectionRow.js';
 
+// As many as can be in view when a run opens. The others are drawn next.
+const FIRST_ROWS = 3;
+
 // Every batch has the list read again, and only one row is new.
 const BatchRow = memo(
   function BatchRow({ inspection }) {
@@ -24,12 +27,13 @@ function RunBatches({ standardId }) {
   const batches = useInspections({ standardId });
   // The verdict and the Scan button are drawn first.
   const rows = useDeferredValue(batches.data);
+  const allRows = useDeferredValue(rows);
   if (!rows?.length) return <QueryState query={batches} />;
   return (
     <>
       <AllBatchesLink standardId={standardId} />
       <Txt variant="caption">{t('Latest batches. Tap one to correct or void it.')}</Txt>
-      {rows.map((inspection) => (
+      {(allRows ? rows : rows.slice(0, FIRST_ROWS)).map((inspection) => (
         <BatchRow key={inspection.id} inspection={inspection} />
       ))}
     </>

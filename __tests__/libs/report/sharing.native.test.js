@@ -36,7 +36,7 @@ test('the light read of many batches gives the series that the whole records giv
   const batches = driftingBatches(4300, [1.5, 0, -1]).map(({ differences }, position) =>
     batchAt([differences.dL, differences.da, differences.db], position + 1, {
       // Changes fall on, before and after the edges of pages, and times repeat across one.
-      specification: [3, 1999, 2000, 4000].includes(position) ? other : usual,
+      specification: [3, 3999, 4000, 4002].includes(position) ? other : usual,
       id: String(position).padStart(4, '0'),
       createdAt: onDay(1 + Math.floor(position / 700)),
       origin: position % 500 === 7 ? 'demo' : 'measured',
