@@ -16,7 +16,7 @@ export default function InspectionDetails({ inspection, children }) {
   const { conditions, tolerance } = inspection.specification;
   const pair = [
     { name: inspection.standardName, color: standardColor },
-    { name: scanLabel({ note: inspection.scanNote, color }), color }
+    { name: inspection.batchLabel || scanLabel({ note: inspection.scanNote, color }), color }
   ];
   const roles = [t('Standard'), t('Sample')];
   const comparison = compareColors(standardColor, color, { ...conditions, ...tolerance });

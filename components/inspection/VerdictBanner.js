@@ -16,6 +16,9 @@ import Icon from '../ui/Icon.js';
 import Inline from '../ui/Inline.js';
 import Txt from '../ui/Txt.js';
 
+// Any more, and long names in large text push the verdict off a small screen.
+const TITLE_LINES = 2;
+
 const Line = (props) => <Txt tone="onFill" {...props} />;
 
 /** An inspection's verdict, with why and against what. An `outdated` one is grey. */
@@ -26,7 +29,11 @@ export default function VerdictBanner({ inspection, title, outdated = false }) {
   const fill = { backgroundColor: Palette[outdated ? 'muted' : tone] };
   return (
     <View role="status" testID="verdict" style={[styles.banner, fill]}>
-      {Boolean(title) && <Line variant="heading">{title}</Line>}
+      {Boolean(title) && (
+        <Line variant="heading" numberOfLines={TITLE_LINES}>
+          {title}
+        </Line>
+      )}
       <Inline style={styles.verdict}>
         <Icon name={icon} tone="onFill" size={Size.largeIcon} />
         <View style={styles.text}>

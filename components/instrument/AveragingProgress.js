@@ -51,11 +51,11 @@ export default function AveragingProgress() {
       </Inline>
       <ReadingStrip readings={readings} count={count} />
       {outlier && <Notice error>{outlierLabel(outlier)}</Notice>}
-      <Inline style={styles.ends}>
+      <Inline wrap style={styles.ends}>
         {outlier ? (
           <Button kind="text" title={t('Keep all')} onPress={finishAverage} disabled={isRetaking} />
         ) : (
-          <Txt style={styles.hint}>{t('Lift it, place it again and scan.')}</Txt>
+          <Txt>{t('Lift it, place it again and scan.')}</Txt>
         )}
         <Button kind="text" title={t('Start again')} onPress={discardAverage} />
       </Inline>
@@ -65,7 +65,6 @@ export default function AveragingProgress() {
 
 const styles = StyleSheet.create({
   ends: { justifyContent: 'space-between' },
-  hint: { flex: 1 },
   strip: { flexDirection: 'row', borderRadius: Space.xs, overflow: 'hidden' },
   slot: { flex: 1, height: Size.icon }
 });

@@ -42,7 +42,7 @@ function SeriesReview({ standard, allSeries }) {
         </>
       )}
       <Card>
-        <Inline testID="pass-rate">
+        <Inline wrap testID="pass-rate">
           <Txt variant="display">{formatPassRate(counts)}</Txt>
           <View style={styles.tally}>
             <Txt variant="strong">{tallyLabel(counts)}</Txt>
@@ -67,4 +67,4 @@ function SeriesReview({ standard, allSeries }) {
 
 export default memo(SeriesReview);
 
-const styles = StyleSheet.create({ tally: { flex: 1 } });
+const styles = StyleSheet.create({ tally: { flexGrow: 1, maxWidth: '100%' } });
