@@ -23,3 +23,11 @@ export async function verdictOf(app, label) {
   const banner = app.marked('verdict').filter({ hasText: new RegExp(`^${label} ·`) });
   return (await banner.innerText()).replaceAll('\u00a0', ' ');
 }
+
+/** Takes readings by the instrument's button, and waits for the text that each one leads to. */
+export async function pressUntil(app, instrument, ...outcomes) {
+  for (const outcome of outcomes) {
+    await instrument.pressButton();
+    await app.see(outcome);
+  }
+}
