@@ -47,6 +47,18 @@ browserTest(
   }
 );
 
+browserTest(
+  'the bundled libraries need no network once the app is open',
+  async (app) => {
+    await app.tap('Continue as guest');
+    await app.openTab('Libraries');
+    await app.page.route('**', (route) => route.abort());
+    await app.field('Search by name or code').fill('hc154');
+    await app.see('1 found');
+  },
+  { cutsNetwork: true }
+);
+
 browserTest('a library opens as its swatches, and says if it has codes only', async (app) => {
   await app.tap('Continue as guest');
   await app.openTab('Libraries');

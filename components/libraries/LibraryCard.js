@@ -21,25 +21,27 @@ export default function LibraryCard({ library, icon, status = [], actions, onOpe
       ) : (
         swatches
       )}
-      <Row
-        leading={icon}
-        title={name}
-        details={[...libraryDetails(library), ...status]}
-        onPress={onOpen}
-        action={
-          <View style={styles.actions}>
-            {actions.filter(Boolean).map(([title, onPress]) => (
-              <Button
-                key={title}
-                kind="text"
-                title={title}
-                label={`${title} ${name}`}
-                onPress={onPress}
-              />
-            ))}
-          </View>
-        }
-      />
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <Row
+            leading={icon}
+            title={name}
+            details={[...libraryDetails(library), ...status]}
+            onPress={onOpen}
+          />
+        </View>
+        <View style={styles.actions}>
+          {actions.filter(Boolean).map(([title, onPress]) => (
+            <Button
+              key={title}
+              kind="text"
+              title={title}
+              label={`${title} ${name}`}
+              onPress={onPress}
+            />
+          ))}
+        </View>
+      </View>
       {children}
     </Card>
   );
@@ -47,5 +49,8 @@ export default function LibraryCard({ library, icon, status = [], actions, onOpe
 
 const styles = StyleSheet.create({
   strip: { height: Size.touch },
-  actions: { alignItems: 'flex-end', paddingRight: Space.xs }
+  // With large text the buttons move beneath, so that the name keeps its room.
+  body: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  text: { flex: 1, minWidth: 4.5 * Size.touch },
+  actions: { alignItems: 'flex-end', marginLeft: 'auto', paddingRight: Space.xs }
 });

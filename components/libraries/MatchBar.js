@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   views: { flex: 3 },
   sources: {
     flex: 2,
+    minWidth: 0,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: Size.touch,
@@ -60,5 +61,5 @@ const styles = StyleSheet.create({
     backgroundColor: Palette.card
   },
   pressed: { backgroundColor: Palette.pressed },
-  title: { flex: 1 }
+  title: { flex: 1, minWidth: 0 }
 });

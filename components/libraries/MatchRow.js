@@ -1,7 +1,7 @@
 // A picker change alters only words and colors. They come through context, so that a row's frame
 // is drawn once; and the row is built of few parts, since Match waits for ten of them.
 import { createContext, memo, useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Palette, Size, Space } from '../../constants/theme.js';
 import Touchable from '../ui/Touchable.js';
 import Txt from '../ui/Txt.js';
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
   main: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingLeft: Space.m,
     paddingVertical: Space.s
@@ -85,6 +86,11 @@ const styles = StyleSheet.create({
     // Outlines a white on the white card.
     boxShadow: `0 0 0 ${Size.line}px ${Palette.divider}`
   },
-  names: { flex: 1, marginHorizontal: Space.m },
-  figure: { alignItems: 'flex-end' }
+  // With large text the figure moves beneath, so that the name keeps its room.
+  names: {
+    flex: 1,
+    minWidth: 2 * Size.touch * PixelRatio.getFontScale(),
+    marginHorizontal: Space.m
+  },
+  figure: { alignItems: 'flex-end', marginLeft: 'auto' }
 });

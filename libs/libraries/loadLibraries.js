@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import bundledPages from '../../constants/libraries/pages.json';
 import { readDownload } from '../database/libraries.js';
 import { listColorsInFolders } from '../database/matchFolders.js';
 import { readOwnLibrary } from '../database/ownLibraries.js';
@@ -30,9 +31,8 @@ const pause = pacing();
 
 const readBundled = ({ id }) =>
   inTurn(async () => {
-    const { default: pages } = await import('../../constants/libraries/pages.json');
     await pause();
-    return libraryFromPages(id, pages[id]);
+    return libraryFromPages(id, bundledPages[id]);
   });
 
 function readLibrary(source) {

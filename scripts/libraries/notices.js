@@ -34,12 +34,13 @@ const NOTICES = [
   }
 ];
 
-/** A licence as plain text. One is an excerpt of a README, with a heading and bold words. */
+/** A licence as plain text. One has a README's heading and bold words, and one quotes each line. */
 const plainText = (text) =>
   text
     .replace(/^#+ /gm, '')
     .replace(/\*\*(.+?)\*\*/g, '$1')
     .replaceAll('\r', '')
+    .replace(/^"(.*)"$/gm, '$1')
     .trim();
 
 /** `[{ title, summary, text }]`: each source's credit and licence, from the folder data/libraries. */
