@@ -7,8 +7,8 @@ import { text } from '../records/fields.js';
 import { shorten } from '../text/shorten.js';
 import { tidyName } from './entries.js';
 
-const nameFromFile = (fileName) =>
-  shorten(tidyName(fileName.replace(/\.\w{1,5}$/, '')).trim(), TEXT_LIMITS.folder);
+const nameFromFile = (fileName, limit) =>
+  shorten(tidyName(fileName.replace(/\.\w{1,5}$/, '')).trim(), limit);
 
 export const makesStandards = ({ target, asStandards, asInspections }) =>
   target === 'folder' && (asStandards || asInspections);
@@ -36,8 +36,8 @@ export const importSchema = z.any().transform((values, context) => {
 /** Inspections cannot be deleted, so batches become them only when asked. */
 export const importDefaults = ({ fileName, format, target, replaced, preferences }) => ({
   target,
-  folder: nameFromFile(fileName),
-  libraryName: replaced?.name ?? nameFromFile(fileName),
+  folder: nameFromFile(fileName, TEXT_LIMITS.folder),
+  libraryName: replaced?.name ?? nameFromFile(fileName, TEXT_LIMITS.name),
   asStandards: format === 'qtx',
   asInspections: false,
   specification: specificationToForm(specificationOf({}, preferences))
