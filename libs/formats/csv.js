@@ -15,8 +15,6 @@ const OUR_TITLES = FIRST_COLUMNS.slice(0, 8).join();
 const QUANTITY_ROW = /^[#\s"]*(quantity|(meas\w*|data)[ _](type|mode)|mode)\b(.*)/i;
 const QUANTITY_TITLE =
   /^[\s(%]*(transmittance|transmission|absorbance|%T\b|(spectral )?(ir)?radiance)/i;
-const ROW_TITLE =
-  /^(index|no\.?|nr\.?|#|id|pixel|time|date|energy|wavenumber|frequency|temp\w*)\s*([([].*)?$/i;
 const COLUMNS_PER_STEP = 50;
 
 const labelOf = (cell) => (/^-{1,2}$/.test(cell) ? '' : unguarded(cell));
@@ -48,14 +46,20 @@ function* readColorsDownRows(text, start, findings, options) {
   reader.finish();
 }
 
-/** Whether a column repeats the wavelengths or, standing before them, labels or counts the rows. */
-function describesRows(title, bands, column, isBefore) {
-  if (bands.every(({ cells }) => cells[column] === cells[0])) return true;
-  if (!isBefore) return false;
-  const values = bands.map(({ cells }) => toNumber(cells[column]));
-  const counts = values[0] <= 1 && values.every((value, n) => value === values[0] + n);
-  const isOneWholeNumber = Number.isInteger(values[0]) && new Set(values).size === 1;
-  return counts || isOneWholeNumber || values.every(Number.isNaN) || ROW_TITLE.test(title);
+/**
+ * Which columns of `bands`, rows led by their wavelength, hold colors. The first `before` stood to the
+ * wavelengths' left, where they describe the rows, unless no color follows.
+ */
+function colorColumns(bands, width, before) {
+  const valuesIn = (column) => bands.map(({ cells }) => toNumber(cells[column]));
+  const columns = Array.from({ length: width - 1 }, (_, index) => index + 1).filter((column) =>
+    bands.some(({ cells }) => cells[column] !== cells[0])
+  );
+  const after = columns.filter((column) => column > before);
+  const hasNumbers = (column) => !valuesIn(column).every(Number.isNaN);
+  if (before === 0 || after.some(hasNumbers)) return new Set(after);
+  const countsRows = (values) => values.every((value, n) => value === n || value === n + 1);
+  return new Set(columns.filter((column) => hasNumbers(column) && !countsRows(valuesIn(column))));
 }
 
 function* readColorsAcrossColumns(text, start, findings, options) {
@@ -83,10 +87,11 @@ function* readColorsAcrossColumns(text, start, findings, options) {
   if (uneven) throw problemAt(uneven.line, t('the rows have different numbers of cells.'));
   const reader = new TableReader(layout, findings, options);
   const bands = rows.filter(({ isBand }) => isBand);
+  const colors = colorColumns(bands, width, start.column);
   for (let column = 1; column < width; column++) {
     const cells = rows.map((row) => row.cells[column]);
     const title = rows[0].isBand ? '' : cells[0];
-    if (describesRows(title, bands, column, column <= start.column)) {
+    if (!colors.has(column)) {
       if (title) findings.remark(t('The column "{{title}}" was not read as a color.', { title }));
       continue;
     }

@@ -13,12 +13,12 @@ const LONGEST_GPS_VALUE = 512;
 
 // In XMP, as an attribute or an element, and in the video of a motion photo (ISO 6709).
 const POSITION_AS_TEXT =
-  /(?<=:(?:GPS|Gps)\w{0,8}(?:Lat|Long?|Alt)\w{0,8}(?:=["']|>))[\d.,/+NSEW-]+|(?<=©xyz[^]{4})[+-]\d[\d.+-]{8,}/g;
+  /(:(?:GPS|Gps)\w{0,8}(?:Lat|Lon|Alt)\w{0,8}(?:=["']|>)|©xyz[^]{4})([\d.,/+NSEW-]{4,})/g;
 
 const PNG_SIGNATURE_BYTES = 8;
-// These texts are compressed or in hexadecimal, so they go whole.
+// These texts may be compressed or in hexadecimal, so they go whole.
 const PNG_METADATA_TEXT =
-  /^(tEXt|zTXt|iTXt)(XML:com\.adobe\.xmp|Raw profile type (exif|xmp|app1))/i;
+  /^(tEXt|zTXt|iTXt)(exif:GPS|XML:com\.adobe\.xmp|Raw profile type (exif|xmp|app1))/i;
 
 /** Empties the GPS directory of a TIFF structure in place, and writes nowhere outside `tiff`. */
 function blankGpsDirectory(tiff) {
@@ -76,8 +76,10 @@ async function blank(path, bytes) {
   if (format === 'png') return pngWithoutLocation(bytes);
   if (format === 'tiff') blankExif(bytes, bytes);
   else if (exif) blankExif(bytes, exif);
-  for (const { index, 0: position } of bytes.toString('latin1').matchAll(POSITION_AS_TEXT)) {
-    bytes.write(position.replace(/\d/g, '0'), index, 'latin1');
+  for (const { index, 1: label, 2: position } of bytes
+    .toString('latin1')
+    .matchAll(POSITION_AS_TEXT)) {
+    bytes.write(position.replace(/\d/g, '0'), index + label.length, 'latin1');
   }
   return bytes;
 }

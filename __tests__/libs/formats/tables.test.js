@@ -108,15 +108,23 @@ describe('spectra', () => {
   });
 
   test.each([
-    ['A,B,nm,C', (nm) => `10.5,20.5,${nm},30.5`],
-    ['A,nm,B,C', (nm) => `10.5,${nm},20.5,30.5`],
-    ['nm,A,nm,B,nm,C', (nm) => `${nm},10.5,${nm},20.5,${nm},30.5`]
-  ])('are read on both sides of the wavelengths in %s', (titles, row) => {
-    const { colors } = read([titles, ...across(row)].join('\n'));
+    ['A,B,nm', (nm) => `10.5,20.5,${nm}`, []],
+    ['Humidity,nm,A,B', (nm) => `45.5,${nm},10.5,20.5`, ['Humidity']],
+    ['nm,A,nm,B', (nm) => `${nm},10.5,${nm},20.5`, ['nm']]
+  ])('are told from the other columns of %s', (titles, row, leftOut) => {
+    const { colors, notes } = read([titles, ...across(row)].join('\n'));
     expect(colors.map(({ name, reflectance }) => [name, reflectance[15]])).toEqual([
       ['A', 0.105],
-      ['B', 0.205],
-      ['C', 0.305]
+      ['B', 0.205]
+    ]);
+    expect(notes).toEqual(leftOut.map((title) => `The column "${title}" was not read as a color.`));
+  });
+
+  test('with a row for each value may call it %R', () => {
+    const rows = ['Black', 'Jet'].flatMap((name) => across((nm) => `${name},Monday,${nm},0.5`));
+    expect(read(['Sample,Day,nm,%R', ...rows].join('\n')).colors).toMatchObject([
+      { name: 'Black', reflectance: Array(31).fill(0.005) },
+      { name: 'Jet', reflectance: Array(31).fill(0.005) }
     ]);
   });
 

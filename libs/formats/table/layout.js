@@ -76,6 +76,11 @@ export function layoutOf(titles) {
   ranked.sort((first, second) => first.rank - second.rank || first.index - second.index);
   for (const { role, index } of ranked) (roles[role] ??= []).push(index);
 
+  // After a wavelength, a last column "R" or "%R" is its reflectance.
+  const last = columns.length - 1;
+  const endsInR = columns[last]?.axis === 'r' && roles.wavelength?.[0] === last - 1 && last > 1;
+  if (endsInR) roles.value ??= [last];
+
   const modes = new Set(columns.map(({ mode }) => mode).filter((mode) => mode !== undefined));
   let measures = [...modes].map((mode) => measureOf(columns, mode)).filter(Boolean);
   if (measures.some(({ bands }) => bands)) measures = measures.filter(({ bands }) => bands);
@@ -88,9 +93,9 @@ export function layoutOf(titles) {
   const isFirstFree =
     !first.role && !first.nm && !first.axis && !/standard|date|time/i.test(titles[0]);
   roles.name ??= roles.label ?? (isFirstFree && !roles.code && !roles.id ? [0] : []);
-  const percent = columns.some(
-    (column) => column.percent && (column.nm || column.role === 'value')
-  );
+  const percent =
+    (endsInR && titles[last].includes('%')) ||
+    columns.some((column) => column.percent && (column.nm || column.role === 'value'));
   return { titles, roles, measures, pairs, percent, isTransmittance };
 }
 
