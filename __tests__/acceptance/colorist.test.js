@@ -25,6 +25,14 @@ function expectedDE(illuminant) {
   return differenceCiede2000()(...pair);
 }
 
+/** On the Libraries tab, where the paint brands have a Lagoon too. */
+async function expectNoHouseLibrary(app) {
+  await app.field('Search by name or code').fill('lagoon');
+  await app.see(/Lagoon/);
+  expect(await app.text(/House range/).count()).toBe(0);
+  await app.field('Search by name or code').clear();
+}
+
 /** From Result, through Matches, to Compare. Resolves to the text of its metamerism card. */
 async function checkBestMatch(app, chooseLibrary) {
   await app.tap('Match');
@@ -39,8 +47,9 @@ browserTest(
   async (app, backend) => {
     const email = await app.signUp();
     await app.prepareInstrument();
-    await app.page.context().setOffline(true);
     await app.openTab('Libraries');
+    await expectNoHouseLibrary(app);
+    await app.page.context().setOffline(true);
     await app.tap('Import');
     await chooseFile(app, 'House range.csv', HOUSE_FILE);
     await app.see('3 colors · CSV · Spectra');
@@ -66,9 +75,7 @@ browserTest(
     await signOut(app);
     await app.signUp();
     await app.openTab('Libraries');
-    await app.field('Search by name or code').fill('lagoon');
-    await app.see(/Lagoon/);
-    expect(await app.text(/House range/).count()).toBe(0);
+    await expectNoHouseLibrary(app);
 
     const page = await app.page.context().browser().newPage({ viewport: PHONE_SIZE });
     try {
