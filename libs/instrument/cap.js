@@ -3,6 +3,11 @@
 import { reportError } from '../errors/reportError.js';
 import { areBitIdentical } from './gating.js';
 
+// A captured CR30's fixed spectrum is over 0.7 in every band.
+const DARKEST_CAP_BAND = 0.5;
+
+export const couldBeCap = (values) => values.every((value) => value > DARKEST_CAP_BAND);
+
 /**
  * The instrument's fixed spectrum, or null if it shows none. Call it only right after a
  * calibration, when the cap is on with its white side in and measuring does no harm.

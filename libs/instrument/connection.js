@@ -1,4 +1,4 @@
-import { learnCapSpectrum } from './cap.js';
+import { couldBeCap, learnCapSpectrum } from './cap.js';
 import { driverFor } from './drivers.js';
 import { areBitIdentical, calibrationTimeLeft, isCalibrated, roundReflectance } from './gating.js';
 import { InstrumentProblem } from './problem.js';
@@ -97,9 +97,11 @@ export function openConnection({ transport, source, target, memory, ...listeners
   function requireUncapped(values) {
     const fixed = [device.capSpectrum, lastValues].some((other) => areBitIdentical(values, other));
     lastValues = values;
-    if (!fixed) return;
+    // Until this app has calibrated an instrument, it cannot tell its cap from a white sample.
+    const isDoubtful = !device.capSpectrum && !device.lastCalibratedAt && couldBeCap(values);
+    if (!fixed && !isDoubtful) return;
     update({ spoiledByCap: true });
-    throw new InstrumentProblem('cap-on');
+    throw new InstrumentProblem(fixed ? 'cap-on' : 'needs-calibration');
   }
 
   async function refreshBattery() {

@@ -1,3 +1,4 @@
+import { stateReply } from '../../../libs/instrument/demo/replies.js';
 import {
   CODE,
   createDemoRig,
@@ -7,6 +8,7 @@ import {
   readyRig,
   runOnFakeClock,
   silence,
+  spectrumFrame,
   STANDARD,
   withBand
 } from './rig.js';
@@ -51,6 +53,23 @@ test('the cap spectrum and the demand outlast a connection, though the instrumen
   await reconnect();
   expect(state()).toMatchObject({ connection: 'connected', calibrated: false });
   expect(readings).toEqual([]);
+});
+
+test('an instrument calibrated elsewhere gives colors, but no white that may be its cap', async () => {
+  const { session, state, panel, wire, readings, pair, scan } = createDemoRig();
+  wire.answer(CODE.state, stateReply(true));
+  await pair();
+  await scan();
+  panel.set({ capLeftOn: true });
+  await scan();
+  expect(readings).toMatchObject([{ reflectance: ORANGE }]);
+  expect(state()).toMatchObject({ calibrated: false, problem: 'needs-calibration' });
+
+  await finish(session.calibrate());
+  panel.set({ capLeftOn: false });
+  wire.answer(CODE.read, spectrumFrame(new Array(31).fill(90)));
+  await scan();
+  expect(readings).toHaveLength(2);
 });
 
 test('a reading that is bit-identical to the one before is no scan', async () => {
