@@ -40,6 +40,10 @@ function planBands(wavelengths, line) {
   });
 }
 
+export const coversAllBands = (wavelengths) =>
+  wavelengths.some((nm) => nm <= WAVELENGTHS[0]) &&
+  wavelengths.some((nm) => nm >= WAVELENGTHS[WAVELENGTHS.length - 1]);
+
 const plans = new WeakMap();
 
 /** `values` at `wavelengths`, on our 31 bands. Pass the same array of wavelengths where you can. */

@@ -1,6 +1,6 @@
 import { t } from '../../i18n.js';
 import { formatCount } from '../text/numbers.js';
-import { toBands } from './bands.js';
+import { coversAllBands, toBands } from './bands.js';
 import { assertColorCount } from './limits.js';
 import { excerpt } from './problem.js';
 
@@ -25,6 +25,7 @@ export class Findings {
   /** 1 or 100, where a title or a keyword suggests it. */
   scaleHint = null;
   #remarks = new Set();
+  #hasShortSpectra = false;
   #leftOut = [];
   #leftOutCount = 0;
 
@@ -32,6 +33,7 @@ export class Findings {
     assertColorCount(this.samples.length + 1);
     if (sample.values) {
       sample.bands = toBands(sample.values, sample.wavelengths, sample.line);
+      this.#hasShortSpectra ||= !coversAllBands(sample.wavelengths);
       sample.peak = Math.max(...sample.values);
       sample.values = sample.wavelengths = null;
     }
@@ -56,6 +58,13 @@ export class Findings {
   notes() {
     const rows = listOf(this.#leftOut, this.#leftOutCount);
     const leftOut = rows ? [t('Left out, as not a measured color: {{rows}}.', { rows })] : [];
-    return [...leftOut, ...this.#remarks];
+    const short = this.#hasShortSpectra
+      ? [
+          t(
+            'Spectra that stop short of 400 or 700 nm have their end values repeated, so their Lab is an estimate.'
+          )
+        ]
+      : [];
+    return [...leftOut, ...short, ...this.#remarks];
   }
 }

@@ -135,6 +135,11 @@ describe('spectra', () => {
     ]);
   });
 
+  test('are called estimates only where their ends were repeated', () => {
+    expect(read(spectral(ramp, 420, 680)).notes.join()).toContain('their Lab is an estimate');
+    expect(read(spectral(ramp, 400, 700)).notes).toEqual([]);
+  });
+
   test('lose their noise below zero', () => {
     expect(spectrumOf(spectral((nm) => (nm === 400 ? -0.9 : 50))).slice(0, 2)).toEqual([0, 0.5]);
   });
