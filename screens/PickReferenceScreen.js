@@ -9,7 +9,7 @@ import RecordList from '../components/ui/RecordList.js';
 import Segmented from '../components/ui/Segmented.js';
 import { Routes } from '../constants/routes.js';
 import { namedSavedColor, namedScan } from '../libs/records/namedColor.js';
-import { useSavedColors } from '../stores/savedColors.js';
+import { useRecentColors, useSavedColors } from '../stores/savedColors.js';
 import { useScans } from '../stores/scans.js';
 import { useUser } from '../stores/session.js';
 
@@ -18,7 +18,10 @@ export default function PickReferenceScreen({ navigation, route }) {
   const { sample } = route.params;
   const user = useUser();
   const [source, setSource] = useState('colors');
-  const colors = useSavedColors();
+  // Only a search needs every color, and thousands take a moment to read.
+  const [isSearching, setSearching] = useState(false);
+  const [recent, all] = [useRecentColors(), useSavedColors({ enabled: isSearching })];
+  const colors = isSearching ? all : recent;
   const otherColors = useMemo(
     () => colors.data?.filter(({ id }) => id !== sample.savedColorId),
     [colors.data, sample]
@@ -73,6 +76,7 @@ export default function PickReferenceScreen({ navigation, route }) {
     <SavedColorList
       query={colors}
       records={otherColors}
+      onSearchFocus={() => setSearching(true)}
       header={header}
       empty={<EmptyState icon="bookmark" message={message} action={!user && signIn} />}
       onPick={(saved) => compareWith(namedSavedColor(saved))}

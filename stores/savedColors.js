@@ -7,13 +7,14 @@ import {
   listStandards,
   makeStandard,
   renameSavedFolder,
+  savedColorTimeline,
   storeSavedColor
 } from '../libs/database/savedColors.js';
 import { readSetting, writeSetting } from '../libs/database/settings.js';
 import { specificationOf } from '../libs/inspection/index.js';
 import { saveWithPhoto } from '../libs/photos/saveWithPhoto.js';
 import { usePreferences } from './preferences.js';
-import { changeRecords, useRecordsQuery } from './records.js';
+import { changeRecords, useRecordsQuery, useTimeline } from './records.js';
 import { moveFolderTick } from './sources.js';
 
 const LAST_FOLDER = 'lastFolder';
@@ -25,6 +26,9 @@ export const useFolderColors = (folder, options) =>
   useRecordsQuery('savedColors', listSavedColors, [folder], options);
 export const useFolders = (options) => useRecordsQuery('folders', listFolders, [], options);
 export const useStandards = (options) => useRecordsQuery('standards', listStandards, [], options);
+
+/** The colors changed last come first, a page at a time. */
+export const useRecentColors = () => useTimeline('recentColors', savedColorTimeline);
 
 /** Its `data` is the record `inHand` until that is read again, and null once it is deleted. */
 export const useSavedColor = (id, inHand) =>

@@ -82,7 +82,7 @@ browserTest('a painter keeps five paints, finds a Behr and shares the job', asyn
   expect(await app.marked('match-row').first().innerText()).toContain(likeAlabaster.code);
   await app.marked('keep-match').first().click();
   await app.tap('Save');
-  await app.see('Color saved');
+  await app.field('Name').waitFor({ state: 'detached' });
 
   await app.page.reload();
   await app.openTab('Saved');

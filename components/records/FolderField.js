@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,13 +14,15 @@ const SUGGESTIONS = 3;
 export default function FolderField({ control }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'folder' });
+  // A browser selects a moment after the focus, which in an empty field could take the first letter.
+  const [startsFilled] = useState(field.value !== '');
   const suggestions = searchRecords(useFolders().data ?? [], field.value)
     .filter(({ name }) => name !== '' && name !== field.value)
     .sort((one, other) => (one.updatedAt < other.updatedAt ? 1 : -1))
     .slice(0, SUGGESTIONS);
   return (
     <>
-      <Field control={control} name="folder" label={t('Folder')} selectTextOnFocus />
+      <Field control={control} name="folder" label={t('Folder')} selectTextOnFocus={startsFilled} />
       {suggestions.length > 0 && (
         <Inline wrap>
           {suggestions.map(({ name }) => (

@@ -15,13 +15,15 @@ export default function SavedColorList({
   records = query.data,
   onPick,
   renderRow = (saved) => <SavedColorRow saved={saved} onPress={() => onPick(saved)} />,
+  onSearchFocus,
   header,
   empty
 }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const found = useMemo(() => records && searchRecords(records, search), [records, search]);
-  const offersSearch = search !== '' || records?.length >= SEARCH_FROM;
+  const [isSearchUsed, setSearchUsed] = useState(false);
+  const offersSearch = isSearchUsed || records?.length >= SEARCH_FROM;
   return (
     <RecordList
       query={query}
@@ -31,7 +33,15 @@ export default function SavedColorList({
         <>
           {header}
           {offersSearch && (
-            <SearchField value={search} onChange={setSearch} label={t('Search these colors')} />
+            <SearchField
+              value={search}
+              onChange={setSearch}
+              label={t('Search these colors')}
+              onFocus={() => {
+                setSearchUsed(true);
+                onSearchFocus?.();
+              }}
+            />
           )}
         </>
       }
