@@ -52,11 +52,23 @@ browserTest(
     await audit(app.radio('Inspections').click());
     await auditAndReturn(app.tap('Export'));
     await audit(app.openTab('Saved'));
-    await auditAndReturn(app.tap(/^Orange/));
+    await auditAndReturn(app.tap('Add a color'));
+    await auditAndReturn(app.tap(/^Import/));
+    await audit(app.tap(/^Orange/));
+    for (const name of ['Edit', 'Inspect batches', /^Batches and report/]) {
+      await auditAndReturn(app.tap(name));
+    }
+    await app.back();
     await audit(app.openTab('Libraries'));
+    await auditAndReturn(app.tap(/^AK/));
     await auditAndReturn(app.tap(/^Subscribe/));
     await audit(app.openTab('Settings'));
-    for (const name of ['Compare Lab values', 'Data notices', 'Delete my account and data']) {
+    for (const name of [
+      'Compare Lab values',
+      'Data notices',
+      'Restore a backup',
+      'Delete my account and data'
+    ]) {
       await auditAndReturn(app.tap(name));
     }
   },
