@@ -140,7 +140,10 @@ browserTest(
   'a run loses no batch to a full phone or to a sign-in that expires',
   async (app, backend) => {
     const email = await startWithStandard(app);
-    const upload = new Promise((resolve) => app.page.route('**/photos', resolve, { times: 1 }));
+    // Every attempt is held, since the app gives one up after 10 s and makes another.
+    let letThrough;
+    const isLetThrough = new Promise((resolve) => (letThrough = resolve));
+    await app.page.route('**/photos', (route) => isLetThrough.then(() => route.continue()));
     await app.marked('scan-row').click();
     await attachPhoto(app);
     await app.back();
@@ -151,7 +154,7 @@ browserTest(
     await app.button('Scan').dblclick();
     await app.see(/^1 batch could not be stored/);
     await loseAccount(backend, email);
-    await (await upload).continue();
+    letThrough();
     await app.see(/^Your sign-in has expired/);
     await app.tap('Scan');
     await app.see(/^2 batches could not be stored/);
