@@ -12,12 +12,12 @@ export async function fetchCatalog() {
 }
 
 // For a text response Android reports 0 bytes throughout, while the text itself grows.
-const receivedSoFar = ({ loaded, event }) => loaded || (event.target?.responseText?.length ?? 0);
+const receivedSoFar = ({ loaded, event }) => loaded || (event.target?.response?.length ?? 0);
 
-/** The text of a catalog entry's file. `userId` is empty for a free one; progress is 0–1. */
-export async function fetchLibraryText(userId, { id, sizeBytes }, onProgress) {
+/** A catalog entry's file, as axios's `responseType`. `userId` is empty for a free one; progress is 0–1. */
+export async function fetchLibraryBody(userId, { id, sizeBytes }, responseType, onProgress) {
   const url = `/libraries/${encodeURIComponent(id)}/download`;
-  const { data } = await transfer({ url, responseType: 'text', userId }, (progress) =>
+  const { data } = await transfer({ url, responseType, userId }, (progress) =>
     onProgress(Math.min(1, receivedSoFar(progress) / sizeBytes))
   );
   return data;

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
 import { loadFolders, loadLibraries } from '../libs/libraries/loadLibraries.js';
-import { nextTurn } from '../libs/libraries/nextTurn.js';
+import { nextTurn } from '../libs/files/nextTurn.js';
 import { isItself, namedColorAt, sourceKey } from '../libs/libraries/sources.js';
 import {
   createMatcher,

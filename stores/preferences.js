@@ -9,6 +9,7 @@ const DEFAULTS = {
   illuminant: 'D65',
   observer: 10,
   formula: 'dE2000',
+  readingCount: 1,
   selectedLibraryIds: DEFAULT_SELECTION
 };
 

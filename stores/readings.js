@@ -29,7 +29,7 @@ const { getState, setState } = useReadingStore;
 
 const selectAverage = ({ receivers, owner, average }) =>
   owner === receivers.at(-1) ? average : NO_READINGS;
-const selectCount = ({ readingCount = 1 }) => readingCount;
+const selectCount = ({ readingCount }) => readingCount;
 
 /** `{ readings, outlier }` of the average under way, as libs/inspection/averaging.js describes. */
 export const useAverage = () => useReadingStore(selectAverage);

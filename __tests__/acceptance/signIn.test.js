@@ -33,7 +33,8 @@ async function expectOneScan(app) {
 async function holdBack(app, url) {
   let release;
   const isReleased = new Promise((resolve) => (release = resolve));
-  await app.page.route(url, (route) => isReleased.then(() => route.continue()), { times: 1 });
+  // Every attempt is held, since the app gives one up after 10 s and makes another.
+  await app.page.route(url, (route) => isReleased.then(() => route.continue()));
   return () => Promise.all([app.page.waitForResponse(url), release()]);
 }
 

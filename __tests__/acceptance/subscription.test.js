@@ -145,3 +145,22 @@ browserTest(
   },
   { cutsNetwork: true }
 );
+
+browserTest(
+  'a download that the server refuses shows the server’s reason',
+  async (app) => {
+    await app.page.route('**/download', (route) =>
+      route.fulfill({
+        status: 403,
+        headers: { 'Companion-API': '1' },
+        json: { message: 'Not in your région' }
+      })
+    );
+    await app.signUp();
+    await app.openTab('Libraries');
+    await openPaywall(app);
+    await app.tap('Subscribe Monthly');
+    await app.see('Not in your région');
+  },
+  { cutsNetwork: true }
+);

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { write } from '../../libs/database/connection.js';
 import { storeInspection } from '../../libs/database/inspections.js';
+import { putOwnLibrary } from '../../libs/database/ownLibraries.js';
 import { storeSavedColor } from '../../libs/database/savedColors.js';
 import { storeScan } from '../../libs/database/scans.js';
 import { inspect } from '../../libs/inspection/index.js';
@@ -54,3 +56,6 @@ export async function addInspection(userId, scan, standard, fields) {
   await storeInspection(userId, inspection);
   return inspection;
 }
+
+export const storeOwnLibrary = (userId, library) =>
+  write((db) => putOwnLibrary(db, userId, library));

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Routes } from '../../constants/routes.js';
+import { useWhenIdle } from '../../hooks/useWhenIdle.js';
 import { hasSpectrum } from '../../libs/color/index.js';
 import { useMatcher } from '../../stores/matching.js';
 import SpectrumChart from '../charts/SpectrumChart.js';
@@ -17,6 +18,7 @@ export default function ColorPage({ named, top, actions, children }) {
   const navigation = useNavigation();
   // Match is the likely next tap.
   useMatcher();
+  useWhenIdle(() => navigation.preload(Routes.matches, { target: named }));
   const firstRow = [
     {
       title: t('Match'),

@@ -15,7 +15,7 @@ export default function MetamerismCard({ comparison: { lights, formula, factors,
     <Card title={t('Metamerism')} testID="metamerism">
       <Txt>{metamerismSentence(lights)}</Txt>
       {lights.map(({ illuminant, dE, index }) => (
-        <Inline key={illuminant} accessible>
+        <Inline wrap key={illuminant} accessible>
           <View style={styles.light}>
             <Txt variant="strong">{illuminant}</Txt>
             <Txt variant="caption">{lightLabel(illuminant)}</Txt>
@@ -41,6 +41,7 @@ export default function MetamerismCard({ comparison: { lights, formula, factors,
 }
 
 const styles = StyleSheet.create({
-  light: { flex: 4 },
-  figure: { flex: 3, textAlign: 'right' }
+  // The figures move beneath a name that large text has widened.
+  light: { flexGrow: 1 },
+  figure: { minWidth: '25%', textAlign: 'right' }
 });

@@ -50,9 +50,6 @@ export async function putOwnLibrary(db, userId, library, onPage = () => {}) {
   return id;
 }
 
-export const storeOwnLibrary = (userId, library) =>
-  write((db) => putOwnLibrary(db, userId, library));
-
 export const deleteOwnLibrary = (userId, id) => write((db) => db.runAsync(DELETE, [userId, id]));
 
 /** The matcher's form of one of listOwnLibraries. */

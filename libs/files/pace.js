@@ -1,5 +1,5 @@
 // Long work on the screen's own thread: it takes turns with drawing, and can be cancelled.
-import { nextTurn } from '../libraries/nextTurn.js';
+import { nextTurn } from './nextTurn.js';
 
 const LONGEST_TURN_MS = 30;
 

@@ -1,9 +1,9 @@
 import { t } from '../../i18n.js';
-import { fetchCatalog, fetchLibraryText } from '../../network/libraries.js';
+import { fetchCatalog } from '../../network/libraries.js';
 import { sendEntitlement } from '../billing/serverCopy.js';
 import { installDownload } from '../database/libraries.js';
-import { checksumOf } from './checksum';
-import { nextTurn } from './nextTurn.js';
+import { nextTurn } from '../files/nextTurn.js';
+import { fetchLibraryFile } from './fetchFile';
 import { packLibraryFile } from './packFile.js';
 
 const finalError = (message) => Object.assign(new Error(message), { final: true });
@@ -24,11 +24,8 @@ export async function downloadLibrary(job, onProgress) {
   if (!listed) throw finalError(t('The server no longer offers this library'));
   if (listed.premium) await sendEntitlement(job);
 
-  const text = await fetchLibraryText(job.userId, listed, onProgress);
-  await nextTurn();
-  if ((await checksumOf(text)) !== listed.sha256) {
-    throw new Error(t('The download was damaged'));
-  }
+  const { text, sha256 } = await fetchLibraryFile(job.userId, listed, onProgress);
+  if (sha256 !== listed.sha256) throw new Error(t('The download was damaged'));
   await nextTurn();
   const { description, pages } = await packAsListed(text, listed);
   await installDownload(job.id, { ...description, sizeBytes: listed.sizeBytes }, pages);

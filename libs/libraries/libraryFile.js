@@ -1,5 +1,6 @@
 import { WAVELENGTHS } from '../../constants/cie.js';
 import { MAX_AB, MAX_FILE_REFLECTANCE, MAX_LIGHTNESS } from '../../constants/limits.js';
+import { t } from '../../i18n.js';
 import { parseColorsInSlices } from './jsonSlices.js';
 
 export const LIBRARY_LIMITS = { characters: 32 * 1024 * 1024, colors: 100000, textLength: 120 };
@@ -12,15 +13,21 @@ const isText = (value) => typeof value === 'string' && value.length <= LIBRARY_L
 const isTitle = (value) => isText(value) && value.trim() !== '';
 const isWithin = (value, low, high) => typeof value === 'number' && value >= low && value <= high;
 const matches = (pattern) => (value) => typeof value === 'string' && pattern.test(value);
-const oneOf = (values) => [(value) => values.includes(value), `one of ${values.join(', ')}`];
+const oneOf = (values) => [
+  (value) => values.includes(value),
+  t('one of {{values}}', { values: values.join(', ') })
+];
 
-const TITLE_RULE = [isTitle, `text of 1 to ${LIBRARY_LIMITS.textLength} characters`];
+const TITLE_RULE = [
+  isTitle,
+  t('text of 1 to {{limit}} characters', { limit: LIBRARY_LIMITS.textLength })
+];
 const FIELD_RULES = {
-  id: [matches(/^[a-z0-9][a-z0-9-]{0,63}$/), 'up to 64 lowercase letters, digits and hyphens'],
+  id: [matches(/^[a-z0-9][a-z0-9-]{0,63}$/), t('up to 64 lowercase letters, digits and hyphens')],
   brand: TITLE_RULE,
   name: TITLE_RULE,
-  version: [matches(/^\d{1,9}(\.\d{1,9}){0,3}$/), 'dotted numbers, such as 1.0.0'],
-  premium: [(value) => typeof value === 'boolean', 'true or false'],
+  version: [matches(/^\d{1,9}(\.\d{1,9}){0,3}$/), t('dotted numbers, such as 1.0.0')],
+  premium: [(value) => typeof value === 'boolean', t('true or false')],
   kind: oneOf(LIBRARY_KINDS),
   origin: oneOf(LIBRARY_ORIGINS)
 };
@@ -45,17 +52,25 @@ function isSpectrum(reflectance) {
 /** What is wrong with a library's color, in words that follow its name, or null. */
 export function findColorFault(color, hasSpectra) {
   if (!isText(color?.code) || !isTitle(color.name)) {
-    return `needs a name, and its code and name must be text of up to ${LIBRARY_LIMITS.textLength} characters`;
+    return t('needs a name, and its code and name must be text of up to {{limit}} characters', {
+      limit: LIBRARY_LIMITS.textLength
+    });
   }
   if (hasSpectra && !isSpectrum(color.reflectance)) {
-    return `needs ${BANDS} reflectances from 0 to ${MAX_FILE_REFLECTANCE} (fractions, not percent)`;
+    return t('needs {{bands}} reflectances from 0 to {{limit}} (fractions, not percent)', {
+      bands: BANDS,
+      limit: MAX_FILE_REFLECTANCE
+    });
   }
   if (!hasSpectra && color.reflectance !== null) {
-    return 'must have a null reflectance, as the first color has';
+    return t('must have a null reflectance, as the first color has');
   }
   // A fluorescent spectrum can lie beyond the range, and its Lab is only derived from it.
   if (!isLab(color.lab) || !(hasSpectra || isInRange(color.lab))) {
-    return `needs an L from 0 to ${MAX_LIGHTNESS}, and an a and a b within ±${MAX_AB}`;
+    return t('needs an L from 0 to {{lightness}}, and an a and a b within ±{{ab}}', {
+      lightness: MAX_LIGHTNESS,
+      ab: MAX_AB
+    });
   }
   return null;
 }
@@ -66,7 +81,8 @@ const holdsSpectra = (colors) => colors[0]?.reflectance !== null;
 
 function checkFields(library) {
   for (const [field, [isValid, expected]] of Object.entries(FIELD_RULES)) {
-    if (!isValid(library?.[field])) throw new Error(`The library's ${field} must be ${expected}`);
+    if (!isValid(library?.[field]))
+      throw new Error(t("The library's {{field}} must be {{expected}}", { field, expected }));
   }
 }
 
@@ -74,11 +90,12 @@ function nextSlice(slices) {
   try {
     return slices.next();
   } catch (cause) {
-    throw new Error('The library file is cut off or is not JSON', { cause });
+    throw new Error(t('The library file is cut off or is not JSON'), { cause });
   }
 }
 
-const countFault = () => new Error(`A library must have 1 to ${LIBRARY_LIMITS.colors} colors`);
+const countFault = () =>
+  new Error(t('A library must have 1 to {{limit}} colors', { limit: LIBRARY_LIMITS.colors }));
 
 /**
  * Reads a library file a little at a time. Yields its colors in checked batches, and returns its
@@ -86,7 +103,11 @@ const countFault = () => new Error(`A library must have 1 to ${LIBRARY_LIMITS.co
  */
 export function* readLibraryFile(text) {
   if (text.length > LIBRARY_LIMITS.characters) {
-    throw new Error(`The library file is larger than ${LIBRARY_LIMITS.characters / 2 ** 20} MB`);
+    throw new Error(
+      t('The library file is larger than {{limit}} MB', {
+        limit: LIBRARY_LIMITS.characters / 2 ** 20
+      })
+    );
   }
   const slices = parseColorsInSlices(text);
   let colorCount = 0;
@@ -101,7 +122,10 @@ export function* readLibraryFile(text) {
     for (const color of colors) {
       const fault = findColorFault(color, hasSpectra);
       colorCount++;
-      if (fault) throw new Error(`Color ${colorCount} of the library ${fault}`);
+      if (fault)
+        throw new Error(
+          t('Color {{number}} of the library {{fault}}', { number: colorCount, fault })
+        );
     }
     yield colors;
     if (done) return { ...fieldsOf(value), colorCount, hasSpectra };

@@ -3,14 +3,14 @@ import { readFileSync } from 'node:fs';
 import { unzipSync, zipSync } from 'fflate';
 import { PHONE } from '../../../libs/database/connection.js';
 import { listJobs } from '../../../libs/database/jobs.js';
-import { listOwnLibraries, storeOwnLibrary } from '../../../libs/database/ownLibraries.js';
+import { listOwnLibraries } from '../../../libs/database/ownLibraries.js';
 import { annotateScan, findScan, setScanTrashed } from '../../../libs/database/scans.js';
 import { readSession } from '../../../libs/database/session.js';
 import { readSetting, writeSetting } from '../../../libs/database/settings.js';
 import { wipeUser } from '../../../libs/database/wipe.js';
 import { storeToken } from '../../../network/tokenStore';
 import { openFreshPhone } from '../../support/native/phone.js';
-import { addInspection, addScan, patchColor } from '../../support/records.js';
+import { addInspection, addScan, patchColor, storeOwnLibrary } from '../../support/records.js';
 import {
   addEverything,
   backUp,

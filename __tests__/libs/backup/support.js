@@ -4,11 +4,7 @@ import { openBackup } from '../../../libs/backup/openBackup.js';
 import { restoreBackup } from '../../../libs/backup/restoreBackup.js';
 import { writeBackup } from '../../../libs/backup/writeBackup.js';
 import { markVoid } from '../../../libs/database/inspections.js';
-import {
-  listOwnLibraries,
-  readOwnColors,
-  storeOwnLibrary
-} from '../../../libs/database/ownLibraries.js';
+import { listOwnLibraries, readOwnColors } from '../../../libs/database/ownLibraries.js';
 import { annotateScan } from '../../../libs/database/scans.js';
 import { writeSetting } from '../../../libs/database/settings.js';
 import { pickFile } from '../../../libs/files/pickFile';
@@ -21,7 +17,8 @@ import {
   addInspection,
   addScan,
   patchColor,
-  specification
+  specification,
+  storeOwnLibrary
 } from '../../support/records.js';
 
 export const PREFERENCES = {
