@@ -61,9 +61,10 @@ function requireOwnAnswer(response) {
   return response;
 }
 
-function handleFailure(error) {
+async function handleFailure(error) {
   if (!error.isAxiosError) throw error;
-  const { config } = error;
+  const { config, response } = error;
+  if (response && config.responseType === 'blob') response.data = await response.data.text();
   const failure = toServerError(error);
   if (failure.status === 401 && config.userId && !config.isRepeat) return refreshAndRepeat(config);
   throw failure;

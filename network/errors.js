@@ -15,11 +15,10 @@ export const unreachable = () =>
 /** False for what a proxy or a Wi-Fi login page says in the server's place. */
 export const isOwnAnswer = (response) => Boolean(response?.headers[OWN_ANSWER_HEADER]);
 
-// A download asks for text or bytes, so its refusal arrives unparsed.
+// A download asks for text, so its refusal arrives unparsed.
 function messageIn(body) {
   try {
-    const content = body instanceof ArrayBuffer ? new TextDecoder().decode(body) : body;
-    return (typeof content === 'string' ? JSON.parse(content) : content).message;
+    return (typeof body === 'string' ? JSON.parse(body) : body).message;
   } catch {
     // The status still stands where the body was cut off.
     return undefined;
