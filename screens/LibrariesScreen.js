@@ -50,7 +50,7 @@ export default function LibrariesScreen() {
         renderItem={renderCard}
         initialNumToRender={6}
         maxToRenderPerBatch={2}
-        windowSize={5}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={usePageStyle()}
         ListHeaderComponent={

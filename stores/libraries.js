@@ -5,6 +5,7 @@ import { JobType } from '../libs/database/jobs.js';
 import { deleteDownload, listDownloadedLibraries } from '../libs/database/libraries.js';
 import { deleteOwnLibrary } from '../libs/database/ownLibraries.js';
 import { readSetting, writeSetting } from '../libs/database/settings.js';
+import { nextTurn } from '../libs/files/nextTurn.js';
 import { buildLibraryList } from '../libs/libraries/libraryList.js';
 import { unloadLibrary } from '../libs/libraries/loadLibraries.js';
 import { fetchCatalog } from '../network/libraries.js';
@@ -51,6 +52,8 @@ export async function showInstalledLibrary(id) {
     .getState()
     .libraries.some((row) => row.id === id && row.installedVersion);
   await loadLibraryList();
+  // Each of the two draws several screens again.
+  await nextTurn();
   if (!isUpdate) await setLibrarySelected(id, true);
 }
 

@@ -172,3 +172,19 @@ browserTest('the nearest paint is kept in a job’s folder in five taps, then fo
   await app.tap(/^Oak Street/);
   for (const name of kept) await app.see(name);
 });
+
+browserTest('rows drawn ahead for one scan never stand for the next', async (app) => {
+  await app.tap('Continue as guest');
+  await app.prepareInstrument();
+  await app.scan();
+  await app.page.getByTestId('match-row').first().waitFor({ state: 'attached' });
+  // As on a phone that is never idle again.
+  await app.page.evaluate(() => void (globalThis.requestIdleCallback = () => 0));
+  await app.choose('A');
+  await app.back();
+  await app.drift(0.5);
+  await app.scan();
+  await app.choose('D65');
+  await app.tap('Match');
+  expect(await app.marked('match-row').first().innerText()).toMatch(/^orange[^]*D65\/10°\s+0\.50/);
+});

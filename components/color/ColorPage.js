@@ -16,13 +16,13 @@ import PreferencesLine from './PreferencesLine.js';
 export default function ColorPage({ named, top, actions, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // Match is the likely next tap.
-  useMatcher();
-  useWhenIdle(() => navigation.preload(Routes.matches, { target: named }));
+  const isMatchNext = !actions.some((action) => action?.kind === 'filled');
+  useMatcher(isMatchNext);
+  useWhenIdle(() => isMatchNext && navigation.preload(Routes.matches, { target: named }));
   const firstRow = [
     {
       title: t('Match'),
-      kind: actions.some((action) => action?.kind === 'filled') ? 'raised' : 'filled',
+      kind: isMatchNext ? 'filled' : 'raised',
       onPress: () => navigation.navigate(Routes.matches, { target: named })
     },
     {

@@ -13,6 +13,8 @@ export default function Toasts() {
       <FlashMessage
         position="bottom"
         floating
+        // The library drops a message that comes while another is fading out.
+        animated={false}
         duration={SHOW_MS}
         hideOnPress={false}
         style={styles.toast}

@@ -15,7 +15,16 @@ export function driveApp(page) {
   const marked = (testID) => page.getByTestId(testID).filter({ visible: true });
   const tap = (name) => button(name).click();
   const openTab = (name) => control('tab')(name).click();
-  const back = () => page.getByLabel(/back$/i).filter({ visible: true }).click();
+
+  /** The header's button acts a frame after its click, so this waits for the screen to go or to ask. */
+  async function back() {
+    const arrow = await page.getByLabel(/back$/i).filter({ visible: true }).elementHandle();
+    await arrow.click();
+    await page.waitForFunction(
+      (clicked) => !clicked.checkVisibility() || document.querySelector('[aria-modal]'),
+      arrow
+    );
+  }
 
   async function submitAccount(email, mode, action) {
     await radio(mode).click();
