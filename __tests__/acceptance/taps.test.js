@@ -16,8 +16,9 @@ browserTest(
   async (app) => {
     await startWithStandard(app);
     await app.scan();
-    await doubleTap(app.button('Inspect against standard'), app.marked('verdict'));
-    await app.field('Batch label').fill('Still here');
+    await doubleTap(app.button('Inspect against standard'), app.button('Save inspection'));
+    await app.back();
+    await app.saveColor('Written after any inspection would have been');
     expect(await countStored(app, 'inspections')).toBe(0);
   }
 );
