@@ -5,6 +5,7 @@ import { PurchaseCancelledError } from '../libs/billing/localBilling.js';
 import { ServerError } from '../network/errors.js';
 import { billingService, unlockPremium } from '../stores/premium.js';
 import { showToast } from '../stores/toasts.js';
+import { untilSettled } from '../stores/untilSettled.js';
 
 function problemWith({ error, data: isUnlocked }) {
   if (error instanceof PurchaseCancelledError) {
@@ -27,8 +28,7 @@ export function usePaywall() {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  const unlockWith = (request) =>
-    new Promise((onSettled) => unlocking.mutate(request, { onSuccess, onSettled }));
+  const unlockWith = (request) => untilSettled(unlocking, request, { onSuccess });
 
   return {
     plans,

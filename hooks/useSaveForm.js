@@ -3,6 +3,7 @@ import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/nat
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { untilSettled } from '../stores/untilSettled.js';
 import { useSessionHold } from './useSessionHold.js';
 
 /**
@@ -35,9 +36,7 @@ export function useSaveForm({ schema, defaultValues, save, onSaved }) {
 
   function saveOnce(values) {
     if (isFinished.current) return undefined;
-    return new Promise((onSettled) =>
-      saving.mutate(values, { onSuccess: () => finish(onSaved), onSettled })
-    );
+    return untilSettled(saving, values, { onSuccess: () => finish(onSaved) });
   }
 
   return {

@@ -2,5 +2,5 @@
 const shownByScreen = () => {};
 
 /** Starts a mutation, and resolves once it has succeeded or failed: what a Button waits for. */
-export const untilSettled = (mutation, variables) =>
-  mutation.mutateAsync(variables).catch(shownByScreen);
+export const untilSettled = (mutation, variables, callbacks) =>
+  mutation.mutateAsync(variables, callbacks).catch(shownByScreen);

@@ -1,4 +1,5 @@
 import { deltaE, spectrumToLab } from '../color/index.js';
+import { median } from './statistics.js';
 
 export const READING_COUNTS = [1, 3, 5];
 
@@ -11,12 +12,6 @@ const ALWAYS_FAR_DE = 5;
 const FAR_FACTOR = 3;
 
 const mean = (values) => values.reduce((sum, value) => sum + value) / values.length;
-
-function median(values) {
-  const sorted = [...values].sort((first, second) => first - second);
-  const middle = (sorted.length - 1) / 2;
-  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
-}
 
 const bandByBand = (readings, combine) =>
   readings[0].reflectance.map((_, band) =>

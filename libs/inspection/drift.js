@@ -1,4 +1,4 @@
-import { LAB_AXES, summarize, valuesOf } from './statistics.js';
+import { LAB_AXES, median, summarize, valuesOf } from './statistics.js';
 
 export const FEWEST_FOR_DRIFT = 5;
 const RECENT_BATCHES = 20;
@@ -40,11 +40,6 @@ function steadyChange(values) {
   const change = slope * (count - 1);
   const isClear = Math.abs(slope) > criticalT(count - 2) * slopeError;
   return isClear && Math.abs(change) >= SMALLEST_DRIFT ? change : 0;
-}
-
-function median(values) {
-  const sorted = ascending(values);
-  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
 }
 
 const moveOf = (batches, figureOf) => ({

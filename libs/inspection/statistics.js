@@ -1,8 +1,8 @@
 // A batch is an inspection, or any record with its dE, pass, differences, specification,
 // standardColor, color.origin and voidedAt. Lists of batches run oldest first.
-import { CMC_FACTORS } from '../color/cmc.js';
 import { conditionsLabel, labOf } from '../color/index.js';
 import { limitsOf, MEASURES } from './judge.js';
+import { DEFAULT_FACTORS } from './specification.js';
 
 export const LAB_AXES = ['dL', 'da', 'db'];
 
@@ -16,7 +16,7 @@ const limitsKey = ({ tolerance }) => MEASURES.map((name) => limitsOf(tolerance, 
 
 /** Equal for two batches whose figures are on one scale, and measured from one point. */
 function scaleKey({ standardColor, specification: { conditions, tolerance } }) {
-  const factors = { kL: 1, kC: 1, kH: 1, ...CMC_FACTORS, ...tolerance.factors };
+  const factors = { ...DEFAULT_FACTORS[tolerance.formula], ...tolerance.factors };
   const lab = labOf(standardColor, conditions);
   return [conditionsLabel(conditions), tolerance.formula, Object.values(factors), lab].join();
 }
@@ -80,6 +80,11 @@ export function splitIntoSeries(inspections) {
         stages: stagesOf(batches)
       };
     });
+}
+
+export function median(values) {
+  const sorted = Float64Array.from(values).sort();
+  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
 }
 
 /** `{ mean, deviation, min, max }` of one value or more. The deviation is a sample's (n − 1). */
